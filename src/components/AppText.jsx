@@ -1,0 +1,14 @@
+import {Text} from 'react-native';
+
+import {MAX_FONT_SCALE, textStyles} from '../theme/theme';
+
+/** Text in one of the theme's `textStyles`. `color` overrides the preset's. */
+export default function AppText({variant = 'body', color, style, ...props}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], color && {color}, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+
+import {sizes, spacing} from '../theme/theme';
+import AppText from './AppText';
+
+/** The large title that opens a tab's content, with an optional `action`. */
+export default function ScreenTitle({title, action, style}) {
+  return (
+    <View style={[styles.row, style]}>
+      <AppText role="heading" style={styles.title} variant="title">
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  title: {flex: 1},
+});

@@ -1,0 +1,56 @@
+import {StyleSheet, View} from 'react-native';
+
+import {colors, spacing} from '../theme/theme';
+import AppText from './AppText';
+import Button from './Button';
+import StateDrawing from './StateDrawing';
+
+/**
+ * An empty or error state: a drawing, the cause and one action. `icon` and
+ * `colorHexes` go to `StateDrawing`; `children` follow the action.
+ */
+export default function StateMessage({
+  icon,
+  colorHexes,
+  title,
+  message,
+  actionLabel,
+  actionVariant = 'primary',
+  onAction,
+  children,
+  style,
+}) {
+  return (
+    <View style={[styles.container, style]}>
+      <StateDrawing colorHexes={colorHexes} icon={icon} />
+      <AppText role="heading" style={styles.title} variant="heading">
+        {title}
+      </AppText>
+      <AppText color={colors.textSecondary} style={styles.message}>
+        {message}
+      </AppText>
+      {actionLabel && (
+        <Button
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+          variant={actionVariant}
+        />
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  title: {marginTop: spacing.md, textAlign: 'center'},
+  message: {marginTop: spacing.xs, maxWidth: 300, textAlign: 'center'},
+  action: {marginTop: spacing.xl, minWidth: 200},
+});

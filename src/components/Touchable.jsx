@@ -1,0 +1,16 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+/** The base of every control: a button that dims while pressed. */
+export default function Touchable({role = 'button', style, ...props}) {
+  return (
+    <Pressable
+      role={role}
+      style={({pressed}) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.55},
+});

@@ -1,0 +1,29 @@
+// The library's own mock always shows a sheet's content and never calls
+// `onDismiss`. This one opens and closes, without the animation.
+import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import {ScrollView, TextInput, View} from 'react-native';
+
+export function BottomSheetModal({ref, onDismiss, children}) {
+  const [status, setStatus] = useState('initial');
+  const handleDismiss = useEffectEvent(() => onDismiss?.());
+
+  useImperativeHandle(ref, () => ({
+    present: () => setStatus('presented'),
+    dismiss: () => setStatus('dismissed'),
+  }));
+  useEffect(() => {
+    if (status === 'dismissed') {
+      handleDismiss();
+    }
+  }, [status]);
+
+  return status === 'presented' ? children : null;
+}
+
+export function BottomSheetModalProvider({children}) {
+  return children;
+}
+
+export const BottomSheetBackdrop = View;
+export const BottomSheetScrollView = ScrollView;
+export const BottomSheetTextInput = TextInput;
