@@ -2,20 +2,48 @@
 
 import numpy as np
 
-from huelark.images.decoding import decode_image
+from huelark.catalog.image_color.histogram import ColorHistogram, build_histogram
+from huelark.catalog.image_color.measurement import measure_color
+from huelark.catalog.image_color.photo import FloatArray, load_photo
+from huelark.catalog.image_color.priors import compute_name_factors, compute_subject_priors
+from huelark.catalog.image_color.silhouette import build_silhouette, compute_position_weights
+from huelark.catalog.image_color.subject import estimate_subject
 
-MAX_PIXEL_COUNT = 50_000_000
+_CLOTH_CATEGORIES = ("fabric", "yarn")
 
 
 def extract_product_color(
-    image_data: bytes, *, category: str | None = None, color_name: str | None = None
+    image_data: bytes,
+    *,
+    category: str | None = None,
+    color_name: str | None = None,
+    title: str | None = None,
 ) -> str:
-    """Return the product's color as '#RRGGBB'. Raise InvalidImageError or ImageTooLargeError."""
-    image = decode_image(image_data, max_side=64, max_pixel_count=MAX_PIXEL_COUNT)
-    pixels = np.asarray(image.convert("RGB"))
-    row_margin, column_margin = image.height // 3, image.width // 3
-    center = pixels[
-        row_margin : image.height - row_margin, column_margin : image.width - column_margin
-    ]
-    red, green, blue = np.median(center.reshape(-1, 3), axis=0).astype(int)
-    return f"#{red:02X}{green:02X}{blue:02X}"
+    """Return the product's color as `#RRGGBB`. Raise InvalidImageError or ImageTooLargeError.
+
+    The keyword arguments are the feed's hints. They choose among the colors in the photo and
+    never supply one.
+    """
+    photo = load_photo(image_data)
+    histogram = build_histogram(photo.lab)
+    subject = estimate_subject(photo, histogram, is_cloth=category in _CLOTH_CATEGORIES)
+
+    priors = compute_name_factors(histogram, color_name)
+    if subject is None:
+        weights = np.ones(histogram.bin_indices.shape)
+    else:
+        silhouette = build_silhouette(subject)
+        weights = subject * compute_position_weights(silhouette, category, title)
+        priors = priors * compute_subject_priors(histogram, silhouette, weights, category)
+
+    return measure_color(photo, _select_dominant_material(histogram, weights, priors))
+
+
+def _select_dominant_material(
+    histogram: ColorHistogram, weights: FloatArray, priors: FloatArray
+) -> FloatArray:
+    """Return the weighted pixels that are similar to the histogram's mode, and 0 elsewhere."""
+    weights = weights * priors[histogram.bin_indices]
+    mode_index = np.argmax(histogram.compute_shares(weights))
+    memberships = np.interp(histogram.similarity[mode_index], [0.05, 0.3], [0, 1])
+    return np.asarray(weights * memberships[histogram.bin_indices])
