@@ -1,0 +1,109 @@
+"""Samples the hair on the head, and the eyebrows as its fallback."""
+
+import cv2
+import numpy as np
+from numpy.typing import NDArray
+
+from huelark.analysis.measurement.alignment import EYE_DISTANCE, EYE_MIDPOINT, AlignedFace
+from huelark.analysis.measurement.linear_rgb import (
+    NOISE_FLOOR,
+    LinearRgb,
+    average_luminance_band,
+    compute_chromaticity,
+    compute_luminance,
+    decode_srgb,
+)
+from huelark.analysis.measurement.regions import Mask, create_polygon_mask, sample_colors
+from huelark.analysis.measurement.skin import compute_skin_distance
+
+_FACE_OUTLINE = (
+    *(10, 338, 297, 332, 284, 251, 389, 356, 454, 323, 361, 288, 397, 365, 379, 378, 400, 377),
+    *(152, 148, 176, 149, 150, 136, 172, 58, 132, 93, 234, 127, 162, 21, 54, 103, 67, 109),
+)
+_EYEBROWS = ((63, 105, 66, 107, 55, 65, 52, 53), (293, 334, 296, 336, 285, 295, 282, 283))
+
+# The rows above the ears. Lower rows contain collars, earrings and beards.
+_CROWN_ROW_COUNT = EYE_MIDPOINT[1] - EYE_DISTANCE // 4
+
+_MIN_PERSON_PROBABILITY = 0.8
+# The background shows through the outermost hair.
+_EDGE_KERNEL = np.ones((9, 9), np.uint8)
+
+# Texture is the mean absolute detail of the log luminance. Strands of hair exceed
+# _STRAND_TEXTURE, which separates blond hair from a scalp of the same color. Even blurred black
+# hair exceeds _MIN_HAIR_TEXTURE, and plain fabric does not.
+_STRAND_TEXTURE = 0.045
+_MIN_HAIR_TEXTURE = 0.02
+# Added before the logarithm, as a fraction of the skin's luminance, to ignore noise in blacks.
+_TEXTURE_FLOOR = 0.03
+
+# A bald head has a fringe of hair and shaded scalp, which cover less than half of the crown.
+_MIN_HAIR_FRACTION = 0.45
+_MIN_HAIR_PIXEL_COUNT = EYE_DISTANCE**2 // 8
+
+# The ratio of the 90th to the 10th percentile of luminance. Glossy hair reaches about 20; a
+# larger ratio is a pattern or a hat with a band.
+_MAX_HAIR_LUMINANCE_RATIO = 28
+_LUMINANCE_RATIO_FLOOR = 0.01
+
+# Melanin gives gray, brown, gold and red. Other chromaticities are fabric or fashion dye.
+_MIN_HAIR_TEMPERATURE = -0.5
+_MAX_HAIR_TINT = 0.15
+_MIN_HAIR_TINT = -0.3
+# Saturated gold and copper spread further in tint, in proportion to their temperature.
+_TINT_RANGE_PER_TEMPERATURE = 0.12
+
+# People perceive the lit strands as the hair color, rather than the shadows between them.
+_HAIR_LUMINANCE_BAND = (0.35, 0.85)
+# Skin shows between the hairs of an eyebrow, so only its darker pixels are hair.
+_EYEBROW_LUMINANCE_BAND = (0.05, 0.4)
+
+
+def sample_hair(face: AlignedFace, skin_color: LinearRgb) -> LinearRgb | None:
+    """Return the color on the crown, or None if it is bald, cropped, or has fabric's texture."""
+    crown = _create_crown_mask(face)
+    colors = decode_srgb(face.pixels[:_CROWN_ROW_COUNT])
+    texture = _compute_texture(colors, skin_color)[crown]
+    crown_colors = colors[crown]
+    smoothed_colors = np.asarray(cv2.blur(colors, (5, 5)), dtype=np.float32)
+    skin_distance = compute_skin_distance(smoothed_colors[crown], skin_color)
+    is_hair = np.hypot(skin_distance, texture / _STRAND_TEXTURE) > 1.1
+    if is_hair.sum() < max(_MIN_HAIR_PIXEL_COUNT, _MIN_HAIR_FRACTION * len(is_hair)):
+        return None
+    hair_colors = crown_colors[is_hair]
+    if np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE or _is_patterned(hair_colors):
+        return None
+    return average_luminance_band(hair_colors, _HAIR_LUMINANCE_BAND)
+
+
+def is_natural_hair_color(corrected_color: LinearRgb) -> bool:
+    """Return whether melanin can produce `corrected_color`, which has no color cast."""
+    temperature, tint = compute_chromaticity(corrected_color + 0.01)
+    tint_margin = _TINT_RANGE_PER_TEMPERATURE * max(temperature, 0)
+    return bool(
+        temperature > _MIN_HAIR_TEMPERATURE and _MIN_HAIR_TINT < tint < _MAX_HAIR_TINT + tint_margin
+    )
+
+
+def sample_eyebrows(face: AlignedFace) -> LinearRgb | None:
+    """Return the color of the eyebrows, or None if they are outside the photo."""
+    colors = sample_colors(face, create_polygon_mask(face, *_EYEBROWS))
+    return average_luminance_band(colors, _EYEBROW_LUMINANCE_BAND) if len(colors) else None
+
+
+def _create_crown_mask(face: AlignedFace) -> Mask:
+    person = (face.person_probability > _MIN_PERSON_PROBABILITY) & face.photo_mask
+    head = cv2.erode(person.view(np.uint8), _EDGE_KERNEL).astype(np.bool_)
+    return (head & ~create_polygon_mask(face, _FACE_OUTLINE))[:_CROWN_ROW_COUNT]
+
+
+def _compute_texture(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[np.float32]:
+    floor = _TEXTURE_FLOOR * compute_luminance(skin_color) + NOISE_FLOOR
+    log_luminance = np.log(compute_luminance(colors) + floor)
+    fine, coarse = (cv2.GaussianBlur(log_luminance, (0, 0), sigma) for sigma in (0.7, 2.0))
+    return np.asarray(cv2.blur(cv2.absdiff(fine, coarse), (9, 9)), dtype=np.float32)
+
+
+def _is_patterned(colors: LinearRgb) -> bool:
+    dark, light = np.quantile(compute_luminance(colors), (0.1, 0.9)) + _LUMINANCE_RATIO_FLOOR
+    return bool(light > _MAX_HAIR_LUMINANCE_RATIO * dark)

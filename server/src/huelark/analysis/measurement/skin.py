@@ -1,0 +1,78 @@
+"""Samples bare skin."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+
+from huelark.analysis.measurement.alignment import AlignedFace
+from huelark.analysis.measurement.linear_rgb import (
+    NOISE_FLOOR,
+    LinearRgb,
+    average_luminance_band,
+    compute_chromaticity,
+    compute_luminance,
+)
+from huelark.analysis.measurement.regions import create_polygon_mask, sample_colors
+
+# The patches are above the beard line and avoid the lips, the eyelids and the lenses of glasses.
+_PATCHES = (
+    (69, 108, 151, 337, 299, 296, 336, 9, 107, 66),  # Forehead
+    (197, 196, 236, 134, 45, 4, 275, 363, 456, 419),  # Nose
+    (117, 118, 101, 36, 205, 187, 123),  # Right cheek
+    (346, 347, 330, 266, 425, 411, 352),  # Left cheek
+)
+# The skin between the eyes is the reference, because neither bangs nor a face mask covers it.
+_REFERENCE_PATCH = (9, 55, 193, 122, 6, 351, 417, 285)
+
+# Excludes shadows and spectacle frames below, and specular highlights above.
+_LUMINANCE_BAND = (0.3, 0.8)
+
+# How far one person's skin varies with shading and flushing, as log luminance, temperature and
+# tint. Shading alone gives a factor of 3 in luminance.
+_SKIN_VARIATION = np.array([1.2, 0.5, 0.17], dtype=np.float32)
+
+# Bangs cover one patch and leave enough skin to measure.
+_MIN_BARE_PATCH_COUNT = 3
+
+_CLIPPED_LEVEL = 0.98
+
+
+@dataclass(frozen=True)
+class SkinSample:
+    color: LinearRgb
+    clipped_fraction: float
+    is_partly_covered: bool
+
+
+def sample_skin(face: AlignedFace) -> SkinSample | None:
+    """Return the color of the uncovered patches, or None if the face is outside the photo."""
+    reference_colors = sample_colors(face, create_polygon_mask(face, _REFERENCE_PATCH))
+    if len(reference_colors) == 0:
+        return None
+    reference = average_luminance_band(reference_colors, _LUMINANCE_BAND)
+    patches = [sample_colors(face, create_polygon_mask(face, patch)) for patch in _PATCHES]
+    bare_patches = [patch for patch in patches if _is_bare(patch, reference)]
+    colors = np.concatenate([reference_colors, *bare_patches])
+    return SkinSample(
+        color=average_luminance_band(colors, _LUMINANCE_BAND),
+        clipped_fraction=float(np.mean(colors[:, 0] > _CLIPPED_LEVEL)),
+        is_partly_covered=len(bare_patches) < _MIN_BARE_PATCH_COUNT,
+    )
+
+
+def compute_skin_distance(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[np.float32]:
+    """Return the distance of `colors` from `skin_color`, where 1 is the limit of the same skin."""
+    luminance_ratio = (compute_luminance(colors) + NOISE_FLOOR) / (
+        compute_luminance(skin_color) + NOISE_FLOOR
+    )
+    chromaticity_shift = compute_chromaticity(colors) - compute_chromaticity(skin_color)
+    differences = np.column_stack([np.log(luminance_ratio), chromaticity_shift])
+    return np.asarray(np.linalg.norm(differences / _SKIN_VARIATION, axis=1), dtype=np.float32)
+
+
+def _is_bare(patch: LinearRgb, reference: LinearRgb) -> bool:
+    if len(patch) == 0:
+        return False
+    color = average_luminance_band(patch, _LUMINANCE_BAND)
+    return bool(compute_skin_distance(color[np.newaxis], reference)[0] < 1.2)

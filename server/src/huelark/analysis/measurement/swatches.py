@@ -1,0 +1,45 @@
+"""Measures the skin, hair and eye colors of one face."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from huelark.analysis.errors import NoFaceError
+from huelark.analysis.measurement.alignment import AlignedFace
+from huelark.analysis.measurement.eyes import sample_eyes
+from huelark.analysis.measurement.hair import is_natural_hair_color, sample_eyebrows, sample_hair
+from huelark.analysis.measurement.illumination import estimate_illuminant
+from huelark.analysis.measurement.linear_rgb import encode_srgb
+from huelark.analysis.measurement.photo_quality import detect_lighting_warnings
+from huelark.analysis.measurement.skin import sample_skin
+from huelark.analysis.schemas import AnalysisWarning, Swatches
+from huelark.color.conversion import convert_rgb_to_hex
+
+
+def measure_swatches(
+    pixels: NDArray[np.uint8], face: AlignedFace
+) -> tuple[Swatches, list[AnalysisWarning]]:
+    """Return the colors of `face` corrected for the light in `pixels`, the whole photo."""
+    skin = sample_skin(face)
+    eyebrow_color = sample_eyebrows(face)
+    if skin is None or eyebrow_color is None:
+        raise NoFaceError("The upper half of the face is outside the photo.")
+    eyes = sample_eyes(face, skin.color)
+    illuminant = estimate_illuminant(pixels, face, skin.color, eyes.sclera_color if eyes else None)
+    warnings = detect_lighting_warnings(face, skin, illuminant)
+
+    hair_color = sample_hair(face, skin.color)
+    if hair_color is None or not is_natural_hair_color(illuminant.correct_color(hair_color)):
+        hair_color = eyebrow_color
+        warnings.append(AnalysisWarning.HAIR_FROM_EYEBROWS)
+    if eyes is None:
+        warnings.append(AnalysisWarning.EYES_NOT_VISIBLE)
+    if skin.is_partly_covered:
+        warnings.append(AnalysisWarning.SKIN_PARTLY_COVERED)
+
+    # The eyebrows' pigmentation follows the irises', so the substitute barely moves the season.
+    eye_color = eyes.iris_color if eyes else eyebrow_color
+    skin_hex, hair_hex, eye_hex = (
+        convert_rgb_to_hex(encode_srgb(illuminant.correct_color(color)))
+        for color in (skin.color, hair_color, eye_color)
+    )
+    return Swatches(skin_hex=skin_hex, hair_hex=hair_hex, eye_hex=eye_hex), warnings

@@ -1,0 +1,66 @@
+"""Runs analyses in worker processes.
+
+A process runs one analysis at a time, which gives it exclusive use of its face models. It shares
+no interpreter lock with searches, and it can be killed if a photo hangs or crashes a decoder.
+The photo reaches it through a pipe.
+"""
+
+import logging
+import os
+from collections.abc import Callable
+from functools import cache, partial
+
+import anyio
+import anyio.to_process
+
+from huelark.analysis.errors import AnalysisUnavailableError
+from huelark.analysis.schemas import Analysis
+
+logger = logging.getLogger(__name__)
+
+# For each API process. A worker analyzes about 20 photos a second.
+WORKER_COUNT = 2
+# Bounds the memory that waiting photos hold.
+MAX_WAITING_COUNT = 32
+# Includes the wait and a worker's start. The clients time out after 30 seconds.
+TIMEOUT_SECONDS = 25
+
+# The scheduler prefers searches when every core is busy.
+_WORKER_NICENESS = 10
+
+
+class AnalysisWorkers:
+    def __init__(self) -> None:
+        self._limiter = anyio.CapacityLimiter(WORKER_COUNT)
+
+    async def analyze_photo(self, photo_data: bytes) -> Analysis:
+        if self._limiter.statistics().tasks_waiting >= MAX_WAITING_COUNT:
+            raise AnalysisUnavailableError(f"{MAX_WAITING_COUNT} photos are already waiting.")
+        try:
+            with anyio.fail_after(TIMEOUT_SECONDS):
+                return await anyio.to_process.run_sync(
+                    _analyze_in_worker, photo_data, cancellable=True, limiter=self._limiter
+                )
+        except (TimeoutError, anyio.BrokenWorkerProcess) as error:
+            logger.error("An analysis failed with %s", type(error).__name__)
+            raise AnalysisUnavailableError from error
+
+
+def _analyze_in_worker(photo_data: bytes) -> Analysis:
+    try:
+        return _load_pipeline()(photo_data)
+    except RuntimeError:
+        # A MediaPipe graph that has raised an error rejects all later input.
+        _load_pipeline.cache_clear()
+        raise
+
+
+@cache
+def _load_pipeline() -> Callable[[bytes], Analysis]:
+    # Imported here, so that only workers spend the time and the memory that MediaPipe needs.
+    from huelark.analysis.measurement.face_models import FaceModels
+    from huelark.analysis.pipeline import analyze_photo, limit_library_threads
+
+    os.nice(_WORKER_NICENESS)
+    limit_library_threads()
+    return partial(analyze_photo, models=FaceModels())
