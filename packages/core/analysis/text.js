@@ -1,0 +1,79 @@
+import {getRequestErrorMessage} from '../api/errorMessages.js';
+
+export const CONSENT_NOTE =
+  'The photo is sent to Huelark for analysis and is not kept. Only the colors come back, and they stay on this device.';
+
+export const LIGHTING_TIPS = [
+  'Face a window, in soft daylight',
+  'Take off glasses and hats',
+  'Skip filters and heavy makeup',
+];
+
+export const SUBJECTS = [
+  {slug: 'self', name: 'Me'},
+  {slug: 'friend', name: 'A friend'},
+];
+
+export const SWATCHES = [
+  {field: 'skinHex', name: 'Skin'},
+  {field: 'hairHex', name: 'Hair'},
+  {field: 'eyeHex', name: 'Eyes'},
+];
+
+export const SEASONS = [
+  {slug: 'spring', name: 'Spring', summary: 'Warm and clear'},
+  {slug: 'summer', name: 'Summer', summary: 'Cool and soft'},
+  {slug: 'autumn', name: 'Autumn', summary: 'Warm and rich'},
+  {slug: 'winter', name: 'Winter', summary: 'Cool and bold'},
+];
+
+const ADVICE_BY_SUB_SEASON = {
+  light_spring: 'fresh, sunlit pastels',
+  warm_spring: 'clear, golden colors',
+  bright_spring: 'vivid, warm colors',
+  light_summer: 'airy, cool pastels',
+  cool_summer: 'calm, blue-based colors',
+  soft_summer: 'misty, muted colors',
+  soft_autumn: 'gentle, earthy colors',
+  warm_autumn: 'spicy, golden colors',
+  deep_autumn: 'dark, earthy colors',
+  deep_winter: 'dark jewel tones',
+  cool_winter: 'crisp, icy colors',
+  bright_winter: 'vivid, cool colors',
+};
+
+const ONE_FACE_MESSAGE = 'Use a photo with one clear face.';
+const UNREADABLE_MESSAGE = 'We couldn’t read that photo. Choose another one.';
+
+// Sending the same photo again cannot fix these.
+const PHOTO_ERROR_MESSAGES = {
+  no_face: ONE_FACE_MESSAGE,
+  multi_face: ONE_FACE_MESSAGE,
+  unreadable_photo: UNREADABLE_MESSAGE,
+  invalid_image: UNREADABLE_MESSAGE,
+  image_too_large: UNREADABLE_MESSAGE,
+  body_too_large: UNREADABLE_MESSAGE,
+};
+
+/** Turns `deep_autumn` into "Deep Autumn", and `autumn` into "Autumn". */
+export function formatSeason(slug) {
+  return slug
+    .split('_')
+    .map(word => word[0].toUpperCase() + word.slice(1))
+    .join(' ');
+}
+
+/** Returns the one sentence that explains a result. */
+export function describeResult({undertone, depth, contrast, subSeason}) {
+  const depthText = depth === 'medium' ? 'medium depth' : `${depth} coloring`;
+  return `A ${undertone} undertone, ${depthText} and ${contrast} contrast, paired with ${ADVICE_BY_SUB_SEASON[subSeason]}.`;
+}
+
+/** `canRetry` is false when the user needs another photo. */
+export function describeAnalysisError(errorCode) {
+  const photoMessage = PHOTO_ERROR_MESSAGES[errorCode];
+  return {
+    message: photoMessage ?? getRequestErrorMessage(errorCode),
+    canRetry: !photoMessage,
+  };
+}

@@ -1,0 +1,114 @@
+import {createAction, createSlice} from '@reduxjs/toolkit';
+
+import {mergeById} from '../storage/mergeById.js';
+
+export const MAX_SECTIONS_IN_MEMORY = 240;
+
+/** Pull to refresh, and Retry after an error. */
+export const refreshRequested = createAction('search/refreshRequested');
+
+/** Takes a section's `colorHex`. Ignored while that section loads a page or has no more. */
+export const nextPageRequested = createAction('search/nextPageRequested');
+
+function startsWithProducts(products, firstPageProducts) {
+  return (
+    JSON.stringify(products.slice(0, firstPageProducts.length)) ===
+    JSON.stringify(firstPageProducts)
+  );
+}
+
+function storeFirstPage(state, {sectionKey, products, nextPage}, fetchedAt) {
+  const section = state.sections[sectionKey];
+  // An unchanged first page keeps the later pages, and with them the scroll position.
+  const isUnchanged =
+    section &&
+    (nextPage !== null || section.products.length === products.length) &&
+    startsWithProducts(section.products, products);
+
+  state.sections[sectionKey] = isUnchanged
+    ? {...section, fetchedAt}
+    : {products, nextPage, fetchedAt, pagingStatus: 'idle'};
+  state.sectionKeys = [
+    ...state.sectionKeys.filter(key => key !== sectionKey),
+    sectionKey,
+  ];
+  if (state.sectionKeys.length > MAX_SECTIONS_IN_MEMORY) {
+    delete state.sections[state.sectionKeys.shift()];
+  }
+}
+
+function setPagingStatus(state, sectionKey, pagingStatus) {
+  if (state.sections[sectionKey]) {
+    state.sections[sectionKey].pagingStatus = pagingStatus;
+  }
+}
+
+// A section is one color under one set of filters. A reply is stored under the key of its own
+// request, so a slow reply to an earlier search cannot replace the current one.
+export const searchSlice = createSlice({
+  name: 'search',
+  initialState: {
+    sections: {},
+    sectionKeys: [],
+    categoryBySearchId: {},
+    isRefreshing: false,
+    errorCode: null,
+  },
+  reducers: {
+    categoryChanged(state, {payload: {searchId, category}}) {
+      state.categoryBySearchId[searchId] = category;
+    },
+    queryChanged(state) {
+      state.isRefreshing = false;
+      state.errorCode = null;
+    },
+    cachedPagesLoaded(state, {payload: pages}) {
+      for (const page of pages) {
+        if (!state.sections[page.sectionKey]) {
+          storeFirstPage(state, page, 0);
+        }
+      }
+    },
+    firstPagesReceived(state, {payload: {pages, fetchedAt}}) {
+      pages.forEach(page => storeFirstPage(state, page, fetchedAt));
+      state.isRefreshing = false;
+      state.errorCode = null;
+    },
+    firstPagesFailed(state, {payload: errorCode}) {
+      state.isRefreshing = false;
+      state.errorCode = errorCode;
+    },
+    nextPageStarted(state, {payload: sectionKey}) {
+      setPagingStatus(state, sectionKey, 'loading');
+    },
+    nextPageReceived(state, {payload: {sectionKey, page, products, nextPage}}) {
+      const section = state.sections[sectionKey];
+      // A refresh may have replaced the section since the page was requested.
+      if (section?.nextPage === page) {
+        // A catalog sync between two pages can repeat a product.
+        section.products = mergeById(section.products, products);
+        section.nextPage = nextPage;
+      }
+      setPagingStatus(state, sectionKey, 'idle');
+    },
+    nextPageFailed(state, {payload: sectionKey}) {
+      setPagingStatus(state, sectionKey, 'failed');
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(refreshRequested, state => {
+      state.isRefreshing = true;
+      state.errorCode = null;
+    }),
+});
+
+export const {
+  categoryChanged,
+  queryChanged,
+  cachedPagesLoaded,
+  firstPagesReceived,
+  firstPagesFailed,
+  nextPageStarted,
+  nextPageReceived,
+  nextPageFailed,
+} = searchSlice.actions;

@@ -1,0 +1,6 @@
+export const DEPARTMENTS = [
+  {slug: 'everyone', name: 'Everyone'},
+  {slug: 'women', name: 'Women'},
+  {slug: 'men', name: 'Men'},
+  {slug: 'kids', name: 'Kids'},
+];

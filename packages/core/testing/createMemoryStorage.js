@@ -1,0 +1,14 @@
+/** Returns a storage service whose contents a test reads and seeds through `entries`. */
+export function createMemoryStorage(initialEntries = {}) {
+  const entries = new Map(Object.entries(initialEntries));
+  return {
+    entries,
+    getItem: async key => entries.get(key) ?? null,
+    setItem: async (key, value) => {
+      entries.set(key, value);
+    },
+    removeItem: async key => {
+      entries.delete(key);
+    },
+  };
+}
