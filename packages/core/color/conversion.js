@@ -1,5 +1,11 @@
 import Color from 'color';
 
+// Floating-point error leaves an exact half, such as 76.5, on either side of the tie.
+// Removing it first rounds every half up, as CSS does.
+function roundToHex(color) {
+  return color.rgb().round(6).hex();
+}
+
 /** @returns {{hue: number, saturation: number, brightness: number}} Degrees, percent, percent. */
 export function convertHexToHsv(hex) {
   const [hue, saturation, brightness] = Color(hex).hsv().array();
@@ -7,7 +13,7 @@ export function convertHexToHsv(hex) {
 }
 
 export function convertHsvToHex({hue, saturation, brightness}) {
-  return Color.hsv(hue, saturation, brightness).hex();
+  return roundToHex(Color.hsv(hue, saturation, brightness));
 }
 
 /** @returns {{hue: number, saturation: number, lightness: number}} Degrees, percent, percent. */
@@ -17,7 +23,7 @@ export function convertHexToHsl(hex) {
 }
 
 export function convertHslToHex({hue, saturation, lightness}) {
-  return Color.hsl(hue, saturation, lightness).hex();
+  return roundToHex(Color.hsl(hue, saturation, lightness));
 }
 
 /** Channels range from 0 to 255 and may be fractional. */

@@ -10,10 +10,13 @@ export const refreshRequested = createAction('search/refreshRequested');
 /** Takes a section's `colorHex`. Ignored while that section loads a page or has no more. */
 export const nextPageRequested = createAction('search/nextPageRequested');
 
-function startsWithProducts(products, firstPageProducts) {
+function hasSameFirstPage(section, {products, nextPage}) {
+  const hadNextPage =
+    section.nextPage !== null || section.products.length > products.length;
   return (
-    JSON.stringify(products.slice(0, firstPageProducts.length)) ===
-    JSON.stringify(firstPageProducts)
+    hadNextPage === (nextPage !== null) &&
+    JSON.stringify(section.products.slice(0, products.length)) ===
+      JSON.stringify(products)
   );
 }
 
@@ -21,9 +24,7 @@ function storeFirstPage(state, {sectionKey, products, nextPage}, fetchedAt) {
   const section = state.sections[sectionKey];
   // An unchanged first page keeps the later pages, and with them the scroll position.
   const isUnchanged =
-    section &&
-    (nextPage !== null || section.products.length === products.length) &&
-    startsWithProducts(section.products, products);
+    section && hasSameFirstPage(section, {products, nextPage});
 
   state.sections[sectionKey] = isUnchanged
     ? {...section, fetchedAt}

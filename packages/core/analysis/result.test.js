@@ -1,0 +1,73 @@
+import {selectHistoryEntries} from '../history/selectors.js';
+import {selectProfiles} from '../profiles/slice.js';
+import {createJsonResponse} from '../testing/createFakeApi.js';
+import {createAnalysisResult} from '../testing/factories.js';
+import {startTestStore} from '../testing/startTestStore.js';
+import {
+  adjustmentRequested,
+  analysisStarted,
+  selectAnalysisJob,
+} from './slice.js';
+import {saveAnalysis, shopAnalysis} from './thunks.js';
+
+async function startWithResult(overrides) {
+  const app = await startTestStore();
+  app.api.handlers['/analysis'] = () =>
+    createJsonResponse(createAnalysisResult(overrides));
+  await app.dispatchAction(analysisStarted({uri: 'file:///photo.jpg'}));
+  return app;
+}
+
+test.each([
+  ['self', 'Me'],
+  ['friend', 'Friend'],
+])('labels an unnamed %s profile "%s"', async (subject, label) => {
+  const app = await startWithResult();
+
+  await app.dispatchAction(saveAnalysis({subject, label: ' '}));
+
+  expect(app.selectState(selectProfiles)).toMatchObject([{subject, label}]);
+});
+
+test('updates the saved profile when saved again after an adjustment', async () => {
+  const app = await startWithResult();
+  await app.dispatchAction(saveAnalysis({subject: 'self', label: ''}));
+  await app.dispatchAction(adjustmentRequested({season: 'winter'}));
+
+  await app.dispatchAction(saveAnalysis({subject: 'self', label: ''}));
+
+  expect(app.selectState(selectProfiles)).toMatchObject([{season: 'winter'}]);
+});
+
+test('links the search to the profile once the result is saved', async () => {
+  const app = await startWithResult();
+  await app.dispatchAction(saveAnalysis({subject: 'friend', label: 'Mom'}));
+
+  await app.dispatchAction(shopAnalysis());
+
+  expect(app.selectState(selectHistoryEntries)[0].profile.label).toBe('Mom');
+});
+
+test('clears only the warning about a corrected swatch', async () => {
+  const app = await startWithResult({
+    warnings: ['dim_light', 'hair_from_eyebrows'],
+  });
+
+  await app.dispatchAction(adjustmentRequested({hairHex: '#AA8855'}));
+
+  expect(app.selectState(selectAnalysisJob).result.warnings).toEqual([
+    'dim_light',
+  ]);
+});
+
+test('keeps the result when an adjustment fails', async () => {
+  const app = await startWithResult();
+  app.api.isReachable = false;
+
+  await app.dispatchAction(adjustmentRequested({season: 'winter'}));
+
+  expect(app.selectState(selectAnalysisJob)).toMatchObject({
+    adjustmentStatus: 'failed',
+    result: {season: 'autumn'},
+  });
+});
