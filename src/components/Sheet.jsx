@@ -2,19 +2,14 @@ import {BottomSheetModal, BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, durationsMs, radii, spacing} from '../theme/theme';
+import {spacing} from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import SheetBackdrop from './SheetBackdrop';
+import SheetHandle from './SheetHandle';
+import {SHEET_PROPS} from './sheetProps';
 import useAndroidBack from './useAndroidBack';
-
-const ANIMATION = {
-  duration: durationsMs.sheet,
-  easing: Easing.out(Easing.cubic),
-};
 
 /**
  * A bottom sheet as tall as its content.
@@ -52,18 +47,11 @@ export default function Sheet({ref, title, onDismiss, children}) {
 
   return (
     <BottomSheetModal
-      // An accessible container would hide its controls from VoiceOver.
-      accessible={false}
-      accessibilityLabel={title}
-      accessibilityRole="none"
-      animationConfigs={ANIMATION}
-      backdropComponent={SheetBackdrop}
-      backgroundComponent={null}
+      {...SHEET_PROPS}
       handleComponent={null}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
       ref={modalRef}
-      style={styles.sheet}
       topInset={insets.top + spacing.xs}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -72,7 +60,7 @@ export default function Sheet({ref, title, onDismiss, children}) {
           onAccessibilityEscape={() => close()}
           role="dialog"
           style={[styles.content, {paddingBottom: insets.bottom + spacing.md}]}>
-          <View style={styles.handle} />
+          <SheetHandle />
           {title ? (
             <View style={styles.titleRow}>
               <AppText role="heading" style={styles.title} variant="heading">
@@ -89,21 +77,7 @@ export default function Sheet({ref, title, onDismiss, children}) {
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    backgroundColor: colors.surface,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    overflow: 'hidden',
-  },
   content: {paddingHorizontal: spacing.md},
-  handle: {
-    alignSelf: 'center',
-    backgroundColor: colors.controlBorder,
-    borderRadius: radii.full,
-    height: 4,
-    marginVertical: spacing.xs,
-    width: 36,
-  },
   titleRow: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,7 +1,23 @@
 // The library's own mock always shows a sheet's content and never calls
-// `onDismiss`. This one opens and closes, without the animation.
+// `onDismiss`. These open and close, without the animation.
 import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
 import {ScrollView, TextInput, View} from 'react-native';
+
+export default function BottomSheet({
+  ref,
+  handleComponent: Handle,
+  onClose,
+  children,
+}) {
+  useImperativeHandle(ref, () => ({close: () => onClose()}));
+
+  return (
+    <>
+      <Handle />
+      {children}
+    </>
+  );
+}
 
 export function BottomSheetModal({ref, onDismiss, children}) {
   const [status, setStatus] = useState('initial');

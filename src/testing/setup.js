@@ -1,3 +1,5 @@
+import {format} from 'node:util';
+
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
@@ -10,3 +12,30 @@ jest.mock(
 );
 
 setUpTests();
+
+// react-native-toast-notifications 3.4 renders React Native's SafeAreaView.
+const EXPECTED_WARNING = /^SafeAreaView has been deprecated/;
+
+let consoleCalls;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  consoleCalls = [];
+  for (const level of ['warn', 'error']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...values) => consoleCalls.push(format(...values)));
+  }
+});
+
+// A test that expects console output replaces the mock's implementation.
+afterEach(() => {
+  const unexpectedCalls = consoleCalls.filter(
+    message => !EXPECTED_WARNING.test(message),
+  );
+  if (unexpectedCalls.length > 0) {
+    throw new Error(
+      `Unexpected console output:\n${unexpectedCalls.join('\n')}`,
+    );
+  }
+});

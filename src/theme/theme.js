@@ -56,9 +56,19 @@ export const textStyles = {
   label: createTextStyle(cardTitle),
   chip: createTextStyle({fontSize: 13, lineHeight: 18, fontWeight: 500}),
   caption: createTextStyle(caption, {color: colors.caption}),
+  footnote: createTextStyle(
+    {fontSize: 13, lineHeight: 18, fontWeight: 400},
+    {color: colors.caption},
+  ),
   overline: createTextStyle(
     {fontSize: 11, lineHeight: 16, fontWeight: 600},
     {color: colors.caption, letterSpacing: 0.6, textTransform: 'uppercase'},
   ),
-  tabLabel: createTextStyle({fontSize: 11, lineHeight: 14, fontWeight: 500}),
+  // The tab bar sets the color, and a weight that the family already has.
+  tabLabel: {
+    fontFamily: fontFamilies[500],
+    fontSize: 11,
+    fontWeight: 'normal',
+    lineHeight: 14,
+  },
 };

@@ -1,0 +1,18 @@
+import {useCallback} from 'react';
+
+import {useServices} from '../services/ServicesContext';
+import useShowToast from './useShowToast';
+
+/** Returns `shareLink({url, title})`, which opens the system share sheet. */
+export default function useShareLink() {
+  const {share} = useServices();
+  const showToast = useShowToast();
+
+  return useCallback(
+    link =>
+      share
+        .shareLink(link)
+        .catch(() => showToast('We couldn’t share that link. Try again.')),
+    [share, showToast],
+  );
+}

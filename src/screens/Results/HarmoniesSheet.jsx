@@ -1,0 +1,32 @@
+import {getColorName} from '@huelark/core/color/names';
+import {useImperativeHandle, useRef, useState} from 'react';
+
+import Sheet from '../../components/Sheet';
+import SchemePanel from './SchemePanel';
+
+/** The Scheme panel in a sheet. Open it with `ref.current.open(baseHex)`. */
+export default function HarmoniesSheet({ref, onShopColors}) {
+  const sheetRef = useRef(null);
+  const [baseHex, setBaseHex] = useState(null);
+
+  useImperativeHandle(ref, () => ({
+    open(colorHex) {
+      setBaseHex(colorHex);
+      sheetRef.current.open();
+    },
+  }));
+
+  // The search loads while the sheet slides away.
+  function shopColors(colorHexes) {
+    sheetRef.current.close();
+    onShopColors(colorHexes);
+  }
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={baseHex && `Goes with ${getColorName(baseHex).toLowerCase()}`}>
+      {baseHex && <SchemePanel baseHex={baseHex} onShopColors={shopColors} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import {getMatchLabel} from '@huelark/core/color/matchLabel';
+import {formatPrice} from '@huelark/core/format/price';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Swatch from '../../components/Swatch';
+import Touchable from '../../components/Touchable';
+import {spacing} from '../../theme/theme';
+import ProductImage from './ProductImage';
+
+const LONG_PRESS_DELAY_MS = 400;
+// Each name is a method of the `actions` prop.
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'shareProduct', label: 'Share link'},
+  {name: 'previewProduct', label: 'Preview'},
+];
+
+/** `isNarrow` moves the match beside the price, leaving the retailer a line. */
+function ProductCard({product, isNarrow, actions}) {
+  const price = formatPrice(product);
+  const matchLabel = getMatchLabel(product.deltaE);
+
+  const match = (
+    <View style={styles.match}>
+      <Swatch colorHex={product.colorHex} size={10} />
+      <AppText variant="caption">{matchLabel}</AppText>
+    </View>
+  );
+
+  return (
+    <Touchable
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      aria-label={`${product.title}, ${product.retailer}, ${price}, ${matchLabel} match`}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onAccessibilityAction={({nativeEvent}) =>
+        actions[nativeEvent.actionName]?.(product)
+      }
+      onLongPress={() => actions.showProductMenu(product)}
+      onPress={() => actions.openProduct(product)}
+      role="link"
+      style={styles.card}>
+      <ProductImage product={product} />
+      <AppText numberOfLines={2} style={styles.title} variant="cardTitle">
+        {product.title}
+      </AppText>
+      <View style={styles.line}>
+        <AppText numberOfLines={1} style={styles.retailer} variant="caption">
+          {product.retailer}
+        </AppText>
+        {!isNarrow && match}
+      </View>
+      <View style={[styles.line, styles.priceLine]}>
+        <AppText variant="price">{price}</AppText>
+        {isNarrow && match}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  title: {marginBottom: 2, marginTop: spacing.xs},
+  line: {
+    alignItems: 'center',
+    columnGap: spacing.xxs,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  retailer: {flex: 1},
+  priceLine: {flexWrap: 'wrap', marginTop: 'auto', paddingTop: 2},
+  match: {alignItems: 'center', flexDirection: 'row', gap: spacing.xxs},
+});
+
+export default memo(ProductCard);

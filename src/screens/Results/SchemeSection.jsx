@@ -1,0 +1,21 @@
+import {StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import {spacing} from '../../theme/theme';
+import SchemePanel from './SchemePanel';
+
+/** The Scheme panel as it ends a single-color search. */
+export default function SchemeSection({baseHex, onShopColors}) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="heading">
+        Goes well with
+      </AppText>
+      <SchemePanel baseHex={baseHex} onShopColors={onShopColors} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs},
+});

@@ -1,0 +1,41 @@
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
+import {selectSearchErrorCode} from '@huelark/core/search/selectors';
+import {refreshRequested} from '@huelark/core/search/slice';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import Button from '../../components/Button';
+import StateMessage from '../../components/StateMessage';
+import {drawingColors, spacing} from '../../theme/theme';
+import SectionNotice from './SectionNotice';
+
+/** A failed request with nothing cached, for the search or (`isCompact`) one color. */
+export default function SearchError({isCompact = false}) {
+  const dispatch = useDispatch();
+  const message = getRequestErrorMessage(useSelector(selectSearchErrorCode));
+  const retry = () => dispatch(refreshRequested());
+
+  if (isCompact) {
+    return (
+      <SectionNotice message={message} title="We couldn’t load this color">
+        <Button label="Retry" onPress={retry} variant="secondary" />
+      </SectionNotice>
+    );
+  }
+  return (
+    <StateMessage
+      actionLabel="Retry"
+      colorHexes={drawingColors.muted}
+      icon={CloudOff}
+      message={message}
+      onAction={retry}
+      style={styles.message}
+      title="We couldn’t load products"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {marginTop: spacing.xxl},
+});

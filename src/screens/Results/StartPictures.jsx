@@ -1,0 +1,73 @@
+import {applyOpacity} from '@huelark/core/color/contrast';
+import {getColorName} from '@huelark/core/color/names';
+import {Image} from 'expo-image';
+import {StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Swatch from '../../components/Swatch';
+import Touchable from '../../components/Touchable';
+import {radii, spacing} from '../../theme/theme';
+
+const PICTURES = [
+  {
+    colorHex: '#B5562B',
+    source: require('../../../assets/images/start-dress.png'),
+  },
+  {
+    colorHex: '#D23B73',
+    source: require('../../../assets/images/start-polish.png'),
+  },
+  {
+    colorHex: '#2F6F68',
+    source: require('../../../assets/images/start-sweater.png'),
+  },
+];
+
+/** Three sample colors. They take whatever height the start screen has spare. */
+export default function StartPictures({onShopColors}) {
+  return (
+    <View style={styles.row}>
+      {PICTURES.map(({colorHex, source}) => (
+        <Touchable
+          aria-label={`Shop ${getColorName(colorHex)}`}
+          key={colorHex}
+          onPress={() => onShopColors([colorHex])}
+          style={[styles.tile, {backgroundColor: applyOpacity(colorHex, 0.1)}]}>
+          <Image
+            accessibilityLabel=""
+            contentFit="contain"
+            source={source}
+            style={styles.picture}
+          />
+          <View style={styles.caption}>
+            <Swatch colorHex={colorHex} size={10} />
+            <AppText numberOfLines={1} style={styles.name} variant="chip">
+              {getColorName(colorHex)}
+            </AppText>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.xs,
+    maxHeight: 240,
+    minHeight: 128,
+  },
+  tile: {borderRadius: radii.control, flex: 1, overflow: 'hidden'},
+  picture: {flex: 1, marginTop: spacing.xs},
+  caption: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xxs,
+    justifyContent: 'center',
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+  },
+  name: {flexShrink: 1},
+});
