@@ -1,0 +1,130 @@
+"""Assigns a category and a department from the way a store describes an item."""
+
+import html
+import re
+from collections.abc import Mapping
+from functools import lru_cache
+from typing import Generic, TypeVar
+
+from huelark.catalog.feeds import keywords
+from huelark.catalog.feeds.records import FeedItem
+from huelark.products.taxonomy import Category, Department
+
+LabelT = TypeVar("LabelT")
+
+WORD_PATTERN = re.compile(r"[^\W_]+")
+PATH_SEPARATOR_PATTERN = re.compile(r">|~~| / ")
+# In "Dress with belt" and "Yarn for socks", the product is named before the preposition.
+TITLE_QUALIFIER_PATTERN = re.compile(r"\s(?:with|for|in|[-–|])\s|[,(]", re.IGNORECASE)
+MATERIAL_CATEGORIES = (Category.FABRIC, Category.YARN)
+# Their subcategories borrow the words of others: "Yarn > Sock", "Shoes > Dress".
+DOMINANT_CATEGORIES = (*MATERIAL_CATEGORIES, Category.SHOES)
+# "Baby yarn" and "Boy Brow" are not for a department.
+UNGENDERED_CATEGORIES = (*MATERIAL_CATEGORIES, Category.NAIL_POLISH, Category.MAKEUP, Category.HOME)
+
+
+class KeywordMatcher(Generic[LabelT]):
+    """Finds whole-word keywords in text, preferring the longest phrase at each position."""
+
+    def __init__(self, keywords_by_label: Mapping[LabelT, str], neutral_phrases: str) -> None:
+        self._labels: dict[str, LabelT | None] = {}
+        for label, phrases in [*keywords_by_label.items(), (None, neutral_phrases)]:
+            for phrase in map(str.strip, phrases.split(",")):
+                self._labels |= {phrase + suffix: label for suffix in ("", "s", "es")}
+        self._first_words = {phrase.split()[0] for phrase in self._labels}
+        self._max_word_count = max(len(phrase.split()) for phrase in self._labels)
+
+    def find_labels(self, text: str) -> list[LabelT]:
+        words = WORD_PATTERN.findall(html.unescape(text).lower().replace("&", " and "))
+        labels = []
+        next_index = 0
+        for index, word in enumerate(words):
+            if index < next_index or word not in self._first_words:
+                continue
+            for end_index in range(min(index + self._max_word_count, len(words)), index, -1):
+                phrase = " ".join(words[index:end_index])
+                if phrase in self._labels:
+                    labels.append(self._labels[phrase])
+                    next_index = end_index
+                    break
+        return [label for label in labels if label is not None]
+
+
+CATEGORY_MATCHER = KeywordMatcher(keywords.CATEGORY_KEYWORDS, keywords.NEUTRAL_CATEGORY_PHRASES)
+DEPARTMENT_MATCHER = KeywordMatcher(
+    keywords.DEPARTMENT_KEYWORDS, keywords.NEUTRAL_DEPARTMENT_PHRASES
+)
+CATEGORIES_BY_GOOGLE_ID = {
+    google_id: category
+    for category, google_ids in keywords.GOOGLE_CATEGORY_IDS.items()
+    for google_id in google_ids.split()
+}
+
+
+def classify_category(item: FeedItem, default: Category | None) -> Category:
+    """Use the product type, then the tags, then the retailer's default, then the title."""
+    category = _classify_product_types(item.product_types) or _classify_tags(item.tags)
+    if category is Category.CLOTHING and default in MATERIAL_CATEGORIES:
+        # A fabric or yarn store files its products by what is made from them.
+        return default
+    return category or default or _classify_title(item.title) or Category.OTHER
+
+
+def classify_department(
+    item: FeedItem, category: Category, default: Department | None
+) -> Department | None:
+    """Return None for an item that is unisex, or that has no department and no default."""
+    texts = [item.gender]
+    if category not in UNGENDERED_CATEGORIES:
+        texts += [*item.product_types, item.tags, item.title]
+    candidates = [departments for text in texts if (departments := _find_departments(text))]
+
+    age_group = item.age_group.lower()
+    if Department.KIDS in _find_departments(age_group):
+        return Department.KIDS
+    if not age_group.startswith("adult"):
+        # A gender alone does not give the age: "female" with the type "Girls > Dresses".
+        for departments in candidates[: 2 if item.gender else 1]:
+            if departments == {Department.KIDS}:
+                return Department.KIDS
+    if "unisex" in item.gender.lower():
+        return None
+    for departments in candidates:
+        if adult_departments := departments - {Department.KIDS}:
+            return next(iter(adult_departments)) if len(adult_departments) == 1 else None
+    return None if "unisex" in f"{item.product_types} {item.tags} {item.title}".lower() else default
+
+
+@lru_cache(maxsize=4096)
+def _classify_product_types(product_types: tuple[str, ...]) -> Category | None:
+    return next(filter(None, map(_classify_path, product_types)), None)
+
+
+def _classify_path(path: str) -> Category | None:
+    if path in CATEGORIES_BY_GOOGLE_ID:
+        return CATEGORIES_BY_GOOGLE_ID[path]
+    segments = PATH_SEPARATOR_PATTERN.split(html.unescape(path))
+    categories = list(filter(None, map(_classify_phrase, segments)))
+    dominant_categories = [category for category in categories if category in DOMINANT_CATEGORIES]
+    return (dominant_categories or categories)[-1] if categories else None
+
+
+def _classify_phrase(phrase: str) -> Category | None:
+    """The last keyword is the head noun: "dress shoes" are shoes, "boot socks" are clothing."""
+    categories = CATEGORY_MATCHER.find_labels(phrase)
+    return categories[-1] if categories else None
+
+
+@lru_cache(maxsize=4096)
+def _classify_tags(tags: str) -> Category | None:
+    categories = list(filter(None, map(_classify_phrase, tags.split(","))))
+    return max(categories, key=categories.count, default=None)
+
+
+def _classify_title(title: str) -> Category | None:
+    return next(filter(None, map(_classify_phrase, TITLE_QUALIFIER_PATTERN.split(title))), None)
+
+
+@lru_cache(maxsize=4096)
+def _find_departments(text: str) -> frozenset[Department]:
+    return frozenset(DEPARTMENT_MATCHER.find_labels(text))

@@ -1,0 +1,192 @@
+"""Collapses sizes into colorways and finds the images that they use.
+
+The rows of one style can be anywhere in a feed, so grouping needs all of them at once. They are
+held in a temporary SQLite file, which keeps memory constant for any feed size.
+"""
+
+import json
+import re
+import sqlite3
+from collections.abc import Iterable, Iterator
+from decimal import Decimal
+from hashlib import blake2b
+
+from huelark.catalog.feeds.records import (
+    Colorway,
+    FeedItem,
+    ImageOutcome,
+    Listing,
+    ProductImage,
+)
+from huelark.catalog.feeds.text import clean_text
+from huelark.catalog.feeds.validation import normalize_title
+from huelark.products.taxonomy import Category, Department
+
+# The "#" is required, because stores also use six-digit numbers as color codes.
+FEED_COLOR_PATTERN = re.compile(r"#[0-9A-Fa-f]{6}")
+
+CREATE_TABLES = """
+    PRAGMA journal_mode = OFF;
+    CREATE TABLE variants (
+        id INTEGER PRIMARY KEY,
+        item_key TEXT UNIQUE,
+        group_key TEXT NOT NULL,
+        has_stable_group_key INTEGER NOT NULL,
+        image_url TEXT NOT NULL,
+        has_variant_image INTEGER NOT NULL,
+        color_key TEXT NOT NULL,
+        feed_color_hex TEXT,
+        -- The remaining columns are NULL for a variant that cannot be listed.
+        location TEXT, title TEXT, price_amount TEXT, currency TEXT, product_url TEXT,
+        category TEXT, department TEXT, color_name TEXT
+    );
+    CREATE TABLE image_outcomes (
+        url TEXT PRIMARY KEY, color_hex TEXT, color_name TEXT, skip_reason TEXT, skip_detail TEXT
+    );
+"""
+INSERT_VARIANT = f"INSERT OR IGNORE INTO variants VALUES (NULL{', ?' * 15})"
+GROUP_VARIANTS = """
+    CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, external_id TEXT);
+    INSERT INTO colorways
+    SELECT id, iif(has_stable_group_key, group_key, coalesce(min_item_key, group_key))
+    FROM (
+        SELECT id, group_key, has_stable_group_key, title IS NOT NULL AS is_listed,
+            min(item_key) OVER sizes AS min_item_key, row_number() OVER sizes AS size_rank
+        FROM variants
+        WINDOW sizes AS (
+            PARTITION BY group_key
+            ORDER BY title IS NULL, has_variant_image DESC, CAST(price_amount AS REAL), id
+            ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING
+        )
+    )
+    WHERE size_rank = 1 AND is_listed
+    ORDER BY id;
+
+    -- An image that the feed assigns to a variant shows that variant's color, whichever other
+    -- colors fall back to it.
+    CREATE TABLE images AS
+    SELECT image_url, min(title) AS title, min(category) AS category, coalesce(
+        nullif(json_group_array(DISTINCT color_key)
+            FILTER (WHERE color_key != '' AND has_variant_image), '[]'),
+        json_group_array(DISTINCT color_key) FILTER (WHERE color_key != '')
+    ) AS color_keys
+    FROM variants LEFT JOIN colorways ON variant_id = id
+    WHERE feed_color_hex IS NULL
+    GROUP BY image_url
+    HAVING count(variant_id) > 0;
+"""
+SELECT_COLORWAYS = """
+    SELECT variants.*, external_id, color_hex, image_outcomes.color_name AS image_color_name,
+        skip_reason, skip_detail
+    FROM colorways
+    JOIN variants ON id = variant_id
+    LEFT JOIN image_outcomes ON url = image_url
+    ORDER BY variant_id
+"""
+
+
+class ColorwayIndex:
+    """Add every variant, call `group_variants` once, then iterate."""
+
+    def __init__(self) -> None:
+        # An empty name makes SQLite use a temporary file, which it deletes on close.
+        self._connection = sqlite3.connect("")
+        self._connection.row_factory = sqlite3.Row
+        self._connection.executescript(CREATE_TABLES)
+
+    def close(self) -> None:
+        self._connection.close()
+
+    def add_variant(self, item: FeedItem, listing: Listing) -> bool:
+        """Return False, adding nothing, if a listed variant already has the item's id."""
+        row = (
+            *_create_grouping_values(item, listing.title, listing.color_name, listing.image_url),
+            item.location,
+            listing.title,
+            str(listing.price_amount),
+            listing.currency,
+            listing.product_url,
+            listing.category.value,
+            listing.department and listing.department.value,
+            listing.color_name,
+        )
+        if self._connection.execute(INSERT_VARIANT, row).rowcount:
+            return True
+        self._connection.execute(
+            "DELETE FROM variants WHERE item_key = ? AND title IS NULL", (row[0],)
+        )
+        return bool(self._connection.execute(INSERT_VARIANT, row).rowcount)
+
+    def add_unlisted_variant(self, item: FeedItem, image_url: str) -> None:
+        """Remember a skipped variant: a shared image may show its color and not a listed one."""
+        values = _create_grouping_values(
+            item, normalize_title(item), clean_text(item.color_name), image_url
+        )
+        self._connection.execute(INSERT_VARIANT, (*values, *[None] * 8))
+
+    def group_variants(self) -> None:
+        """Represent each colorway by its cheapest variant, preferring one with its own image."""
+        self._connection.executescript(GROUP_VARIANTS)
+
+    def count_colorways(self) -> int:
+        return int(self._connection.execute("SELECT count(*) FROM colorways").fetchone()[0])
+
+    def count_images(self) -> int:
+        return int(self._connection.execute("SELECT count(*) FROM images").fetchone()[0])
+
+    def iterate_images(self) -> Iterator[ProductImage]:
+        """Yield each image that a colorway needs measured."""
+        for url, title, category, color_keys in self._connection.execute("SELECT * FROM images"):
+            yield ProductImage(url, title, Category(category), json.loads(color_keys))
+
+    def add_image_outcomes(self, outcomes: Iterable[ImageOutcome]) -> None:
+        self._connection.executemany("INSERT INTO image_outcomes VALUES (?, ?, ?, ?, ?)", outcomes)
+
+    def iterate_colorways(self) -> Iterator[tuple[Colorway, ImageOutcome]]:
+        """Yield colorways in feed order. The outcome of an unmeasured image has only its URL."""
+        for row in self._connection.execute(SELECT_COLORWAYS):
+            listing = Listing(
+                title=row["title"],
+                price_amount=Decimal(row["price_amount"]),
+                currency=row["currency"],
+                image_url=row["image_url"],
+                product_url=row["product_url"],
+                category=Category(row["category"]),
+                department=row["department"] and Department(row["department"]),
+                color_name=row["color_name"],
+            )
+            outcome = ImageOutcome(
+                url=listing.image_url,
+                color_hex=row["color_hex"],
+                color_name=row["image_color_name"],
+                skip_reason=row["skip_reason"],
+                skip_detail=row["skip_detail"],
+            )
+            colorway = Colorway(row["external_id"], row["location"], listing, row["feed_color_hex"])
+            yield colorway, outcome
+
+
+def _create_grouping_values(
+    item: FeedItem, title: str, color_name: str, image_url: str
+) -> tuple[str | None, str, bool, str, bool, str, str | None]:
+    color_key = color_name.lower()
+    # Without a style id or a color name, the title or the image identifies the colorway. Those
+    # change over time, so such a colorway takes its external id from its items' ids.
+    has_stable_group_key = bool(item.style_id and color_key)
+    group_key = _hash_values(
+        item.style_id or title, color_key, "" if has_stable_group_key else image_url
+    )
+    return (
+        _hash_values(item.item_id) if item.item_id else None,
+        group_key,
+        has_stable_group_key,
+        image_url,
+        item.has_variant_image,
+        color_key,
+        color_name.upper() if FEED_COLOR_PATTERN.fullmatch(color_name) else None,
+    )
+
+
+def _hash_values(*values: str) -> str:
+    """Give untrusted text of any length a fixed-size key."""
+    return blake2b("\0".join(values).encode(), digest_size=12).hexdigest()

@@ -1,0 +1,154 @@
+"""Reads delimited text: finds the header and the delimiter, then streams the rows."""
+
+import csv
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from io import TextIOWrapper
+from typing import BinaryIO
+
+from huelark.catalog.errors import FeedError
+from huelark.catalog.feeds.files import read_prefix
+from huelark.catalog.feeds.records import SkippedRow, SkipReason
+from huelark.catalog.limits import MAX_LINE_LENGTH
+
+DELIMITERS = "\t,;|"
+MAX_HEADER_LINE_NUMBER = 20
+
+# The default of 128 KiB is smaller than some HTML descriptions.
+csv.field_size_limit(MAX_LINE_LENGTH)
+
+# Maps a field to the column names that can hold it, in order of preference.
+Columns = Mapping[str, Sequence[str]]
+
+
+@dataclass(frozen=True)
+class Header:
+    delimiter: str
+    column_count: int
+    indexes_by_field: dict[str, int]
+
+
+class LineReader:
+    """Iterates over the lines of a file, keeping the current one and its number."""
+
+    def __init__(self, text: TextIOWrapper) -> None:
+        self._text = text
+        self.line = ""
+        self.line_number = 0
+
+    def __iter__(self) -> Iterator[str]:
+        while line := self._text.readline(MAX_LINE_LENGTH):
+            self.line = line
+            self.line_number += 1
+            if len(line) == MAX_LINE_LENGTH:
+                raise FeedError(f"Line {self.line_number} exceeds {MAX_LINE_LENGTH:,} characters.")
+            yield line
+
+
+def read_delimited_rows(
+    file: BinaryIO, columns: Columns, required_fields: Sequence[str]
+) -> Iterator[tuple[str, dict[str, str]] | SkippedRow]:
+    """Yield each row's location and its value for every field of `columns`."""
+    if syntax := {b"<": "XML", b"{": "JSON", b"[": "JSON"}.get(read_prefix(file)[:1]):
+        raise FeedError(f"The feed is {syntax}, but its format expects delimited text.")
+
+    empty_row = dict.fromkeys(columns, "")
+    with _open_lines(file) as lines:
+        header = _find_header(lines, columns, required_fields)
+        for row in _read_cells(lines, header):
+            if isinstance(row, SkippedRow):
+                yield row
+                continue
+            location, cells = row
+            values = {field: cells[i].strip() for field, i in header.indexes_by_field.items()}
+            yield location, empty_row | values
+
+
+@contextmanager
+def _open_lines(file: BinaryIO) -> Iterator[LineReader]:
+    file.seek(0)
+    try:
+        with TextIOWrapper(file, encoding="utf-8-sig", newline="") as text:
+            yield LineReader(text)
+    except UnicodeDecodeError as error:
+        raise FeedError(
+            f"The feed is not UTF-8 text (byte 0x{error.object[error.start]:02X} is invalid). "
+            "Save it with the UTF-8 encoding."
+        ) from None
+
+
+def _find_header(lines: LineReader, columns: Columns, required_fields: Sequence[str]) -> Header:
+    missing_fields = list(required_fields)
+    for line in lines:
+        for delimiter in DELIMITERS:
+            header = _parse_header(line, delimiter, columns)
+            missing = [field for field in required_fields if field not in header.indexes_by_field]
+            if not missing:
+                return header
+            missing_fields = min(missing_fields, missing, key=len)
+        if lines.line_number == MAX_HEADER_LINE_NUMBER:
+            break
+
+    column_names = ", ".join(repr(columns[field][0]) for field in missing_fields)
+    raise FeedError(
+        f"No header in the first {MAX_HEADER_LINE_NUMBER} lines has the required columns; "
+        f"missing: {column_names}. Check the feed's format."
+    )
+
+
+def _parse_header(line: str, delimiter: str, columns: Columns) -> Header:
+    names = [_normalize_column_name(cell) for cell in _split_line(line, delimiter)]
+    indexes_by_field: dict[str, int] = {}
+    for field, aliases in columns.items():
+        for alias in map(_normalize_column_name, aliases):
+            if alias in names:
+                indexes_by_field.setdefault(field, names.index(alias))
+    return Header(delimiter, len(names), indexes_by_field)
+
+
+def _normalize_column_name(name: str) -> str:
+    """Make "Image Link", "image_link" and "g:image_link" equal."""
+    return re.sub(r"[\W_]", "", name.strip().lower().removeprefix("g:"))
+
+
+def _split_line(line: str, delimiter: str) -> list[str]:
+    return next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))
+
+
+def _read_cells(lines: LineReader, header: Header) -> Iterator[tuple[str, list[str]] | SkippedRow]:
+    # Strict mode stops an unbalanced quote from silently absorbing the rows after it.
+    reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
+    has_short_rows = False
+    while True:
+        line_number = lines.line_number + 1
+        try:
+            cells = next(reader)
+        except StopIteration:
+            return
+        except csv.Error as error:
+            if lines.line_number > line_number or "end of data" in str(error):
+                raise FeedError(
+                    f"A quote in the row at line {line_number} is not closed: "
+                    "the feed is truncated or incorrectly quoted."
+                ) from None
+            # Unquoted TSV has cells such as `"Luna" dress`, which only strict mode rejects.
+            cells = _split_line(lines.line, header.delimiter)
+
+        if not any(map(str.strip, cells)):
+            continue
+        location = f"line {line_number}"
+        cell_counts = f"{len(cells)} cells, but the header has {header.column_count}"
+        if any(map(str.strip, cells[header.column_count :])):
+            yield SkippedRow(location, SkipReason.MALFORMED_ROW, f"the row has {cell_counts}")
+            continue
+        if len(cells) < header.column_count:
+            # Some exporters omit trailing empty cells, so a short row alone proves nothing.
+            if not has_short_rows and not lines.line.endswith(("\n", "\r")):
+                raise FeedError(
+                    f"The feed is truncated: its last row, {location}, has {cell_counts}."
+                )
+            has_short_rows = True
+            cells += [""] * (header.column_count - len(cells))
+        yield location, cells

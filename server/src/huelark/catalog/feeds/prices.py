@@ -1,0 +1,96 @@
+"""Parses prices as feeds write them: "1,600.00 USD", "45,00 DKK", "€1.299,00"."""
+
+import re
+from decimal import Decimal
+from functools import lru_cache
+from typing import NamedTuple
+
+from price_parser.parser import parse_number
+
+from huelark.catalog.feeds.records import InvalidItemError, SkipReason
+from huelark.catalog.limits import MAX_PRICE_AMOUNT
+
+# price-parser finds a number in any text: it reads "-5" as 5 and "10-20" as 10. These patterns
+# admit only one well-formed number with an optional currency on either side.
+PRICE_PATTERN = re.compile(
+    r"(?P<prefix>[^\d()−+-]{0,8}?)(?P<number>[.,]?[0-9]([0-9.,'’\s]{0,24}[0-9])?)"
+    r"(?P<suffix>([.,]-)?[^\d()%−+-]{0,8})"
+)
+NUMBER_PATTERN = re.compile(
+    r"([0-9]*|[1-9][0-9]{0,2}(?P<group>[.,'’\s])([0-9]{2,3}(?P=group))*[0-9]{3})"
+    r"((?(group)(?!(?P=group)))(?P<decimal>[.,])[0-9]+)?"
+)
+THOUSANDS_OR_DECIMALS_PATTERN = re.compile(r"[1-9][0-9]{0,2}(?P<separator>[.,])[0-9]{3}")
+CURRENCY_CODE_PATTERN = re.compile(r"\b[A-Z]{3}\b")
+# "$", "kr" and "¥" are absent because several currencies use each.
+CURRENCIES_BY_SYMBOL = {"€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "US$": "USD"}
+# ISO 4217 minor units. Other currencies have two.
+THREE_DECIMAL_CURRENCIES = frozenset({"BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"})
+ZERO_DECIMAL_CURRENCIES = frozenset({"CLP", "ISK", "JPY", "KRW", "PYG", "UGX", "VND", "XAF", "XOF"})
+
+
+class Price(NamedTuple):
+    amount: Decimal
+    currency: str
+
+
+def select_price(price_text: str, sale_price_text: str, default_currency: str) -> Price:
+    """Return the sale price if it is lower than the regular price, else the regular price."""
+    price = parse_price(price_text, default_currency)
+    sale_price = parse_price(sale_price_text, price.currency if price else default_currency)
+    if sale_price and (price is None or sale_price.amount < price.amount):
+        price = sale_price
+
+    if price is None:
+        raise InvalidItemError(SkipReason.MISSING_PRICE, "the price is empty or 0")
+    if not CURRENCY_CODE_PATTERN.fullmatch(price.currency):
+        raise InvalidItemError(
+            SkipReason.MISSING_CURRENCY, f"price {price_text!r} has no currency; pass --currency"
+        )
+    return price
+
+
+@lru_cache(maxsize=4096)
+def parse_price(text: str, default_currency: str) -> Price | None:
+    """Return None for an empty or zero price."""
+    if not text:
+        return None
+    match = PRICE_PATTERN.fullmatch(text)
+    if match is None:
+        raise InvalidItemError(SkipReason.INVALID_PRICE, f"price {text[:40]!r} is not an amount")
+
+    currency = _find_currency(f"{match['prefix']} {match['suffix']}") or default_currency.upper()
+    amount = _parse_amount(match["number"], currency)
+    if amount is None or amount >= MAX_PRICE_AMOUNT:
+        raise InvalidItemError(SkipReason.INVALID_PRICE, f"price {text!r} is not an amount")
+    amount = round(amount, 2)
+    return Price(amount, currency) if amount else None
+
+
+def _find_currency(text: str) -> str | None:
+    if code := CURRENCY_CODE_PATTERN.search(text.upper()):
+        return code[0]
+    return CURRENCIES_BY_SYMBOL.get(text.strip())
+
+
+def _parse_amount(number: str, currency: str) -> Decimal | None:
+    if match := THOUSANDS_OR_DECIMALS_PATTERN.fullmatch(number):
+        return _parse_three_digit_suffix(number, match["separator"], currency)
+    if match := NUMBER_PATTERN.fullmatch(number):
+        unused_separator = "," if match["group"] == "." else "."
+        return parse_number(re.sub(r"['’\s]", "", number), match["decimal"] or unused_separator)
+    return None
+
+
+def _parse_three_digit_suffix(number: str, separator: str, currency: str) -> Decimal:
+    """Decide from the currency whether "1,299" or "1.299" has thousands or decimals."""
+    if currency in THREE_DECIMAL_CURRENCIES:
+        if separator == ".":
+            return Decimal(number)
+    elif separator == "," or currency in ZERO_DECIMAL_CURRENCIES:
+        return Decimal(number.replace(separator, ""))
+    raise InvalidItemError(
+        SkipReason.INVALID_PRICE,
+        f"price {number!r} is ambiguous: {separator!r} can mark thousands or decimals; "
+        "write it in the form 1299.00",
+    )

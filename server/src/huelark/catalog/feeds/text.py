@@ -1,0 +1,31 @@
+"""Cleans the free text of a feed."""
+
+import html
+import re
+from functools import lru_cache
+
+from huelark.catalog.limits import MAX_TEXT_LENGTH
+
+# The semicolon is required: html.unescape alone turns "Mix&notch" into "Mix¬ch".
+HTML_ENTITY_PATTERN = re.compile(r"&(amp;)*#?\w{1,32};")
+# Includes NUL, which PostgreSQL rejects, and the zero-width space and the BOM.
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f\u200b\ufeff]")
+NEGATIVE_VALUES = frozenset(
+    {"0", "n", "no", "false", "deny", "draft", "archived"}
+    | {"outofstock", "soldout", "unavailable", "notavailable", "discontinued"}
+)
+
+
+def clean_text(text: str) -> str:
+    """Decode HTML entities, even doubly escaped ones, and collapse whitespace."""
+    decoded = HTML_ENTITY_PATTERN.sub(
+        lambda match: html.unescape(html.unescape(match[0])), text[: 4 * MAX_TEXT_LENGTH]
+    )
+    return " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", decoded).split())[:MAX_TEXT_LENGTH]
+
+
+@lru_cache(maxsize=64)
+def is_negative_value(value: str) -> bool:
+    """Report whether a stock or status cell says no. An empty cell does not."""
+    # Some feeds use schema.org URLs, such as https://schema.org/OutOfStock.
+    return re.sub(r"[\W_]", "", value.rpartition(".org/")[2]).lower() in NEGATIVE_VALUES
