@@ -1,11 +1,11 @@
-import {createJsonResponse} from '../testing/createFakeApi.js';
-import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 import {
   analysisReset,
   analysisRetried,
   analysisStarted,
   selectAnalysisJob,
 } from './slice.js';
+import {createJsonResponse} from '../testing/createFakeApi.js';
+import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 const PHOTO = {uri: 'file:///original.jpg'};
 

@@ -1,14 +1,14 @@
-import {selectHistoryEntries} from '../history/selectors.js';
-import {selectProfiles} from '../profiles/slice.js';
-import {createJsonResponse} from '../testing/createFakeApi.js';
-import {createAnalysisResult} from '../testing/factories.js';
-import {startTestStore} from '../testing/startTestStore.js';
 import {
   adjustmentRequested,
   analysisStarted,
   selectAnalysisJob,
 } from './slice.js';
 import {saveAnalysis, shopAnalysis} from './thunks.js';
+import {selectHistoryEntries} from '../history/selectors.js';
+import {selectProfiles} from '../profiles/slice.js';
+import {createJsonResponse} from '../testing/createFakeApi.js';
+import {createAnalysisResult} from '../testing/factories.js';
+import {startTestStore} from '../testing/startTestStore.js';
 
 async function startWithResult(overrides) {
   const app = await startTestStore();

@@ -10,7 +10,6 @@ import {
   takeLatest,
 } from 'redux-saga/effects';
 
-import {callApi} from '../api/effects.js';
 import {preparePhoto} from './preparePhoto.js';
 import {
   adjustmentFailed,
@@ -25,6 +24,7 @@ import {
   uploadProgressed,
 } from './slice.js';
 import {WARNINGS} from './warnings.js';
+import {callApi} from '../api/effects.js';
 
 export const ANALYSIS_TIMEOUT_MS = 30_000;
 

@@ -1,7 +1,7 @@
+import {selectAnalysisJob} from './slice.js';
 import {startSearch} from '../history/thunks.js';
 import {selectProfileById} from '../profiles/slice.js';
 import {normalizeLabel, saveProfile, shopProfile} from '../profiles/thunks.js';
-import {selectAnalysisJob} from './slice.js';
 
 const DEFAULT_LABELS = {self: 'Me', friend: 'Friend'};
 const RESULT_FIELDS = ['skinHex', 'hairHex', 'eyeHex', 'season', 'subSeason'];

@@ -1,7 +1,7 @@
 import createClient from 'openapi-fetch';
 
-import {stripHash} from '../color/hex.js';
 import {ApiError} from './ApiError.js';
+import {stripHash} from '../color/hex.js';
 
 export const PAGE_SIZE = 24;
 

@@ -1,7 +1,7 @@
 import {call, delay, getContext, race, take} from 'redux-saga/effects';
 
-import {networkConnected} from '../connectivity/slice.js';
 import {ApiError} from './ApiError.js';
+import {networkConnected} from '../connectivity/slice.js';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 const INITIAL_RETRY_DELAY_MS = 2_000;

@@ -1,11 +1,11 @@
 import {getContext, put, select} from 'redux-saga/effects';
 
-import {takeEveryEvent} from '../store/effects.js';
 import {
   networkConnected,
   networkDisconnected,
   selectIsOnline,
 } from './slice.js';
+import {takeEveryEvent} from '../store/effects.js';
 
 // The network service also reports changes, such as Wi-Fi to cellular, that keep the state.
 function* updateConnectivity(isOnline) {

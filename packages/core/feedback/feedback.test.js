@@ -1,11 +1,11 @@
-import {createJsonResponse} from '../testing/createFakeApi.js';
-import {createFakeNetwork} from '../testing/createFakeNetwork.js';
-import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 import {
   feedbackSubmitted,
   normalizeFeedback,
   selectFeedbackQueue,
 } from './slice.js';
+import {createJsonResponse} from '../testing/createFakeApi.js';
+import {createFakeNetwork} from '../testing/createFakeNetwork.js';
+import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 const listSentBodies = app =>
   app.api.getRequests('/feedback').map(request => request.body);

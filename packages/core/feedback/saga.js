@@ -1,9 +1,9 @@
 import {call, put, select} from 'redux-saga/effects';
 
+import {feedbackSent, selectFeedbackQueue} from './slice.js';
 import {callApi, waitForRetry} from '../api/effects.js';
 import {selectIsOnline} from '../connectivity/slice.js';
 import {waitForChange} from '../store/effects.js';
-import {feedbackSent, selectFeedbackQueue} from './slice.js';
 
 const selectCanSend = state =>
   selectIsOnline(state) && selectFeedbackQueue(state).length > 0;

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import {startTestStore} from '../testing/startTestStore.js';
 import {
   groupEntriesByDay,
   selectCurrentSearch,
@@ -14,6 +13,7 @@ import {
   searchStarted,
 } from './slice.js';
 import {openSharedColors, reopenSearch, startSearch} from './thunks.js';
+import {startTestStore} from '../testing/startTestStore.js';
 
 const selectFirstColors = state =>
   selectSearches(state).map(search => search.colors[0]);

@@ -1,9 +1,9 @@
 import {nanoid} from '@reduxjs/toolkit';
 
-import {createRandomColor} from '../color/random.js';
-import {selectFilters} from '../settings/selectors.js';
 import {selectCurrentSearch, selectSearches} from './selectors.js';
 import {historyCursorMoved, searchAppended, searchStarted} from './slice.js';
+import {createRandomColor} from '../color/random.js';
+import {selectFilters} from '../settings/selectors.js';
 
 function createSearch(state, {colors, kind, sourceProfileId}) {
   const distinctColors = [...new Set(colors)];

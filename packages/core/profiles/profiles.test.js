@@ -1,11 +1,11 @@
+import {profileDeleted, selectProfiles} from './slice.js';
+import {renameProfile, saveProfile, shopProfile} from './thunks.js';
 import {selectHistoryEntries} from '../history/selectors.js';
 import {startSearch} from '../history/thunks.js';
 import {selectDepartment} from '../settings/slice.js';
 import {chooseDepartment} from '../settings/thunks.js';
 import {createProfile} from '../testing/factories.js';
 import {startTestStore} from '../testing/startTestStore.js';
-import {profileDeleted, selectProfiles} from './slice.js';
-import {renameProfile, saveProfile, shopProfile} from './thunks.js';
 
 async function startWithProfiles(profileCount) {
   const app = await startTestStore();

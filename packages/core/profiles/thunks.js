@@ -1,6 +1,6 @@
+import {profileSaved, selectProfileById, selectProfiles} from './slice.js';
 import {startSearch} from '../history/thunks.js';
 import {departmentChanged, selectDepartment} from '../settings/slice.js';
-import {profileSaved, selectProfileById, selectProfiles} from './slice.js';
 
 export const MAX_PROFILE_COUNT = 50;
 export const MAX_LABEL_LENGTH = 40;

@@ -1,11 +1,11 @@
+import {SECTION_MAX_AGE_MS} from './saga.js';
+import {selectSearchErrorCode, selectSections} from './selectors.js';
+import {refreshRequested} from './slice.js';
 import {REQUEST_TIMEOUT_MS} from '../api/effects.js';
 import {historyStepped} from '../history/slice.js';
 import {startSearch} from '../history/thunks.js';
 import {createFakeApi, createJsonResponse} from '../testing/createFakeApi.js';
 import {advanceTime, startTestStore} from '../testing/startTestStore.js';
-import {SECTION_MAX_AGE_MS} from './saga.js';
-import {selectSearchErrorCode, selectSections} from './selectors.js';
-import {refreshRequested} from './slice.js';
 
 const searchBlue = () => startSearch({colors: ['#3366CC']});
 const searchGold = () => startSearch({colors: ['#CC9933']});

@@ -1,7 +1,3 @@
-import {startSearch} from '../history/thunks.js';
-import {createFakeApi} from '../testing/createFakeApi.js';
-import {createMemoryStorage} from '../testing/createMemoryStorage.js';
-import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 import {
   MAX_CACHED_PAGE_COUNT,
   readCachedPages,
@@ -9,6 +5,10 @@ import {
 } from './pageCache.js';
 import {selectIsOffline, selectSections} from './selectors.js';
 import {nextPageRequested} from './slice.js';
+import {startSearch} from '../history/thunks.js';
+import {createFakeApi} from '../testing/createFakeApi.js';
+import {createMemoryStorage} from '../testing/createMemoryStorage.js';
+import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 async function createStorageAfterSearch() {
   const app = await startTestStore();

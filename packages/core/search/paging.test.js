@@ -1,8 +1,8 @@
+import {selectSections} from './selectors.js';
+import {nextPageRequested, refreshRequested} from './slice.js';
 import {startSearch} from '../history/thunks.js';
 import {createFakeApi} from '../testing/createFakeApi.js';
 import {advanceTime, startTestStore} from '../testing/startTestStore.js';
-import {selectSections} from './selectors.js';
-import {nextPageRequested, refreshRequested} from './slice.js';
 
 const selectProductCounts = state =>
   selectSections(state).map(section => section.products.length);

@@ -11,9 +11,6 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 
-import {callApi, callApiUntilSuccess} from '../api/effects.js';
-import {networkConnected} from '../connectivity/slice.js';
-import {takeLatestValue} from '../store/effects.js';
 import {readCachedPages, writeCachedPages} from './pageCache.js';
 import {
   getSectionKey,
@@ -33,6 +30,9 @@ import {
   queryChanged,
   refreshRequested,
 } from './slice.js';
+import {callApi, callApiUntilSuccess} from '../api/effects.js';
+import {networkConnected} from '../connectivity/slice.js';
+import {takeLatestValue} from '../store/effects.js';
 
 /** How long a section is shown again without asking the server. */
 export const SECTION_MAX_AGE_MS = 5 * 60_000;

@@ -1,5 +1,5 @@
-import {selectCurrentSearch} from '../history/selectors.js';
 import {categoryChanged} from './slice.js';
+import {selectCurrentSearch} from '../history/selectors.js';
 
 /** Narrows the current search to one category slug, or to all with null. */
 export function chooseCategory(category) {

@@ -1,9 +1,9 @@
+import {filterOptionsRequested} from './filterOptionsSlice.js';
+import {chooseDepartment, toggleCategory, toggleRetailer} from './thunks.js';
 import {startSearch} from '../history/thunks.js';
 import {chooseCategory} from '../search/thunks.js';
 import {createJsonResponse, RETAILERS} from '../testing/createFakeApi.js';
 import {startTestStore} from '../testing/startTestStore.js';
-import {filterOptionsRequested} from './filterOptionsSlice.js';
-import {chooseDepartment, toggleCategory, toggleRetailer} from './thunks.js';
 
 async function startWithSearch() {
   const app = await startTestStore();

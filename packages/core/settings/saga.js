@@ -1,11 +1,11 @@
 import {call, put, takeLatest} from 'redux-saga/effects';
 
-import {callApiUntilSuccess} from '../api/effects.js';
 import {
   filterOptionsFailed,
   filterOptionsReceived,
   filterOptionsRequested,
 } from './filterOptionsSlice.js';
+import {callApiUntilSuccess} from '../api/effects.js';
 
 function* loadFilterOptions() {
   const options = yield call(callApiUntilSuccess, 'listFilterOptions', {}, () =>

@@ -1,6 +1,6 @@
-import {selectCurrentSearch} from '../history/selectors.js';
 import {selectCategoryToggles, selectRetailerToggles} from './selectors.js';
 import {departmentChanged, disabledSlugsChanged} from './slice.js';
+import {selectCurrentSearch} from '../history/selectors.js';
 
 function toggleOption(listName, selectToggles, slug) {
   return (dispatch, getState) => {

@@ -1,15 +1,15 @@
-import {startSearch} from '../history/thunks.js';
-import {selectProfiles} from '../profiles/slice.js';
-import {saveProfile} from '../profiles/thunks.js';
-import {createMemoryStorage} from '../testing/createMemoryStorage.js';
-import {createProfile} from '../testing/factories.js';
-import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 import {
   getStorageKey,
   STARTUP_TIMEOUT_MS,
   STORAGE_RETRY_DELAY_MS,
 } from './saga.js';
 import {selectHasStorageError, selectIsStoreReady} from './slice.js';
+import {startSearch} from '../history/thunks.js';
+import {selectProfiles} from '../profiles/slice.js';
+import {saveProfile} from '../profiles/thunks.js';
+import {createMemoryStorage} from '../testing/createMemoryStorage.js';
+import {createProfile} from '../testing/factories.js';
+import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 const PROFILES_KEY = getStorageKey('profiles');
 

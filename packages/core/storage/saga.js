@@ -10,8 +10,6 @@ import {
   select,
 } from 'redux-saga/effects';
 
-import {clearPageCache} from '../search/pageCache.js';
-import {reportError, takeEveryEvent, waitForChange} from '../store/effects.js';
 import {STORED_FORMATS} from './formats.js';
 import {deserializeState, serializeState} from './serialization.js';
 import {
@@ -21,6 +19,8 @@ import {
   storedStateChanged,
   storedStateLoaded,
 } from './slice.js';
+import {clearPageCache} from '../search/pageCache.js';
+import {reportError, takeEveryEvent, waitForChange} from '../store/effects.js';
 
 /** How long start-up waits for storage. A later read is merged into the running app. */
 export const STARTUP_TIMEOUT_MS = 3_000;

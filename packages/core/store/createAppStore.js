@@ -1,6 +1,7 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 
+import {runSagas} from './rootSaga.js';
 import {analysisSlice} from '../analysis/slice.js';
 import {createApiClient} from '../api/client.js';
 import {connectivitySlice} from '../connectivity/slice.js';
@@ -12,7 +13,6 @@ import {searchSlice} from '../search/slice.js';
 import {filterOptionsSlice} from '../settings/filterOptionsSlice.js';
 import {settingsSlice} from '../settings/slice.js';
 import {storageSlice} from '../storage/slice.js';
-import {runSagas} from './rootSaga.js';
 
 const rootReducer = combineSlices(
   analysisSlice,

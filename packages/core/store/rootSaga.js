@@ -1,5 +1,6 @@
 import {call, delay, fork} from 'redux-saga/effects';
 
+import {reportError, waitForChange} from './effects.js';
 import {watchAnalysis} from '../analysis/saga.js';
 import {watchConnectivity} from '../connectivity/saga.js';
 import {watchFeedbackQueue} from '../feedback/saga.js';
@@ -7,7 +8,6 @@ import {watchSearch} from '../search/saga.js';
 import {watchFilterOptions} from '../settings/saga.js';
 import {persistState} from '../storage/saga.js';
 import {selectIsStoreReady} from '../storage/slice.js';
-import {reportError, waitForChange} from './effects.js';
 
 const RESTART_DELAY_MS = 5_000;
 

@@ -1,7 +1,7 @@
-import {createAppStore} from '../store/createAppStore.js';
 import {createFakeApi} from './createFakeApi.js';
 import {createFakeNetwork} from './createFakeNetwork.js';
 import {createMemoryStorage} from './createMemoryStorage.js';
+import {createAppStore} from '../store/createAppStore.js';
 
 const stopFunctions = [];
 
