@@ -3,10 +3,10 @@ import os
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
 from huelark.config import Settings, get_settings
-from huelark.database import Base, create_session, get_engine, get_session
+from huelark.database import Base, create_session, get_engine, get_session, get_snapshot_factory
 from huelark.rate_limit import get_rate_limiter
 from tests.databases import create_temporary_database, migrate_database
 
@@ -100,5 +100,8 @@ def committing_client(app):
 def client(app, committing_client, session):
     """A client whose requests share the test's rolled-back `session`."""
     app.dependency_overrides[get_session] = lambda: session
+    app.dependency_overrides[get_snapshot_factory] = lambda: sessionmaker(
+        session.connection(), join_transaction_mode="create_savepoint"
+    )
     yield committing_client
     app.dependency_overrides.clear()

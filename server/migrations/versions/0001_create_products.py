@@ -36,17 +36,31 @@ def upgrade() -> None:
     )
     op.create_table(
         "color_groups",
-        sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
-        sa.Column("retailer_id", sa.Integer, nullable=False, index=True),
+        sa.Column("first_product_id", sa.BigInteger, primary_key=True, autoincrement=False),
+        sa.Column("retailer_id", sa.Integer, nullable=False),
+        sa.Column("product_count", sa.Integer, nullable=False),
+        sa.Column("color_hex", sa.Text, nullable=False),
         sa.Column("category", sa.String(32), nullable=False),
         sa.Column("department", sa.String(32)),
-        sa.Column("color_hex", sa.Text, nullable=False),
         sa.Column("din99o", Cube, nullable=False),
-        sa.Column("product_count", sa.Integer, nullable=False),
         sa.Column("product_ids", sa.ARRAY(sa.BigInteger), nullable=False),
         sa.ForeignKeyConstraint(["retailer_id"], ["retailers.id"], ondelete="CASCADE"),
+        sa.Index("ix_color_groups_retailer_id_category", "retailer_id", "category"),
+        sa.Index("ix_color_groups_category_department", "category", "department"),
+        sa.Index(
+            "ix_color_groups_din99o",
+            "din99o",
+            postgresql_using="gist",
+            postgresql_include=[
+                "first_product_id",
+                "retailer_id",
+                "product_count",
+                "color_hex",
+                "category",
+                "department",
+            ],
+        ),
     )
-    op.create_index("ix_color_groups_din99o", "color_groups", ["din99o"], postgresql_using="gist")
 
 
 def downgrade() -> None:

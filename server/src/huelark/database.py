@@ -8,11 +8,12 @@ from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
-from sqlalchemy.orm import DeclarativeBase, Session
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from huelark.config import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -43,7 +44,13 @@ def get_engine() -> Engine:
     return create_engine(
         get_settings().database_url,
         pool_pre_ping=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # A prepared statement switches to a generic plan, which ignores how selective a
+            # search's filters are.
+            "prepare_threshold": None,
+        },
     )
 
 
@@ -58,3 +65,22 @@ def get_session() -> Iterator[Session]:
 
 
 SessionDependency = Annotated[Session, Depends(get_session, scope="function")]
+
+
+@cache
+def create_snapshot_factory(engine: Engine) -> sessionmaker[Session]:
+    return sessionmaker(
+        engine.execution_options(isolation_level="REPEATABLE READ", postgresql_readonly=True)
+    )
+
+
+async def get_snapshot_factory() -> sessionmaker[Session]:
+    """Provide read-only sessions whose statements all see one state, even while a sync commits.
+
+    A route opens one in a `with` block, which returns the connection before the response is
+    serialized. Serializing needs a thread, and under load every thread awaits a connection.
+    """
+    return create_snapshot_factory(get_engine())
+
+
+SnapshotFactoryDependency = Annotated[sessionmaker[Session], Depends(get_snapshot_factory)]

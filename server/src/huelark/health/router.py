@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter, Response
 from sqlalchemy import select
 
-from huelark.database import SessionDependency
+from huelark.database import SnapshotFactoryDependency
 from huelark.errors import DatabaseUnavailableError, document_errors
 from huelark.schemas import ApiModel
 
@@ -15,8 +15,9 @@ class Health(ApiModel):
 
 
 @router.get("/health", responses=document_errors(DatabaseUnavailableError))
-def get_health(session: SessionDependency, response: Response) -> Health:
+def get_health(snapshots: SnapshotFactoryDependency, response: Response) -> Health:
     """Report whether the database is reachable."""
-    session.execute(select(1))
+    with snapshots() as session:
+        session.execute(select(1))
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")

@@ -6,12 +6,13 @@ from sqlalchemy.dialects.postgresql.base import ischema_names
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.types import UserDefinedType
 
+from huelark.color.conversion import FloatArray
 from huelark.database import Base
 from huelark.products.taxonomy import Category, Department
 
 
 class Cube(UserDefinedType[str]):
-    """A point of PostgreSQL's `cube` extension."""
+    """A point or box of PostgreSQL's `cube` extension."""
 
     cache_ok = True
 
@@ -21,6 +22,11 @@ class Cube(UserDefinedType[str]):
 
 # Lets Alembic reflect the column when it compares the database with the models.
 ischema_names["cube"] = Cube
+
+
+def format_cube(*corners: FloatArray) -> str:
+    """Format one corner as a `cube` point, or two as a box."""
+    return ",".join(str(tuple(corner.tolist())) for corner in corners)
 
 
 class Product(Base):
@@ -51,16 +57,32 @@ class ColorGroup(Base):
     """
 
     __tablename__ = "color_groups"
-    __table_args__ = (Index(None, "din99o", postgresql_using="gist"),)
-
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    retailer_id: Mapped[int] = mapped_column(
-        ForeignKey("retailers.id", ondelete="CASCADE"), index=True
+    __table_args__ = (
+        # Covers the candidate queries, which then read no table pages.
+        Index(
+            None,
+            "din99o",
+            postgresql_using="gist",
+            postgresql_include=[
+                "first_product_id",
+                "retailer_id",
+                "product_count",
+                "color_hex",
+                "category",
+                "department",
+            ],
+        ),
+        # A narrow filter is faster to read whole than to find among the nearest neighbors.
+        Index(None, "retailer_id", "category"),
+        Index(None, "category", "department"),
     )
+
+    first_product_id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
+    retailer_id: Mapped[int] = mapped_column(ForeignKey("retailers.id", ondelete="CASCADE"))
+    product_count: Mapped[int]
+    color_hex: Mapped[str]
     category: Mapped[Category]
     department: Mapped[Department | None]
-    color_hex: Mapped[str]
     din99o: Mapped[str] = mapped_column(Cube)
-    product_count: Mapped[int]
     product_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger))
-    """In ascending order."""
+    """In ascending order, and only as many as paging can reach."""

@@ -1,0 +1,68 @@
+"""The color search. Its results equal those of a CIEDE2000 scan of the whole catalog."""
+
+from itertools import chain
+
+from sqlalchemy.orm import Session
+
+from huelark.color.conversion import FloatArray, convert_hexes_to_lab
+from huelark.color.din99o import convert_lab_to_din99o
+from huelark.products import repository
+from huelark.products.bounds import compute_bounding_box
+from huelark.products.limits import MAX_PAGE_DEPTH
+from huelark.products.ranking import RankedProduct, estimate_cutoff, rank_products
+from huelark.products.repository import Filters
+from huelark.products.schemas import Product, ProductQuery, Section
+
+
+def search_products(session: Session, query: ProductQuery) -> list[Section]:
+    """Return a section per color. `session` must read one snapshot across its statements."""
+    target_labs = convert_hexes_to_lab(query.colors)
+    filters = resolve_filters(session, query)
+    page_end = query.offset + query.limit
+    # One product past the page tells whether a next page exists.
+    stop = page_end + 1
+
+    cutoffs = estimate_cutoffs(session, target_labs, stop, filters)
+    boxes = list(map(compute_bounding_box, target_labs, cutoffs))
+    candidates_by_color = repository.find_groups_in_boxes(session, boxes, filters)
+    rankings = [
+        rank_products(target_lab, candidates, cutoff, query.offset, stop)
+        for target_lab, candidates, cutoff in zip(
+            target_labs, candidates_by_color, cutoffs, strict=True
+        )
+    ]
+    pages = load_pages(session, [ranking[: query.limit] for ranking in rankings])
+
+    next_page = query.page + 1 if page_end < MAX_PAGE_DEPTH else None
+    return [
+        Section(
+            color_hex=color_hex,
+            products=products,
+            next_page=next_page if len(ranking) > query.limit else None,
+        )
+        for color_hex, ranking, products in zip(query.colors, rankings, pages, strict=True)
+    ]
+
+
+def resolve_filters(session: Session, query: ProductQuery) -> Filters:
+    # Ids are looked up first because the planner can estimate a filter's size only from values.
+    retailer_ids = (
+        repository.find_retailer_ids(session, query.retailers) if query.retailers else None
+    )
+    return Filters(retailer_ids, query.categories or None, query.department)
+
+
+def estimate_cutoffs(
+    session: Session, target_labs: FloatArray, product_count: int, filters: Filters
+) -> list[float]:
+    points = convert_lab_to_din99o(target_labs)
+    nearest_by_color = repository.find_nearest_groups(session, points, product_count, filters)
+    return [
+        estimate_cutoff(target_lab, nearest, product_count)
+        for target_lab, nearest in zip(target_labs, nearest_by_color, strict=True)
+    ]
+
+
+def load_pages(session: Session, pages: list[list[RankedProduct]]) -> list[list[Product]]:
+    rows = iter(repository.load_products(session, list(chain.from_iterable(pages))))
+    return [[Product(**next(rows), delta_e=ranked.delta_e) for ranked in page] for page in pages]
