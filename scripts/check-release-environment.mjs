@@ -2,7 +2,7 @@
 // Usage: node scripts/check-release-environment.mjs LINK_HOST
 import {loadProjectEnv} from '@expo/env';
 
-import {ROOT_DIRECTORY} from './native/paths.mjs';
+import {ROOT_DIRECTORY} from './native/repository.mjs';
 
 const LOOPBACK_HOSTNAME_PATTERN = /^(localhost|127\.[\d.]+|\[::1\])$/;
 

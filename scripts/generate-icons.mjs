@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import {resolveFromRoot} from './native/paths.mjs';
+import {resolveFromRoot} from './native/repository.mjs';
 
 const SOURCE_PATH = resolveFromRoot('assets/brand/icon.svg');
 const IOS_ASSETS = 'ios/Huelark/Images.xcassets';
