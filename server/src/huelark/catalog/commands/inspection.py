@@ -9,7 +9,7 @@ from typing import Annotated
 
 import typer
 
-from huelark.catalog.commands.output import exit_on_error
+from huelark.catalog.commands.output import exit_on_error, format_count
 from huelark.catalog.commands.parameters import (
     FORMAT_OPTION,
     CurrencyOption,
@@ -58,9 +58,9 @@ def check_feed(
     skipped_count = printer.skipped_counts.total()
     merged_count = printer.row_count - product_count - skipped_count
     lines = [
-        f"{printer.row_count} rows: {product_count} products, "
-        f"{merged_count} other sizes merged, {skipped_count} skipped",
-        *(f"  {reason}: {count}" for reason, count in sorted(printer.skipped_counts.items())),
+        f"{format_count(printer.row_count, 'row')}: {format_count(product_count, 'product')}, "
+        f"{merged_count:,} merged as other sizes, {skipped_count:,} skipped",
+        *(f"  {reason}: {count:,}" for reason, count in sorted(printer.skipped_counts.items())),
     ]
     if shared_image_count:
         lines.append(

@@ -64,11 +64,16 @@ def show_progress_bar() -> Iterator[ProgressListener]:
         yield update_bar
 
 
+def format_count(count: int, noun: str) -> str:
+    return f"{count:,} {noun}" if count == 1 else f"{count:,} {noun}s"
+
+
 def describe_progress(progress: JobProgress) -> str:
     if progress.status is JobStatus.SUCCEEDED:
         skipped_count = sum(progress.skipped_counts.values())
         return (
-            f"Succeeded: {progress.product_count:,} products from {progress.row_count:,} rows "
+            f"Succeeded: {format_count(progress.product_count, 'product')} "
+            f"from {format_count(progress.row_count, 'row')} "
             f"({progress.added_count:,} added, {progress.updated_count:,} updated, "
             f"{progress.removed_count:,} removed, {skipped_count:,} skipped)"
         )

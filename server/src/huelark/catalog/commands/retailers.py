@@ -4,7 +4,7 @@ from typing import Annotated
 import typer
 
 from huelark.catalog import repository
-from huelark.catalog.commands.output import describe_job, exit_on_error
+from huelark.catalog.commands.output import describe_job, exit_on_error, format_count
 from huelark.catalog.commands.parameters import (
     FORMAT_OPTION,
     NAME_OPTION,
@@ -93,7 +93,9 @@ def list_retailers() -> None:
             typer.echo("No retailers. Add one with `huelark retailers add`.")
         for retailer in retailers:
             product_count = repository.count_products(session, retailer.id)
-            typer.echo(f"{retailer.slug}: {retailer.name}, {product_count:,} products")
+            typer.echo(
+                f"{retailer.slug}: {retailer.name}, {format_count(product_count, 'product')}"
+            )
             typer.echo(
                 f"  {retailer.feed_format} {redact_url(retailer.feed_source or 'no source')}"
             )
@@ -113,7 +115,7 @@ def remove_retailer(slug: SlugArgument) -> None:
         product_count = repository.count_products(session, retailer.id)
         session.delete(retailer)
         session.commit()
-    typer.echo(f"Removed {slug} and its {product_count:,} products.")
+    typer.echo(f"Removed {slug} and its {format_count(product_count, 'product')}.")
 
 
 def _validate_retailer(retailer: Retailer) -> None:

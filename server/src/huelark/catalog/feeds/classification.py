@@ -7,6 +7,7 @@ from functools import lru_cache
 from typing import Generic, TypeVar
 
 from huelark.catalog.feeds import keywords
+from huelark.catalog.feeds.keywords import Audience
 from huelark.catalog.feeds.records import FeedItem
 from huelark.products.taxonomy import Category, Department
 
@@ -16,11 +17,18 @@ WORD_PATTERN = re.compile(r"[^\W_]+")
 PATH_SEPARATOR_PATTERN = re.compile(r">|~~| / ")
 # In "Dress with belt" and "Yarn for socks", the product is named before the preposition.
 TITLE_QUALIFIER_PATTERN = re.compile(r"\s(?:with|for|in|[-–|])\s|[,(]", re.IGNORECASE)
+LINK_PATH_PATTERN = re.compile(r"^(?:[a-z]*:?//[^/]*)?([^?#]*).*", re.DOTALL)
 MATERIAL_CATEGORIES = (Category.FABRIC, Category.YARN)
 # Their subcategories borrow the words of others: "Yarn > Sock", "Shoes > Dress".
 DOMINANT_CATEGORIES = (*MATERIAL_CATEGORIES, Category.SHOES)
 # "Baby yarn" and "Boy Brow" are not for a department.
 UNGENDERED_CATEGORIES = (*MATERIAL_CATEGORIES, Category.NAIL_POLISH, Category.MAKEUP, Category.HOME)
+GENDERS = frozenset({Audience.WOMEN, Audience.MEN, Audience.UNISEX})
+AGE_GROUPS = frozenset({Audience.KIDS, Audience.ADULTS})
+DEPARTMENTS_BY_GENDERS = {
+    frozenset({Audience.WOMEN}): Department.WOMEN,
+    frozenset({Audience.MEN}): Department.MEN,
+}
 
 
 class KeywordMatcher(Generic[LabelT]):
@@ -51,9 +59,7 @@ class KeywordMatcher(Generic[LabelT]):
 
 
 CATEGORY_MATCHER = KeywordMatcher(keywords.CATEGORY_KEYWORDS, keywords.NEUTRAL_CATEGORY_PHRASES)
-DEPARTMENT_MATCHER = KeywordMatcher(
-    keywords.DEPARTMENT_KEYWORDS, keywords.NEUTRAL_DEPARTMENT_PHRASES
-)
+AUDIENCE_MATCHER = KeywordMatcher(keywords.AUDIENCE_KEYWORDS, keywords.NEUTRAL_AUDIENCE_PHRASES)
 CATEGORIES_BY_GOOGLE_ID = {
     google_id: category
     for category, google_ids in keywords.GOOGLE_CATEGORY_IDS.items()
@@ -74,25 +80,28 @@ def classify_department(
     item: FeedItem, category: Category, default: Department | None
 ) -> Department | None:
     """Return None for an item that is unisex, or that has no department and no default."""
-    texts = [item.gender]
-    if category not in UNGENDERED_CATEGORIES:
-        texts += [*item.product_types, item.tags, item.title]
-    candidates = [departments for text in texts if (departments := _find_departments(text))]
+    stated = _find_audiences(f"{item.age_group} {item.gender}")
+    genders, age_groups = stated & GENDERS, stated & AGE_GROUPS
+    if category not in UNGENDERED_CATEGORIES and not (genders and age_groups):
+        described = _find_described_audiences(item)
+        genders = genders or described & GENDERS
+        age_groups = age_groups or described & AGE_GROUPS
 
-    age_group = item.age_group.lower()
-    if Department.KIDS in _find_departments(age_group):
+    if age_groups == {Audience.KIDS}:
         return Department.KIDS
-    if not age_group.startswith("adult"):
-        # A gender alone does not give the age: "female" with the type "Girls > Dresses".
-        for departments in candidates[: 2 if item.gender else 1]:
-            if departments == {Department.KIDS}:
-                return Department.KIDS
-    if "unisex" in item.gender.lower():
-        return None
-    for departments in candidates:
-        if adult_departments := departments - {Department.KIDS}:
-            return next(iter(adult_departments)) if len(adult_departments) == 1 else None
-    return None if "unisex" in f"{item.product_types} {item.tags} {item.title}".lower() else default
+    return DEPARTMENTS_BY_GENDERS.get(genders) if genders else default
+
+
+def _find_described_audiences(item: FeedItem) -> frozenset[Audience]:
+    """Return the audiences of the first text, or segment of a path, that names any."""
+    # Many stores name the department only in the link: /products/mens-oxford-shirt.
+    link_path = LINK_PATH_PATTERN.sub(r"\1", item.product_url)
+    texts = (*item.product_types, item.tags, item.title, link_path)
+    segments = (segment for text in texts for segment in text.split(">"))
+    audiences = next(filter(None, map(_find_audiences, segments)), frozenset())
+    # "Women's baby cable sweater" is for an adult.
+    is_adult = Audience.WOMEN in audiences or Audience.MEN in audiences
+    return audiences - {Audience.KIDS} if is_adult else audiences
 
 
 @lru_cache(maxsize=4096)
@@ -126,5 +135,5 @@ def _classify_title(title: str) -> Category | None:
 
 
 @lru_cache(maxsize=4096)
-def _find_departments(text: str) -> frozenset[Department]:
-    return frozenset(DEPARTMENT_MATCHER.find_labels(text))
+def _find_audiences(text: str) -> frozenset[Audience]:
+    return frozenset(AUDIENCE_MATCHER.find_labels(text))

@@ -3,7 +3,20 @@
 Entries are separated by commas. Each also matches with "s" or "es" appended.
 """
 
-from huelark.products.taxonomy import Category, Department
+from enum import Enum, auto
+
+from huelark.products.taxonomy import Category
+
+
+class Audience(Enum):
+    """A gender or an age group. Together they determine the department."""
+
+    WOMEN = auto()
+    MEN = auto()
+    UNISEX = auto()
+    KIDS = auto()
+    ADULTS = auto()
+
 
 CATEGORY_KEYWORDS = {
     Category.CLOTHING: """
@@ -61,16 +74,18 @@ GOOGLE_CATEGORY_IDS = {
     Category.HOME: "436 536 696 4171",
 }
 
-DEPARTMENT_KEYWORDS = {
-    Department.WOMEN: "women, woman, womenswear, female, ladies, maternity, femme, damen",
-    Department.MEN: "men, man, menswear, male, gents, homme, herren",
-    Department.KIDS: """
+AUDIENCE_KEYWORDS = {
+    Audience.UNISEX: "unisex",
+    Audience.ADULTS: "adult",
+    Audience.WOMEN: "women, woman, womenswear, female, ladies, maternity, femme, damen",
+    Audience.MEN: "men, man, menswear, male, gents, homme, herren",
+    Audience.KIDS: """
         kid, kidswear, child, children, childrenswear, boy, girl, baby, babies, toddler, infant,
         newborn, youth, enfant, kinder
     """,
 }
 
-NEUTRAL_DEPARTMENT_PHRASES = """
+NEUTRAL_AUDIENCE_PHRASES = """
     baby blue, baby pink, baby doll, baby tee, baby alpaca, baby rib, kid mohair, kid leather,
     boy short, baker boy, man made
 """
