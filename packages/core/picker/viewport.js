@@ -75,3 +75,15 @@ export function mapPixelToPoint(pixel, viewport, layout) {
     y: viewport.y + (pixel.y + 0.5) * pixelSize,
   };
 }
+
+/** Returns the movement of two fingers, as `transformViewport` takes it. */
+export function measurePinch(previousTouches, touches) {
+  'worklet';
+  const [from, to] = [previousTouches, touches].map(([first, second]) => ({
+    x: (first.x + second.x) / 2,
+    y: (first.y + second.y) / 2,
+    // Coincident touches would divide by zero.
+    span: Math.max(1, Math.hypot(first.x - second.x, first.y - second.y)),
+  }));
+  return {from, to, zoomFactor: to.span / from.span};
+}

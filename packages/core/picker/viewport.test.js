@@ -4,6 +4,7 @@ import {
   mapPixelToPoint,
   mapPointToPixel,
   MAX_ZOOM,
+  measurePinch,
   transformViewport,
 } from './viewport.js';
 
@@ -92,5 +93,26 @@ describe('mapPointToPixel', () => {
         },
       ),
     );
+  });
+});
+
+describe('measurePinch', () => {
+  const origin = {x: 0, y: 0};
+
+  it('returns the movement of the midpoint and the ratio of the spans', () => {
+    const pinch = measurePinch(
+      [origin, {x: 30, y: 40}],
+      [origin, {x: 60, y: 80}],
+    );
+
+    expect(pinch).toMatchObject({
+      from: {x: 15, y: 20},
+      to: {x: 30, y: 40},
+      zoomFactor: 2,
+    });
+  });
+
+  it('returns a finite zoom factor for coincident touches', () => {
+    expect(measurePinch([origin, origin], [origin, origin]).zoomFactor).toBe(1);
   });
 });

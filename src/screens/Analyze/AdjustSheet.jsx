@@ -1,0 +1,93 @@
+import {
+  adjustmentRequested,
+  selectAnalysisJob,
+} from '@huelark/core/analysis/slice';
+import {SWATCH_OPTIONS} from '@huelark/core/analysis/swatchOptions';
+import {formatSeason, SWATCHES} from '@huelark/core/analysis/text';
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
+import {useState} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import PaletteStrip from '../../components/PaletteStrip';
+import SegmentedControl from '../../components/SegmentedControl';
+import Sheet from '../../components/Sheet';
+import {colors, radii, spacing} from '../../theme/theme';
+import SeasonOptions from './SeasonOptions';
+import ShadeGrid from './ShadeGrid';
+
+const TABS = [
+  ...SWATCHES.map(({field, name}) => ({slug: field, name})),
+  {slug: 'season', name: 'Season'},
+];
+
+/** Corrects a swatch or chooses a season. The server recomputes `result` at each choice. */
+export default function AdjustSheet({ref, result}) {
+  const dispatch = useDispatch();
+  const {adjustmentStatus, adjustmentErrorCode} =
+    useSelector(selectAnalysisJob);
+  const [measuredResult] = useState(result);
+  const [field, setField] = useState('skinHex');
+  const isLoading = adjustmentStatus === 'loading';
+  const adjustField = value => dispatch(adjustmentRequested({[field]: value}));
+
+  return (
+    <Sheet ref={ref} title="Adjust">
+      <View style={styles.content}>
+        <View style={styles.summary}>
+          <View style={styles.seasonRow}>
+            <AppText aria-live="polite" variant="bodyStrong">
+              {formatSeason(result.subSeason)}
+            </AppText>
+            {isLoading && (
+              <ActivityIndicator aria-label="Updating" color={colors.accent} />
+            )}
+          </View>
+          <PaletteStrip colorHexes={result.palette} style={styles.strip} />
+          {adjustmentStatus === 'failed' && (
+            <AppText color={colors.error} role="alert" variant="footnote">
+              {getRequestErrorMessage(adjustmentErrorCode)}
+            </AppText>
+          )}
+        </View>
+        <SegmentedControl
+          label="What to adjust"
+          onSelect={setField}
+          options={TABS}
+          selectedSlug={field}
+        />
+        {field === 'season' ? (
+          <SeasonOptions
+            disabled={isLoading}
+            onSelect={adjustField}
+            selectedSlug={result.season}
+          />
+        ) : (
+          <ShadeGrid
+            disabled={isLoading}
+            onSelect={adjustField}
+            selectedHex={result[field]}
+            shades={[
+              {name: 'From photo', colorHex: measuredResult[field]},
+              ...SWATCH_OPTIONS[field],
+            ]}
+          />
+        )}
+        <Button
+          label="Done"
+          onPress={() => ref.current.close()}
+          variant="secondary"
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.md},
+  summary: {gap: spacing.xs},
+  seasonRow: {flexDirection: 'row', gap: spacing.xs},
+  strip: {borderRadius: radii.tile, height: 36},
+});

@@ -1,0 +1,47 @@
+import {describeAnalysisError} from '@huelark/core/analysis/text';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import Button from '../../components/Button';
+import ModalFooter from '../../components/ModalFooter';
+import StateMessage from '../../components/StateMessage';
+import {drawingColors} from '../../theme/theme';
+
+export default function AnalysisFailure({
+  errorCode,
+  isOnline,
+  onRetry,
+  onReset,
+}) {
+  const {message, canRetry} = describeAnalysisError(errorCode);
+
+  return (
+    <>
+      <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+        <StateMessage
+          colorHexes={drawingColors.muted}
+          icon={canRetry ? CloudOff : ScanFace}
+          message={message}
+          title={
+            canRetry ? 'The analysis didn’t finish' : 'That photo won’t work'
+          }
+        />
+      </ScrollView>
+      <ModalFooter>
+        {canRetry && (
+          <Button disabled={!isOnline} label="Retry" onPress={onRetry} />
+        )}
+        <Button
+          label="Try another photo"
+          onPress={onReset}
+          variant={canRetry ? 'secondary' : 'primary'}
+        />
+      </ModalFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+});

@@ -1,0 +1,67 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import ModalFooter from '../../components/ModalFooter';
+import {colors, radii, spacing} from '../../theme/theme';
+import PaletteRing from './PaletteRing';
+
+export default function AnalysisProgress({job, onCancel}) {
+  const isUploading = job.status === 'uploading';
+  const percent = Math.floor(job.uploadProgress * 100);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <PaletteRing isSpinning size={144}>
+          <Icon icon={ScanFace} size={44} />
+        </PaletteRing>
+        <AppText
+          aria-live="polite"
+          role="heading"
+          style={styles.title}
+          variant="heading">
+          {isUploading ? 'Sending the photo' : 'Reading the colors'}
+        </AppText>
+        <AppText color={colors.textSecondary} style={styles.message}>
+          {isUploading ? `${percent}% sent` : 'Skin, hair and eyes'}
+        </AppText>
+        <View
+          accessible
+          aria-label="Upload"
+          aria-valuemax={100}
+          aria-valuemin={0}
+          aria-valuenow={percent}
+          role="progressbar"
+          style={styles.track}>
+          <View style={[styles.bar, {width: `${percent}%`}]} />
+        </View>
+      </ScrollView>
+      <ModalFooter>
+        <Button label="Cancel" onPress={onCancel} variant="secondary" />
+      </ModalFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  title: {marginTop: spacing.xl, textAlign: 'center'},
+  message: {fontVariant: ['tabular-nums'], marginTop: spacing.xxs},
+  track: {
+    backgroundColor: colors.divider,
+    borderRadius: radii.full,
+    height: spacing.xxs,
+    marginTop: spacing.lg,
+    overflow: 'hidden',
+    width: 180,
+  },
+  bar: {backgroundColor: colors.accent, flex: 1},
+});

@@ -1,0 +1,75 @@
+import {selectCurrentSearch} from '@huelark/core/history/selectors';
+import {startSearch} from '@huelark/core/history/thunks';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import CameraView from '../../components/CameraView';
+import ModalHeader from '../../components/ModalHeader';
+import SegmentedControl from '../../components/SegmentedControl';
+import usePhotoSource from '../../components/usePhotoSource';
+import useShowResults from '../../navigation/useShowResults';
+import {colors, spacing} from '../../theme/theme';
+import ColorFooter from './ColorFooter';
+import PhotoTab from './PhotoTab';
+import usePickedColor from './usePickedColor';
+import useSampledPhoto from './useSampledPhoto';
+import WheelTab from './WheelTab';
+
+const DEFAULT_HEX = '#3366CC';
+const TABS = [
+  {slug: 'wheel', name: 'Wheel'},
+  {slug: 'photo', name: 'Photo'},
+];
+
+export default function PickColorScreen() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showResults = useShowResults();
+  const currentSearch = useSelector(selectCurrentSearch);
+  const [tabSlug, setTabSlug] = useState('wheel');
+  const pickedColor = usePickedColor(currentSearch?.colors[0] ?? DEFAULT_HEX);
+  const sampledPhoto = useSampledPhoto(pickedColor.changeHexText);
+  const photoSource = usePhotoSource(sampledPhoto.openPhoto);
+
+  function shopColor() {
+    Keyboard.dismiss();
+    dispatch(startSearch({colors: [pickedColor.colorHex]}));
+    showResults();
+  }
+
+  if (photoSource.isCameraOpen) {
+    return (
+      <CameraView
+        {...photoSource.cameraProps}
+        hint="Daylight shows the truest color"
+        initialFacing="back"
+      />
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ModalHeader onClose={() => navigation.goBack()} title="Pick Color" />
+      <SegmentedControl
+        label="Color source"
+        onSelect={setTabSlug}
+        options={TABS}
+        selectedSlug={tabSlug}
+        style={styles.tabs}
+      />
+      {tabSlug === 'wheel' ? (
+        <WheelTab pickedColor={pickedColor} />
+      ) : (
+        <PhotoTab photoSource={photoSource} sampledPhoto={sampledPhoto} />
+      )}
+      <ColorFooter onShop={shopColor} pickedColor={pickedColor} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {backgroundColor: colors.surface, flex: 1},
+  tabs: {marginHorizontal: spacing.md, marginTop: spacing.sm},
+});

@@ -1,0 +1,45 @@
+import {sampleColor} from '@huelark/core/picker/sampling';
+import {useState} from 'react';
+
+import {useServices} from '../../services/ServicesContext';
+import decodePhoto from './decodePhoto';
+
+/**
+ * Holds the open photo and its latest `sample`, `{pixel, colorHex}`, and passes
+ * each sampled color to `onSample`. A new photo is sampled at its center.
+ */
+export default function useSampledPhoto(onSample) {
+  const services = useServices();
+  const [isLoading, setIsLoading] = useState(false);
+  const [photo, setPhoto] = useState(null);
+  const [sample, setSample] = useState(null);
+
+  function sampleBitmap(bitmap, pixel) {
+    const colorHex = sampleColor(bitmap, pixel);
+    setSample({pixel, colorHex});
+    onSample(colorHex);
+  }
+
+  async function openPhoto(file) {
+    setIsLoading(true);
+    try {
+      const decodedPhoto = await decodePhoto(services, file);
+      const {bitmap} = decodedPhoto;
+      setPhoto(decodedPhoto);
+      sampleBitmap(bitmap, {
+        x: Math.floor(bitmap.width / 2),
+        y: Math.floor(bitmap.height / 2),
+      });
+    } finally {
+      setIsLoading(false);
+    }
+  }
+
+  return {
+    isLoading,
+    photo,
+    sample,
+    openPhoto,
+    samplePixel: pixel => sampleBitmap(photo.bitmap, pixel),
+  };
+}

@@ -1,0 +1,94 @@
+import {formatSeason} from '@huelark/core/analysis/text';
+import {formatDate} from '@huelark/core/format/date';
+import Pencil from 'lucide-react-native/icons/pencil';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import PaletteStrip from '../../components/PaletteStrip';
+import Touchable from '../../components/Touchable';
+import {colors, radii, sizes, spacing} from '../../theme/theme';
+import DeleteBackdrop from './DeleteBackdrop';
+import RenameField from './RenameField';
+
+const DELETE_DISTANCE = 110;
+const ACCESSIBILITY_ACTIONS = [{name: 'delete', label: 'Delete'}];
+
+function renderDeleteBackdrop() {
+  return <DeleteBackdrop />;
+}
+
+export default function ProfileCard({profile, onShop, onRename, onDelete}) {
+  const [isRenaming, setIsRenaming] = useState(false);
+  const season = formatSeason(profile.subSeason ?? profile.season);
+  const details = `${season} · ${formatDate(profile.createdAt)}`;
+  const strip = (
+    <PaletteStrip colorHexes={profile.palette} style={styles.strip} />
+  );
+
+  function finishRenaming(text) {
+    setIsRenaming(false);
+    onRename(text);
+  }
+
+  return (
+    <Swipeable
+      childrenContainerStyle={styles.card}
+      containerStyle={styles.container}
+      enabled={!isRenaming}
+      onSwipeableOpen={onDelete}
+      overshootRight={false}
+      renderRightActions={renderDeleteBackdrop}
+      rightThreshold={DELETE_DISTANCE}>
+      {isRenaming ? (
+        <>
+          {strip}
+          <RenameField initialText={profile.label} onFinish={finishRenaming} />
+        </>
+      ) : (
+        <>
+          <Touchable
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            accessibilityHint="Shops these colors"
+            aria-label={`${profile.label}, ${details}`}
+            onAccessibilityAction={onDelete}
+            onPress={onShop}>
+            {strip}
+            <View style={styles.text}>
+              <AppText numberOfLines={2} variant="price">
+                {profile.label}
+              </AppText>
+              <AppText variant="footnote">{details}</AppText>
+            </View>
+          </Touchable>
+          <IconButton
+            color={colors.textSecondary}
+            icon={Pencil}
+            label={`Rename ${profile.label}`}
+            onPress={() => setIsRenaming(true)}
+            style={styles.renameButton}
+          />
+        </>
+      )}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {borderRadius: radii.control, marginTop: spacing.sm},
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.divider,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  strip: {height: 72},
+  text: {
+    padding: spacing.sm,
+    paddingRight: sizes.touchTarget + spacing.xs,
+  },
+  renameButton: {bottom: 10, position: 'absolute', right: spacing.xxs},
+});

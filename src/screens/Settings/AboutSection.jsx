@@ -1,0 +1,62 @@
+import {PRIVACY_NOTES} from '@huelark/core/settings/privacyNote';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import {View} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import useShowToast from '../../components/useShowToast';
+import {useConfig} from '../../services/ConfigContext';
+import {useServices} from '../../services/ServicesContext';
+import {colors} from '../../theme/theme';
+import {listStyles} from './listStyles';
+import Section from './Section';
+
+const CRASH_REPORT_NOTE =
+  'Crash reports go to Firebase Crashlytics, without photos, colors or feedback.';
+
+export default function AboutSection() {
+  const {links} = useServices();
+  const {version, webUrl} = useConfig();
+  const showToast = useShowToast();
+
+  function openWebVersion() {
+    links
+      .openInBrowser(webUrl)
+      .catch(() => showToast('We couldn’t open your browser.'));
+  }
+
+  return (
+    <>
+      <Section title="Privacy">
+        {[...PRIVACY_NOTES, CRASH_REPORT_NOTE].map(note => (
+          <AppText color={colors.textSecondary} key={note}>
+            {note}
+          </AppText>
+        ))}
+      </Section>
+      <Section title="About">
+        <View style={listStyles.list}>
+          <Touchable
+            onPress={openWebVersion}
+            role="link"
+            style={listStyles.row}>
+            <AppText
+              color={colors.accent}
+              style={listStyles.label}
+              variant="bodyMedium">
+              Open web version
+            </AppText>
+            <Icon color={colors.accent} icon={ExternalLink} size={20} />
+          </Touchable>
+          <View accessible style={[listStyles.row, listStyles.divider]}>
+            <AppText style={listStyles.label} variant="bodyMedium">
+              Version
+            </AppText>
+            <AppText color={colors.textSecondary}>{version}</AppText>
+          </View>
+        </View>
+      </Section>
+    </>
+  );
+}

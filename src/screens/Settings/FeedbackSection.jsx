@@ -1,0 +1,99 @@
+import {
+  feedbackSubmitted,
+  MAX_FEEDBACK_LENGTH,
+  normalizeFeedback,
+  selectFeedbackQueue,
+} from '@huelark/core/feedback/slice';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import {useState} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import TextField from '../../components/TextField';
+import {colors, spacing} from '../../theme/theme';
+import Section from './Section';
+
+function describeQueue(queuedCount, isOnline) {
+  if (queuedCount === 0) {
+    return 'Sent. Thank you!';
+  }
+  const count = queuedCount === 1 ? '1 message' : `${queuedCount} messages`;
+  return isOnline
+    ? `Sending ${count}. We’ll keep trying until it arrives.`
+    : `${count} saved, to send when you’re back online.`;
+}
+
+export default function FeedbackSection({isOnline}) {
+  const dispatch = useDispatch();
+  const queuedCount = useSelector(selectFeedbackQueue).length;
+  const [text, setText] = useState('');
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isQueued = queuedCount > 0;
+
+  function changeText(nextText) {
+    setText(nextText);
+    setHasSubmitted(false);
+  }
+
+  function submitFeedback() {
+    Keyboard.dismiss();
+    dispatch(feedbackSubmitted(text));
+    setText('');
+    setHasSubmitted(true);
+  }
+
+  return (
+    <Section
+      description="Missing a store? Found a color that’s off? Tell us."
+      title="Feedback">
+      <TextField
+        label="Your feedback"
+        maxLength={MAX_FEEDBACK_LENGTH}
+        multiline
+        onChangeText={changeText}
+        placeholder="What could be better?"
+        style={styles.field}
+        value={text}
+      />
+      <View style={styles.statusRow}>
+        <View aria-live="polite" style={styles.status}>
+          {(isQueued || hasSubmitted) && (
+            <>
+              <Icon
+                color={colors.accent}
+                icon={isQueued ? Clock : CircleCheck}
+                size={16}
+              />
+              <AppText
+                color={colors.accent}
+                style={styles.statusText}
+                variant="caption">
+                {describeQueue(queuedCount, isOnline)}
+              </AppText>
+            </>
+          )}
+        </View>
+        <AppText style={styles.counter} variant="caption">
+          {`${text.length.toLocaleString()} / ${MAX_FEEDBACK_LENGTH.toLocaleString()}`}
+        </AppText>
+      </View>
+      <Button
+        disabled={normalizeFeedback(text) === ''}
+        label="Send feedback"
+        onPress={submitFeedback}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {height: 112, paddingTop: spacing.sm, textAlignVertical: 'top'},
+  statusRow: {flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.xxs},
+  status: {flex: 1, flexDirection: 'row', gap: spacing.xxs},
+  statusText: {flex: 1},
+  counter: {fontVariant: ['tabular-nums']},
+});
