@@ -4,12 +4,12 @@ import {useRef, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useServices} from '../services/ServicesContext';
-import {colors, radii, sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 import useAndroidBack from './useAndroidBack';
+import {useServices} from '../services/ServicesContext';
+import {colors, radii, sizes, spacing} from '../theme/theme';
 
 const SHUTTER_SIZE = 72;
 

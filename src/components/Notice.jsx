@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import TextButton from './TextButton';
+import {colors, radii, spacing} from '../theme/theme';
 
 /** A problem that leaves the rest of the screen usable, with an optional action. */
 export default function Notice({icon, title, message, actionLabel, onAction}) {

@@ -1,8 +1,8 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 
-import {useServices} from '../services/ServicesContext';
 import Notice from './Notice';
+import {useServices} from '../services/ServicesContext';
 
 const NOTICES = {
   camera_denied: {

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, sizes} from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import {colors, radii, sizes} from '../theme/theme';
 
 const TRACK_PADDING = 3;
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import {convertHexToHsv, convertHsvToHex, formatRgbAsHex} from './hsv.js';
 
 describe('convertHsvToHex', () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import {FINGER_CLEARANCE, getLoupeCenter, LOUPE_RADIUS} from './loupe.js';
 
 // The photo view of a 320 pt wide phone.

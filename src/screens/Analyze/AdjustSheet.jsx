@@ -9,14 +9,14 @@ import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import PaletteStrip from '../../components/PaletteStrip';
-import SegmentedControl from '../../components/SegmentedControl';
-import Sheet from '../../components/Sheet';
-import {colors, radii, spacing} from '../../theme/theme';
 import SeasonOptions from './SeasonOptions';
 import ShadeGrid from './ShadeGrid';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ColorStrip from '../../components/ColorStrip';
+import SegmentedControl from '../../components/SegmentedControl';
+import Sheet from '../../components/Sheet';
+import {colors, spacing} from '../../theme/theme';
 
 const TABS = [
   ...SWATCHES.map(({field, name}) => ({slug: field, name})),
@@ -45,7 +45,7 @@ export default function AdjustSheet({ref, result}) {
               <ActivityIndicator aria-label="Updating" color={colors.accent} />
             )}
           </View>
-          <PaletteStrip colorHexes={result.palette} style={styles.strip} />
+          <ColorStrip colorHexes={result.palette} style={styles.strip} />
           {adjustmentStatus === 'failed' && (
             <AppText color={colors.error} role="alert" variant="footnote">
               {getRequestErrorMessage(adjustmentErrorCode)}
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   content: {gap: spacing.md},
   summary: {gap: spacing.xs},
   seasonRow: {flexDirection: 'row', gap: spacing.xs},
-  strip: {borderRadius: radii.tile, height: 36},
+  strip: {height: 36},
 });

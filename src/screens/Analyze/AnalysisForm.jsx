@@ -12,6 +12,8 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSelector} from 'react-redux';
 
+import AnalysisIntro from './AnalysisIntro';
+import LightingTips from './LightingTips';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
@@ -21,8 +23,6 @@ import PhotoSourceNotice from '../../components/PhotoSourceNotice';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
 import {colors, spacing} from '../../theme/theme';
-import AnalysisIntro from './AnalysisIntro';
-import LightingTips from './LightingTips';
 
 const CAMERA_LABELS = {self: 'Take selfie', friend: 'Take photo'};
 const NAME_PLACEHOLDERS = {self: 'Me', friend: 'Friend'};

@@ -1,10 +1,10 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import {StyleSheet, View} from 'react-native';
 
+import PaletteRing from './PaletteRing';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {colors, radii, spacing} from '../../theme/theme';
-import PaletteRing from './PaletteRing';
 
 const TITLES = {self: 'Find your colors', friend: 'Find their colors'};
 

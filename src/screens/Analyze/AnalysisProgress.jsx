@@ -1,12 +1,12 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import PaletteRing from './PaletteRing';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import ModalFooter from '../../components/ModalFooter';
 import {colors, radii, spacing} from '../../theme/theme';
-import PaletteRing from './PaletteRing';
 
 export default function AnalysisProgress({job, onCancel}) {
   const isUploading = job.status === 'uploading';

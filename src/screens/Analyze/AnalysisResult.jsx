@@ -12,6 +12,9 @@ import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import AdjustSheet from './AdjustSheet';
+import SeasonCard from './SeasonCard';
+import ShadeGrid from './ShadeGrid';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ModalFooter from '../../components/ModalFooter';
@@ -19,9 +22,6 @@ import Notice from '../../components/Notice';
 import useShowToast from '../../components/useShowToast';
 import useShowResults from '../../navigation/useShowResults';
 import {spacing} from '../../theme/theme';
-import AdjustSheet from './AdjustSheet';
-import SeasonCard from './SeasonCard';
-import ShadeGrid from './ShadeGrid';
 
 const POSSESSIVES = {self: 'Your', friend: 'Their'};
 

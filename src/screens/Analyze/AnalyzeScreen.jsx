@@ -11,17 +11,17 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import AnalysisFailure from './AnalysisFailure';
+import AnalysisForm from './AnalysisForm';
+import AnalysisProgress from './AnalysisProgress';
+import AnalysisResult from './AnalysisResult';
+import FaceGuide from './FaceGuide';
 import CameraView from '../../components/CameraView';
 import IconButton from '../../components/IconButton';
 import ModalHeader from '../../components/ModalHeader';
 import OfflineBanner from '../../components/OfflineBanner';
 import usePhotoSource from '../../components/usePhotoSource';
 import {colors} from '../../theme/theme';
-import AnalysisFailure from './AnalysisFailure';
-import AnalysisForm from './AnalysisForm';
-import AnalysisProgress from './AnalysisProgress';
-import AnalysisResult from './AnalysisResult';
-import FaceGuide from './FaceGuide';
 
 const RESULT_TITLES = {self: 'Your colors', friend: 'Their colors'};
 

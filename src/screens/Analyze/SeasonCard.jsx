@@ -6,11 +6,11 @@ import {
 import {getColorName} from '@huelark/core/color/names';
 import {StyleSheet, View} from 'react-native';
 
+import PaletteRing from './PaletteRing';
 import AppText from '../../components/AppText';
 import Swatch from '../../components/Swatch';
 import TextButton from '../../components/TextButton';
 import {colors, radii, spacing} from '../../theme/theme';
-import PaletteRing from './PaletteRing';
 
 export default function SeasonCard({caption, result, onAdjust}) {
   return (

@@ -19,9 +19,9 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import WheelThumb from './WheelThumb';
 import {useServices} from '../../services/ServicesContext';
 import {colors, radii} from '../../theme/theme';
-import WheelThumb from './WheelThumb';
 
 const WHITE = '#FFFFFF';
 const SHADE_GRADIENT = ['#00000000', '#000000'];

@@ -12,10 +12,10 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 
-import IconButton from '../../components/IconButton';
-import {colors, radii, spacing} from '../../theme/theme';
 import Loupe from './Loupe';
 import usePhotoGestures from './usePhotoGestures';
+import IconButton from '../../components/IconButton';
+import {colors, radii, spacing} from '../../theme/theme';
 
 const ZOOM_STEP = 2;
 

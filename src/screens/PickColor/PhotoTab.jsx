@@ -1,13 +1,13 @@
 import Pipette from 'lucide-react-native/icons/pipette';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 
+import PhotoSampler from './PhotoSampler';
 import AppText from '../../components/AppText';
 import PhotoSourceNotice from '../../components/PhotoSourceNotice';
 import StateMessage from '../../components/StateMessage';
 import TextButton from '../../components/TextButton';
 import useLayoutSize from '../../components/useLayoutSize';
 import {colors, radii, spacing} from '../../theme/theme';
-import PhotoSampler from './PhotoSampler';
 
 export default function PhotoTab({photoSource, sampledPhoto}) {
   const {errorCode, choosePhoto, openCamera} = photoSource;

@@ -5,17 +5,17 @@ import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import ColorFooter from './ColorFooter';
+import PhotoTab from './PhotoTab';
+import usePickedColor from './usePickedColor';
+import useSampledPhoto from './useSampledPhoto';
+import WheelTab from './WheelTab';
 import CameraView from '../../components/CameraView';
 import ModalHeader from '../../components/ModalHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import usePhotoSource from '../../components/usePhotoSource';
 import useShowResults from '../../navigation/useShowResults';
 import {colors, spacing} from '../../theme/theme';
-import ColorFooter from './ColorFooter';
-import PhotoTab from './PhotoTab';
-import usePickedColor from './usePickedColor';
-import useSampledPhoto from './useSampledPhoto';
-import WheelTab from './WheelTab';
 
 const DEFAULT_HEX = '#3366CC';
 const TABS = [

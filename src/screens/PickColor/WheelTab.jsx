@@ -1,10 +1,10 @@
 import {convertHsvToHex} from '@huelark/core/picker/hsv';
 import {StyleSheet, View} from 'react-native';
 
-import useLayoutSize from '../../components/useLayoutSize';
-import {spacing} from '../../theme/theme';
 import ColorSlider from './ColorSlider';
 import ColorWheel from './ColorWheel';
+import useLayoutSize from '../../components/useLayoutSize';
+import {spacing} from '../../theme/theme';
 
 const MAX_WHEEL_SIZE = 380;
 const HUE_STEP = 10;

@@ -1,8 +1,8 @@
 import {sampleColor} from '@huelark/core/picker/sampling';
 import {useState} from 'react';
 
-import {useServices} from '../../services/ServicesContext';
 import decodePhoto from './decodePhoto';
+import {useServices} from '../../services/ServicesContext';
 
 /**
  * Holds the open photo and its latest `sample`, `{pixel, colorHex}`, and passes

@@ -5,13 +5,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import PaletteStrip from '../../components/PaletteStrip';
-import Touchable from '../../components/Touchable';
-import {colors, radii, sizes, spacing} from '../../theme/theme';
 import DeleteBackdrop from './DeleteBackdrop';
 import RenameField from './RenameField';
+import AppText from '../../components/AppText';
+import ColorStrip from '../../components/ColorStrip';
+import IconButton from '../../components/IconButton';
+import Touchable from '../../components/Touchable';
+import {colors, radii, sizes, spacing} from '../../theme/theme';
 
 const DELETE_DISTANCE = 110;
 const ACCESSIBILITY_ACTIONS = [{name: 'delete', label: 'Delete'}];
@@ -25,7 +25,7 @@ export default function ProfileCard({profile, onShop, onRename, onDelete}) {
   const season = formatSeason(profile.subSeason ?? profile.season);
   const details = `${season} · ${formatDate(profile.createdAt)}`;
   const strip = (
-    <PaletteStrip colorHexes={profile.palette} style={styles.strip} />
+    <ColorStrip colorHexes={profile.palette} style={styles.strip} />
   );
 
   function finishRenaming(text) {
@@ -77,15 +77,14 @@ export default function ProfileCard({profile, onShop, onRename, onDelete}) {
 }
 
 const styles = StyleSheet.create({
-  container: {borderRadius: radii.control, marginTop: spacing.sm},
+  container: {borderRadius: radii.sheet, marginTop: spacing.sm},
   card: {
     backgroundColor: colors.surface,
     borderColor: colors.divider,
-    borderRadius: radii.control,
+    borderRadius: radii.sheet,
     borderWidth: 1,
-    overflow: 'hidden',
   },
-  strip: {height: 72},
+  strip: {height: 72, marginHorizontal: spacing.xs, marginTop: spacing.xs},
   text: {
     padding: spacing.sm,
     paddingRight: sizes.touchTarget + spacing.xs,

@@ -13,6 +13,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useDispatch, useSelector} from 'react-redux';
 
+import ProfileCard from './ProfileCard';
 import AppText from '../../components/AppText';
 import ScreenTitle from '../../components/ScreenTitle';
 import StateMessage from '../../components/StateMessage';
@@ -21,7 +22,6 @@ import TextButton from '../../components/TextButton';
 import useShowToast from '../../components/useShowToast';
 import useShowResults from '../../navigation/useShowResults';
 import {colors, spacing} from '../../theme/theme';
-import ProfileCard from './ProfileCard';
 
 function renderScrollView(props) {
   return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xl} />;

@@ -2,6 +2,8 @@ import {PRIVACY_NOTES} from '@huelark/core/settings/privacyNote';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {View} from 'react-native';
 
+import {listStyles} from './listStyles';
+import Section from './Section';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -9,8 +11,6 @@ import useShowToast from '../../components/useShowToast';
 import {useConfig} from '../../services/ConfigContext';
 import {useServices} from '../../services/ServicesContext';
 import {colors} from '../../theme/theme';
-import {listStyles} from './listStyles';
-import Section from './Section';
 
 const CRASH_REPORT_NOTE =
   'Crash reports go to Firebase Crashlytics, without photos, colors or feedback.';

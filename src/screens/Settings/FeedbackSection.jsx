@@ -10,12 +10,12 @@ import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import Section from './Section';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
 import {colors, spacing} from '../../theme/theme';
-import Section from './Section';
 
 function describeQueue(queuedCount, isOnline) {
   if (queuedCount === 0) {

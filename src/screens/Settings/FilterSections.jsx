@@ -12,12 +12,12 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useDispatch, useSelector} from 'react-redux';
 
-import Notice from '../../components/Notice';
-import useShowToast from '../../components/useShowToast';
 import CategoryChips from './CategoryChips';
 import RetailerList from './RetailerList';
 import RetailerListSkeleton from './RetailerListSkeleton';
 import Section from './Section';
+import Notice from '../../components/Notice';
+import useShowToast from '../../components/useShowToast';
 
 function describeToggles(toggles) {
   const enabledCount = toggles.filter(toggle => toggle.isEnabled).length;

@@ -1,8 +1,8 @@
 import {Switch, View} from 'react-native';
 
+import {listStyles} from './listStyles';
 import AppText from '../../components/AppText';
 import {colors} from '../../theme/theme';
-import {listStyles} from './listStyles';
 
 const TRACK_COLORS = {false: colors.controlBorder, true: colors.accent};
 

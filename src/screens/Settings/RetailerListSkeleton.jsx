@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {listStyles} from './listStyles';
 import Skeleton from '../../components/Skeleton';
 import SkeletonBlock from '../../components/SkeletonBlock';
 import {radii} from '../../theme/theme';
-import {listStyles} from './listStyles';
 
 const NAME_WIDTHS = [132, 96, 148, 112, 124];
 

@@ -5,13 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useSelector} from 'react-redux';
 
+import AboutSection from './AboutSection';
+import FeedbackSection from './FeedbackSection';
+import FilterSections from './FilterSections';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenTitle from '../../components/ScreenTitle';
 import TabHeader from '../../components/TabHeader';
 import {colors, sizes, spacing} from '../../theme/theme';
-import AboutSection from './AboutSection';
-import FeedbackSection from './FeedbackSection';
-import FilterSections from './FilterSections';
 
 // Keeps the rest of the feedback field, its counter and its button above the keyboard.
 const KEYBOARD_CLEARANCE = 4 * sizes.button;
