@@ -12,7 +12,16 @@ from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 ALLOWED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "GIF")
 
 # Pillow's plugins have no common exception type for corrupt data.
-_DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
+_DECODER_ERRORS = (
+    EOFError,
+    LookupError,
+    OSError,
+    RuntimeError,
+    SyntaxError,
+    TypeError,
+    ValueError,
+    struct.error,
+)
 
 
 class InvalidImageError(ValueError):
@@ -40,7 +49,7 @@ def decode_image(data: bytes, *, max_side: int, max_pixel_count: int) -> Image.I
     except _DECODER_ERRORS as error:
         raise InvalidImageError(f"image data is corrupt or truncated: {error}") from error
     # Corrupt EXIF data does not invalidate the pixels.
-    with suppress(*_DECODER_ERRORS, TypeError):
+    with suppress(*_DECODER_ERRORS):
         ImageOps.exif_transpose(image, in_place=True)
     return _convert_to_srgb(image, icc_profile)
 

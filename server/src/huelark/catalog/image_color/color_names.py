@@ -17,6 +17,8 @@ MAX_NAME_DISTANCE = 13.0
 
 # Lightness counts half because it varies with exposure and shading.
 _AXIS_WEIGHTS = np.array([0.5, 1.0, 1.0])
+# A broad term has more references, so this lets "navy" win over "blue" where both fit.
+_DISTANCE_PER_REFERENCE = 0.25
 _LIGHT_MODIFIERS = frozenset({"light", "lt", "pale", "pastel", "baby"})
 _DARK_MODIFIERS = frozenset({"dark", "dk", "deep"})
 _SECONDARY_COLOR_SEPARATOR = re.compile(r"[/,&+|]| (?:and|with) ")
@@ -48,7 +50,8 @@ def compute_name_distances(color_name: str, colors: FloatArray) -> FloatArray | 
     for term in terms:
         references = convert_lab_to_din99o(_apply_modifiers(_load_color_terms()[term], words))
         offsets = (coordinates - references) * _AXIS_WEIGHTS
-        term_distances.append(np.linalg.norm(offsets, axis=-1).min(axis=1))
+        nearest_distances = np.linalg.norm(offsets, axis=-1).min(axis=1)
+        term_distances.append(nearest_distances + _DISTANCE_PER_REFERENCE * len(references))
     # The last term is the head of the phrase: "blue gray" is a gray.
     term_weights = [1] * (len(terms) - 1) + [2]
     return np.asarray(np.average(term_distances, axis=0, weights=term_weights))

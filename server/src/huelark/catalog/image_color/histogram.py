@@ -32,6 +32,11 @@ class ColorHistogram:
     def chromas(self) -> FloatArray:
         return np.hypot(self.colors[:, 1], self.colors[:, 2])
 
+    @property
+    def hues(self) -> FloatArray:
+        """CIELAB hue angles in degrees, from -180 to 180."""
+        return np.asarray(np.degrees(np.arctan2(self.colors[:, 2], self.colors[:, 1])))
+
     def compute_shares(self, pixel_weights: FloatArray | Mask) -> FloatArray:
         """Return for each bin the fraction of `pixel_weights` that has a similar color."""
         totals = np.bincount(self.bin_indices.ravel(), pixel_weights.ravel())

@@ -38,6 +38,16 @@ class Silhouette:
         return bool(self.mask[0].mean() > 0.12)
 
     @property
+    def top_mask(self) -> Mask:
+        """The pixels at the height of a model's head and neck."""
+        return self.mask & (self.row_positions < 0.22)
+
+    @property
+    def has_narrow_top(self) -> bool:
+        row_widths = self.mask.sum(axis=1, keepdims=True)
+        return bool(row_widths[self.row_positions < 0.14].max() < 0.65 * row_widths.max())
+
+    @property
     def is_bottle(self) -> bool:
         """Whether the subject is upright, with a straight-sided cap no wider than its body."""
         row_widths = self.mask.sum(axis=1, keepdims=True)
