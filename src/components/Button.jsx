@@ -1,9 +1,9 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {colors, radii, sizes, spacing} from '../theme/theme';
 
 const VARIANTS = {
   primary: {fill: colors.primary, content: colors.text},

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {colors, radii, sizes, spacing} from '../theme/theme';
 
 /** A selectable option. The touch target is taller than the visible outline. */
 export default function Chip({

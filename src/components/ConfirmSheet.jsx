@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Sheet from './Sheet';
+import {colors, spacing} from '../theme/theme';
 
 /**
  * Asks before an action that cannot be undone. `ref` must be a ref object; open

@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Component} from 'react';
 
+import StateMessage from './StateMessage';
 import {ServicesContext} from '../services/ServicesContext';
 import {drawingColors} from '../theme/theme';
-import StateMessage from './StateMessage';
 
 /** Reports a rendering error and offers to mount `children` again. */
 export default class ErrorBoundary extends Component {

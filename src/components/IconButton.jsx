@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, sizes} from '../theme/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {colors, sizes} from '../theme/theme';
 
 /** Shows a Lucide `icon`, or `children` for a drawn one. `label` is spoken. */
 export default function IconButton({

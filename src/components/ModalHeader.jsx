@@ -2,9 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import {colors, sizes, spacing} from '../theme/theme';
 
 /** The top bar of a modal route. `action` is an `IconButton` at the right. */
 export default function ModalHeader({title, subtitle, onClose, action}) {

@@ -1,9 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import {colors, spacing} from '../theme/theme';
 
 /** "Offline", followed by a `message` that says what it means on this screen. */
 export default function OfflineBanner({message}) {

@@ -5,9 +5,9 @@ import {LogBox} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 
-import {sizes, spacing} from '../theme/theme';
 import Toast from './Toast';
 import {ToastContainerContext} from './useShowToast';
+import {sizes, spacing} from '../theme/theme';
 
 // react-native-toast-notifications 3.4 renders React Native's SafeAreaView.
 LogBox.ignoreLogs(['SafeAreaView has been deprecated']);

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
+import {sizes, spacing} from '../theme/theme';
 
 /** The large title that opens a tab's content, with an optional `action`. */
 export default function ScreenTitle({title, action, style}) {

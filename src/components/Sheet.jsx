@@ -4,12 +4,12 @@ import {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {spacing} from '../theme/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SheetHandle from './SheetHandle';
 import {SHEET_PROPS} from './sheetProps';
 import useAndroidBack from './useAndroidBack';
+import {spacing} from '../theme/theme';
 
 /**
  * A bottom sheet as tall as its content.

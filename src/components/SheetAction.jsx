@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {colors, spacing} from '../theme/theme';
 
 /** One row of a sheet's menu. `trailing` is drawn at the right edge. */
 export default function SheetAction({icon, label, trailing, ...props}) {

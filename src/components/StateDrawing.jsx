@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
 
-import {colors, drawingColors, radii} from '../theme/theme';
 import Icon from './Icon';
+import {colors, drawingColors, radii} from '../theme/theme';
 
 const CARD_ANGLES = [-34, -6, 22];
 const TINT_OPACITIES = [1, 0.62, 0.3];

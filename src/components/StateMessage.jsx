@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Button from './Button';
 import StateDrawing from './StateDrawing';
+import {colors, spacing} from '../theme/theme';
 
 /**
  * An empty or error state: a drawing, the cause and one action. `icon` and

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, sizes, spacing} from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import {colors, sizes, spacing} from '../theme/theme';
 
 /**
  * The top bar of a tab, including the status bar inset. `logoAccessory` sits

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, sizes} from '../theme/theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
+import {colors, sizes} from '../theme/theme';
 
 /** A secondary action drawn as accent text, with a full-size touch target. */
 export default function TextButton({

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../theme/theme';
 import AppText from './AppText';
 import TextButton from './TextButton';
+import {colors, radii, spacing} from '../theme/theme';
 
 export default function Toast({message, action, onHide}) {
   function handleActionPress() {

@@ -1,7 +1,7 @@
 import {Easing} from 'react-native-reanimated';
 
-import {colors, durationsMs, radii} from '../theme/theme';
 import SheetBackdrop from './SheetBackdrop';
+import {colors, durationsMs, radii} from '../theme/theme';
 
 /** The look and motion of every `@gorhom/bottom-sheet` in the app. */
 export const SHEET_PROPS = {

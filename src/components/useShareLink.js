@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
-import {useServices} from '../services/ServicesContext';
 import useShowToast from './useShowToast';
+import {useServices} from '../services/ServicesContext';
 
 /** Returns `shareLink({url, title})`, which opens the system share sheet. */
 export default function useShareLink() {

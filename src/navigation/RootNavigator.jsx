@@ -1,13 +1,13 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {navigationTheme} from './navigationTheme';
+import TabNavigator from './TabNavigator';
 import OverlayHost from '../components/OverlayHost';
 import AnalyzeScreen from '../screens/Analyze/AnalyzeScreen';
 import BrowserScreen from '../screens/Browser/BrowserScreen';
 import PreviewScreen from '../screens/Browser/PreviewScreen';
 import PickColorScreen from '../screens/PickColor/PickColorScreen';
-import {navigationTheme} from './navigationTheme';
-import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 

@@ -5,14 +5,14 @@ import Settings from 'lucide-react-native/icons/settings-2';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import useSharedLinks from './useSharedLinks';
+import useStorageNotice from './useStorageNotice';
 import Icon from '../components/Icon';
 import HistoryScreen from '../screens/History/HistoryScreen';
 import ProfilesScreen from '../screens/Profiles/ProfilesScreen';
 import ResultsScreen from '../screens/Results/ResultsScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import {colors, sizes, spacing, textStyles} from '../theme/theme';
-import useSharedLinks from './useSharedLinks';
-import useStorageNotice from './useStorageNotice';
 
 const Tab = createBottomTabNavigator();
 

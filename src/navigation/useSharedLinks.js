@@ -6,9 +6,9 @@ import {
 import {useEffect, useEffectEvent} from 'react';
 import {useDispatch} from 'react-redux';
 
+import useShowResults from './useShowResults';
 import useShowToast from '../components/useShowToast';
 import {useServices} from '../services/ServicesContext';
-import useShowResults from './useShowResults';
 
 /** Runs the search of the link that launched the app, and of each later one. */
 export default function useSharedLinks() {

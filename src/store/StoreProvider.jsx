@@ -2,9 +2,9 @@ import {createAppStore} from '@huelark/core/store/createAppStore';
 import {useEffect, useState} from 'react';
 import {Provider} from 'react-redux';
 
+import StoredStateGate from './StoredStateGate';
 import {useConfig} from '../services/ConfigContext';
 import {useServices} from '../services/ServicesContext';
-import StoredStateGate from './StoredStateGate';
 
 /** Runs core's store and sagas for as long as it is mounted. */
 export default function StoreProvider({children}) {

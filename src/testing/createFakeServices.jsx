@@ -13,10 +13,11 @@ function createFakeView(testID, methods) {
   return Object.assign(FakeView, methods);
 }
 
-function createFakeLinks() {
+/** `initialUrl` is the link that launches the app. */
+export function createFakeLinks(initialUrl = null) {
   const listeners = new Set();
   return {
-    getInitialUrl: jest.fn(async () => null),
+    getInitialUrl: jest.fn(async () => initialUrl),
     openInBrowser: jest.fn(async () => {}),
     subscribe(listener) {
       listeners.add(listener);

@@ -1,5 +1,5 @@
-import RootNavigator from '../navigation/RootNavigator';
 import {renderWithProviders} from './renderWithProviders';
+import RootNavigator from '../navigation/RootNavigator';
 
 /** Renders the whole app at its first screen. See `renderWithProviders`. */
 export function renderApp(options) {

@@ -3,7 +3,7 @@ import {act, render, userEvent} from '@testing-library/react-native';
 import {useStore} from 'react-redux';
 
 import AppProviders from '../AppProviders';
-import {advanceTime} from './advanceTime';
+import {advanceTime, flushUpdates} from './advanceTime';
 import {createFakeServices} from './createFakeServices';
 
 export const TEST_CONFIG = {
@@ -11,9 +11,6 @@ export const TEST_CONFIG = {
   webUrl: 'https://huelark.example',
   version: '1.0.0',
 };
-
-// Long enough for a list to measure and draw its first rows.
-const SETTLE_MS = 100;
 
 /**
  * Renders `element` on the real store, with fake services and a fake API.
@@ -42,9 +39,7 @@ export async function renderWithProviders(
       {element}
     </AppProviders>,
   );
-  // The first step loads stored state; the second runs the screen that it mounts.
-  await advanceTime();
-  await advanceTime(SETTLE_MS);
+  await flushUpdates();
 
   return {
     api,
@@ -54,7 +49,7 @@ export async function renderWithProviders(
     user: userEvent.setup({advanceTimers: advanceTime}),
     async dispatchAction(action) {
       await act(async () => store.dispatch(action));
-      await advanceTime(SETTLE_MS);
+      await flushUpdates();
     },
   };
 }

@@ -4,13 +4,13 @@ import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {getHostname} from './getHostname';
+import SellerPage from './SellerPage';
 import IconButton from '../../components/IconButton';
 import ModalHeader from '../../components/ModalHeader';
 import useAndroidBack from '../../components/useAndroidBack';
 import useShareLink from '../../components/useShareLink';
 import {colors, spacing} from '../../theme/theme';
-import {getHostname} from './getHostname';
-import SellerPage from './SellerPage';
 
 /** The in-app browser. `route.params.product` is the listing that it opens. */
 export default function BrowserScreen({navigation, route}) {

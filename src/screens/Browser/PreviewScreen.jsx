@@ -5,13 +5,13 @@ import {useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import SellerPage from './SellerPage';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
-import {SHEET_PROPS} from '../../components/sheetProps';
 import SheetHandle from '../../components/SheetHandle';
+import {SHEET_PROPS} from '../../components/sheetProps';
 import useAndroidBack from '../../components/useAndroidBack';
 import {colors, spacing} from '../../theme/theme';
-import SellerPage from './SellerPage';
 
 const SNAP_POINTS = ['100%'];
 

@@ -11,6 +11,7 @@ import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import HistoryRow from './HistoryRow';
 import AppText from '../../components/AppText';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ScreenTitle from '../../components/ScreenTitle';
@@ -19,7 +20,6 @@ import TabHeader from '../../components/TabHeader';
 import TextButton from '../../components/TextButton';
 import useShowResults from '../../navigation/useShowResults';
 import {spacing} from '../../theme/theme';
-import HistoryRow from './HistoryRow';
 
 // The newest search is added at the top, where it should be seen.
 const CONTENT_POSITION = {disabled: true};

@@ -1,8 +1,8 @@
 import {getColorName} from '@huelark/core/color/names';
 import {useImperativeHandle, useRef, useState} from 'react';
 
-import Sheet from '../../components/Sheet';
 import SchemePanel from './SchemePanel';
+import Sheet from '../../components/Sheet';
 
 /** The Scheme panel in a sheet. Open it with `ref.current.open(baseHex)`. */
 export default function HarmoniesSheet({ref, onShopColors}) {

@@ -6,9 +6,9 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {colors} from '../../theme/theme';
 import SwipeHint from './SwipeHint';
 import useHistorySwipe from './useHistorySwipe';
+import {colors} from '../../theme/theme';
 
 /** Lets `children` be dragged sideways to the previous or next search. */
 export default function HistorySwipeArea({children}) {

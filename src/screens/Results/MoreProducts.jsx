@@ -3,9 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
+import SectionNotice from './SectionNotice';
 import Button from '../../components/Button';
 import {spacing} from '../../theme/theme';
-import SectionNotice from './SectionNotice';
 
 export default function MoreProducts({colorHex, pagingStatus}) {
   const dispatch = useDispatch();

@@ -5,11 +5,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import ColorLinks from './ColorLinks';
+import SectionNotice from './SectionNotice';
 import StateMessage from '../../components/StateMessage';
 import TextButton from '../../components/TextButton';
 import {spacing} from '../../theme/theme';
-import ColorLinks from './ColorLinks';
-import SectionNotice from './SectionNotice';
 
 const TITLE = 'No products close to this color';
 const MESSAGE = 'Try one of its related colors.';

@@ -3,11 +3,11 @@ import {formatPrice} from '@huelark/core/format/price';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import ProductImage from './ProductImage';
 import AppText from '../../components/AppText';
 import Swatch from '../../components/Swatch';
 import Touchable from '../../components/Touchable';
 import {spacing} from '../../theme/theme';
-import ProductImage from './ProductImage';
 
 const LONG_PRESS_DELAY_MS = 400;
 // Each name is a method of the `actions` prop.

@@ -4,11 +4,11 @@ import Share from 'lucide-react-native/icons/share';
 import {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import ProductImage from './ProductImage';
 import AppText from '../../components/AppText';
 import Sheet from '../../components/Sheet';
 import SheetAction from '../../components/SheetAction';
 import {spacing} from '../../theme/theme';
-import ProductImage from './ProductImage';
 
 /** A product's long-press menu. Open it with `ref.current.open(product)`. */
 export default function ProductSheet({ref, onShare, onPreview}) {

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 
+import GridRow from './GridRow';
 import Skeleton from '../../components/Skeleton';
 import SkeletonBlock from '../../components/SkeletonBlock';
 import {radii} from '../../theme/theme';
-import GridRow from './GridRow';
 
 export default function ProductSkeletons({rowCount}) {
   const card = (

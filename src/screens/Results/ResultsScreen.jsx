@@ -6,7 +6,6 @@ import {useCallback, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import TabHeader from '../../components/TabHeader';
 import ResultsOfflineBanner from './ResultsOfflineBanner';
 import SearchNavigation from './SearchNavigation';
 import SearchResults from './SearchResults';
@@ -14,6 +13,7 @@ import ShareSearchButton from './ShareSearchButton';
 import StartView from './StartView';
 import Toolbar from './Toolbar';
 import useSearchPositions from './useSearchPositions';
+import TabHeader from '../../components/TabHeader';
 
 export default function ResultsScreen({navigation}) {
   const dispatch = useDispatch();

@@ -5,10 +5,10 @@ import {
 } from '@huelark/core/color/scheme';
 import {StyleSheet, View} from 'react-native';
 
+import ColorLinks from './ColorLinks';
 import AppText from '../../components/AppText';
 import TextButton from '../../components/TextButton';
 import {colors, radii, spacing} from '../../theme/theme';
-import ColorLinks from './ColorLinks';
 
 export default function SchemePanel({baseHex, onShopColors}) {
   const scheme = createScheme(baseHex);

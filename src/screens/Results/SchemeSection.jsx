@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
+import SchemePanel from './SchemePanel';
 import AppText from '../../components/AppText';
 import {spacing} from '../../theme/theme';
-import SchemePanel from './SchemePanel';
 
 /** The Scheme panel as it ends a single-color search. */
 export default function SchemeSection({baseHex, onShopColors}) {

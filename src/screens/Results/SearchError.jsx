@@ -5,10 +5,10 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import SectionNotice from './SectionNotice';
 import Button from '../../components/Button';
 import StateMessage from '../../components/StateMessage';
 import {drawingColors, spacing} from '../../theme/theme';
-import SectionNotice from './SectionNotice';
 
 /** A failed request with nothing cached, for the search or (`isCompact`) one color. */
 export default function SearchError({isCompact = false}) {

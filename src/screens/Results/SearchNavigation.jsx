@@ -8,9 +8,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
+import ColorDots from './ColorDots';
 import IconButton from '../../components/IconButton';
 import {colors} from '../../theme/theme';
-import ColorDots from './ColorDots';
 
 /** The row under the logo: the search's color dots, then back and forward. */
 export default function SearchNavigation({

@@ -10,15 +10,15 @@ import {radii, spacing} from '../../theme/theme';
 
 const PICTURES = [
   {
-    colorHex: '#B5562B',
+    colorHex: '#B5532A',
     source: require('../../../assets/images/start-dress.png'),
   },
   {
-    colorHex: '#D23B73',
+    colorHex: '#DC3F78',
     source: require('../../../assets/images/start-polish.png'),
   },
   {
-    colorHex: '#2F6F68',
+    colorHex: '#2F6B62',
     source: require('../../../assets/images/start-sweater.png'),
   },
 ];

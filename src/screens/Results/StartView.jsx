@@ -2,14 +2,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useImperativeHandle, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import StartPictures from './StartPictures';
+import ToolButton from './ToolButton';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DottedRingIcon from '../../components/DottedRingIcon';
 import HueRingIcon from '../../components/HueRingIcon';
 import Icon from '../../components/Icon';
 import {colors, spacing} from '../../theme/theme';
-import StartPictures from './StartPictures';
-import ToolButton from './ToolButton';
 
 /** Results before the first search. `ref` has `scrollToTop`. */
 export default function StartView({ref, tools, onShopColors}) {

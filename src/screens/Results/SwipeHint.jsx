@@ -5,9 +5,9 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
+import {STEP_DISTANCE} from './useHistorySwipe';
 import ColorStrip from '../../components/ColorStrip';
 import {spacing} from '../../theme/theme';
-import {STEP_DISTANCE} from './useHistorySwipe';
 
 /** The colors of the adjacent `search`, revealed at `edge` as the drag grows. */
 export default function SwipeHint({search, edge, dragX}) {
