@@ -1,0 +1,88 @@
+import sharp from 'sharp';
+
+import {getLayerPath, IMAGE_SIZE, MAX_SHADING} from './layers.js';
+import {decodeSrgb, encodeSrgb, parseLinearRgb} from './srgb.js';
+
+const BACKDROP_LEVEL = 0xf7;
+const LINEAR_LEVELS = Float32Array.from({length: 256}, (_, byte) =>
+  decodeSrgb(byte),
+);
+const ENCODING_STEP_COUNT = 4095;
+const ENCODED_LEVELS = Uint8Array.from(
+  {length: ENCODING_STEP_COUNT + 1},
+  (_, step) => encodeSrgb(step / ENCODING_STEP_COUNT),
+);
+
+const layerCache = new Map();
+
+/** Returns a sharp pipeline for the drawing `image` in `colorHex`, on a transparent background. */
+export async function renderImage(image, colorHex) {
+  if (!layerCache.has(image)) {
+    layerCache.set(image, loadLayers(image));
+  }
+  const pixels = tintLayers(await layerCache.get(image), colorHex);
+  return sharp(pixels, {
+    raw: {width: IMAGE_SIZE, height: IMAGE_SIZE, channels: 4},
+  });
+}
+
+export async function renderJpeg(image, colorHex) {
+  const pipeline = await renderImage(image, colorHex);
+  return pipeline
+    .flatten({
+      background: {r: BACKDROP_LEVEL, g: BACKDROP_LEVEL, b: BACKDROP_LEVEL},
+    })
+    .jpeg({quality: 88, chromaSubsampling: '4:4:4'})
+    .toBuffer();
+}
+
+async function loadLayers(image) {
+  const extractSquare = left =>
+    sharp(getLayerPath(image))
+      .extract({left, top: 0, width: IMAGE_SIZE, height: IMAGE_SIZE})
+      .raw();
+  const fixedLight = await extractSquare(0).ensureAlpha().toBuffer();
+  const shading = await extractSquare(IMAGE_SIZE).extractChannel(1).toBuffer();
+  return {fixedLight, shading, sheen: measureSheen(fixedLight, shading)};
+}
+
+/** The median highlight on the tinted surface. It is subtracted from the tint to keep the color true. */
+function measureSheen(fixedLight, shading) {
+  const minShadingLevel = encodeSrgb(0.5 / MAX_SHADING);
+  const levels = shading
+    .map((_, index) => fixedLight[index * 4 + 1])
+    .filter((_, index) => shading[index] > minShadingLevel)
+    .sort();
+  return LINEAR_LEVELS[levels[levels.length >> 1]];
+}
+
+function tintLayers({fixedLight, shading, sheen}, colorHex) {
+  const pixels = Buffer.from(fixedLight);
+  const albedos = parseLinearRgb(colorHex).map(light =>
+    Math.max(light - sheen, 0),
+  );
+  albedos.forEach((albedo, channel) => {
+    const toneCurve = createToneCurve(albedo);
+    for (let index = 0; index < shading.length; index++) {
+      const offset = index * 4 + channel;
+      const light = toneCurve[shading[index]] + LINEAR_LEVELS[pixels[offset]];
+      pixels[offset] =
+        ENCODED_LEVELS[Math.round(Math.min(light, 1) * ENCODING_STEP_COUNT)];
+    }
+  });
+  return pixels;
+}
+
+/** Maps each level of the shading layer to the light that one channel of `albedo` reflects. */
+function createToneCurve(albedo) {
+  // Light bounces inside the folds of a pale surface, which softens and saturates its shadows.
+  const contrast = 1.12 - 0.55 * albedo;
+  const headroom = Math.max(1 - albedo, 0.01);
+  return LINEAR_LEVELS.map(level => {
+    const light = albedo * (level * MAX_SHADING) ** contrast;
+    // Highlights roll off instead of clipping, so that white keeps its form.
+    return light <= albedo
+      ? light
+      : albedo + headroom * Math.tanh((light - albedo) / headroom);
+  });
+}

@@ -1,0 +1,116 @@
+import {
+  drape,
+  emboss,
+  fold,
+  pair,
+  ripple,
+  seam,
+  stitches,
+  wrinkles,
+} from '../engine/details.js';
+import {BRASS, CREPE} from '../engine/materials.js';
+import {gaussian, lerp, noise, TAU} from '../engine/math.js';
+import {addPanel} from '../engine/panel.js';
+import {completePath, offsetPath} from '../engine/paths.js';
+import {addSurface} from '../engine/surface.js';
+
+const NECKLINE = 'M268 40 C268 76 280 98 300 98';
+const ARMHOLE = 'M234 120 C248 106 250 76 245 47';
+
+export default function drawDress(scene) {
+  addSkirt(scene);
+  addPanel(scene, {
+    outline: completePath('M300 56 Q280 55 267 41 L256 112 L300 112'),
+    material: CREPE,
+    base: 0,
+    albedo: 0.8,
+    details: [
+      stitches(completePath('M268 47 Q280 60 300 61')),
+      seam('M300 56 V110'),
+    ],
+  });
+  addPanel(scene, {
+    outline: completePath(
+      'M300 98 C280 98 268 76 268 40 L245 47 C250 76 248 106 234 120 C233 150 248 180 251 212 L300 218',
+    ),
+    material: CREPE,
+    base: 4,
+    bevel: 60,
+    inflation: 0.75,
+    details: [
+      emboss(
+        (x, y) =>
+          9 *
+          gaussian((Math.abs(x - 300) - 27) / 25) *
+          gaussian((y - 134) / 27),
+      ),
+      ripple({size: 26, height: 0.6}),
+      pair(seam, 'M245 100 C264 112 271 130 272 150 S275 190 277 214', {
+        depth: 0.6,
+        puckering: 0.2,
+      }),
+      stitches(completePath(offsetPath(NECKLINE, 3.5))),
+      pair(stitches, offsetPath(ARMHOLE, 3.5)),
+      pair(fold, 'M238 150 Q254 172 274 182', 4, 1.5),
+      drape('M292 150 L290 214', 4, 2),
+      drape('M312 160 L310 214', 3, 1.6),
+      wrinkles({
+        area: [300, 192, 42, 8],
+        angle: 0,
+        count: 6,
+        length: 44,
+        width: 2.5,
+        height: 0.8,
+      }),
+    ],
+  });
+  addBelt(scene);
+}
+
+function addSkirt(scene) {
+  addSurface(scene, {
+    material: CREPE,
+    steps: [900, 160],
+    textureSize: [700, 360],
+    getPoint: (u, v) => {
+      const turn = (u - 0.5) * TAU;
+      const phase = turn * 15 + 2.4 * noise(turn * 1.5, v * 0.5 + 3);
+      const wave = Math.sin(phase) + 0.22 * Math.cos(2 * phase);
+      const gathers =
+        2.2 * noise(turn * 9, v * 1.2) * Math.min(v * 14, 1) * (1 - v) ** 2;
+      const foldDepth = 17 * v ** 0.95 * (1 + 0.35 * noise(turn * 2, 8));
+      const radius = lerp(49, 158, v ** 0.8) + wave * foldDepth + gathers;
+      const angle = turn + 0.075 * v * Math.cos(phase);
+      const z = radius * Math.cos(angle) * 0.72;
+      return [
+        300 + radius * Math.sin(angle) + 5 * v * v,
+        lerp(206, 522, v) + z * lerp(0.12, 0.32, v),
+        z,
+      ];
+    },
+    getAlbedo: (u, v) => 1 - 0.2 * gaussian((v - 0.978) / 0.002),
+  });
+}
+
+function addBelt(scene) {
+  addPanel(scene, {
+    outline: completePath(
+      'M300 205 Q268 205 250 199 L248 215 Q268 222 300 222',
+    ),
+    material: CREPE,
+    base: 12,
+    bevel: 1.5,
+    details: [
+      emboss(x => 32 * Math.sqrt(Math.max(1 - ((x - 300) / 54) ** 2, 0))),
+      stitches(completePath('M250 202 Q268 208 300 208')),
+      stitches(completePath('M249 212 Q268 219 300 219')),
+    ],
+  });
+  addPanel(scene, {
+    outline:
+      'M293 202 h14 q4 0 4 4 v15 q0 4 -4 4 h-14 q-4 0 -4 -4 v-15 q0 -4 4 -4 v3.5 h-0.5 v16 h15 v-7 h-10 v-2 h10 v-7 h-14.5 Z',
+    material: BRASS,
+    base: 46,
+    inflation: 1,
+  });
+}

@@ -1,0 +1,75 @@
+import {emboss, inlay, pair, shade} from '../engine/details.js';
+import {
+  BLACK_PLASTIC,
+  BRASS,
+  createMaterial,
+  LACQUER,
+} from '../engine/materials.js';
+import {addPanel} from '../engine/panel.js';
+import {completePath, createEllipse} from '../engine/paths.js';
+import {addLathe} from '../engine/surface.js';
+import {lettering} from '../lettering.js';
+
+export const GLASS = createMaterial({
+  color: '#E4E9EA',
+  tint: 0.2,
+  gloss: 1,
+  roughness: 0.05,
+});
+export const TINTED_GLASS = createMaterial({
+  color: '#E4E9EA',
+  tint: 0.8,
+  gloss: 1,
+  roughness: 0.05,
+});
+export const WHITE_PRINT = createMaterial({color: '#F8F6F1'});
+
+const CAVITY = completePath(
+  'M300 282 H270 C266 302 250 304 226 306 Q203 308 203 334 V470 Q203 496 230 498 Q270 503 300 503',
+);
+
+export default function drawPolish(scene) {
+  addPanel(scene, {
+    outline: completePath(
+      'M300 270 H264 V284 Q262 294 246 295 L220 297 Q192 299 192 330 V516 Q192 540 216 540 H300',
+    ),
+    material: GLASS,
+    base: 0,
+    bevel: 22,
+    inflation: 1,
+    details: [
+      emboss(x => -((x - 300) ** 2) / 620),
+      inlay(
+        completePath(
+          'M300 276 H267 C264 298 250 299 222 301 Q197 303 197 332 V484 Q198 506 228 509 Q270 514 300 514',
+        ),
+        TINTED_GLASS,
+      ),
+      inlay(CAVITY, LACQUER),
+      inlay(
+        completePath(
+          'M300 529 Q250 528 214 523 Q204 524 212 532 Q250 535 300 535',
+        ),
+        TINTED_GLASS,
+      ),
+      shade(CAVITY, 5, 0.62),
+      shade(completePath('M200 512 Q240 520 300 521'), 3, 1.5),
+      shade(completePath('M194 520 Q196 538 218 538 H300'), 1.6, 0.45),
+      pair(shade, 'M199 490 Q200 514 210 526', 2, 0.4),
+      lettering('LACQUER', {x: 300, y: 386, size: 13, material: WHITE_PRINT}),
+      lettering('ROOM', {x: 300, y: 410, size: 8, material: WHITE_PRINT}),
+    ],
+  });
+  scene.pitch = 3;
+  addLathe(scene, {
+    profile: 'M0 262 H45 Q47 262 47 264 V276 Q47 278 45 278 H0',
+    z: 20,
+    material: BRASS,
+  });
+  addLathe(scene, {
+    profile: 'M0 58 H32 Q41 58 41.4 68 L48 258 Q48 262 44 262 H0',
+    z: 20,
+    material: BLACK_PLASTIC,
+  });
+  scene.addFloorShadow(createEllipse(300, 537, 108, 6));
+}

@@ -1,0 +1,50 @@
+import {inlay, shade} from '../engine/details.js';
+import {BRASS, LACQUER} from '../engine/materials.js';
+import {addPanel} from '../engine/panel.js';
+import {completePath, createEllipse} from '../engine/paths.js';
+import {addLathe} from '../engine/surface.js';
+import {lettering} from '../lettering.js';
+import {GLASS, TINTED_GLASS, WHITE_PRINT} from './polish.js';
+
+const CAVITY = completePath(
+  'M300 270 H272 C272 296 262 302 246 310 C204 330 180 364 180 408 C180 452 208 484 246 494 Q274 500 300 500',
+);
+
+export default function drawRoundPolish(scene) {
+  addPanel(scene, {
+    outline: completePath(
+      'M300 262 H264 C264 288 258 294 240 302 C196 324 170 362 170 410 C170 462 196 506 226 530 Q232 535 242 535 H300',
+    ),
+    material: GLASS,
+    base: 0,
+    bevel: 90,
+    inflation: 0.9,
+    details: [
+      inlay(
+        completePath(
+          'M300 262 H268 C268 292 260 298 243 306 C200 327 174 363 174 409 C174 458 204 496 242 506 Q274 512 300 512',
+        ),
+        TINTED_GLASS,
+      ),
+      inlay(CAVITY, LACQUER),
+      inlay(
+        completePath('M300 524 Q262 524 234 518 Q232 526 248 530 H300'),
+        TINTED_GLASS,
+      ),
+      shade(CAVITY, 4, 0.72),
+      shade(completePath('M214 506 Q250 518 300 518'), 4, 2),
+      shade(completePath('M208 514 Q226 534 242 534 H300'), 1.4, 0.5),
+      lettering('LACQUER', {x: 300, y: 392, size: 13, material: WHITE_PRINT}),
+      lettering('ROOM', {x: 300, y: 416, size: 8, material: WHITE_PRINT}),
+    ],
+  });
+  scene.pitch = 3;
+  addLathe(scene, {
+    profile: 'M0 66 H36 Q43 66 43 73 V272 Q43 276 39 276 H0',
+    z: 20,
+    material: BRASS,
+    getRadius: (radius, angle, y) =>
+      radius + (y > 80 && y < 254 ? 0.55 * Math.cos(angle * 26) - 0.6 : 0),
+  });
+  scene.addFloorShadow(createEllipse(300, 533, 76, 5));
+}

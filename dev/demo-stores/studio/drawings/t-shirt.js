@@ -1,0 +1,104 @@
+import {
+  drape,
+  fold,
+  pair,
+  ripple,
+  seam,
+  stitches,
+  wrinkles,
+} from '../engine/details.js';
+import {FINE_RIB, JERSEY} from '../engine/materials.js';
+import {addPanel} from '../engine/panel.js';
+import {completePath, offsetPath, translatePath} from '../engine/paths.js';
+import {addNeckLabel, drawBothSides, loosenOutlines} from '../parts.js';
+
+const HEM = 'M170 508 Q240 519 300 517 T430 508';
+const SLEEVE_HEM = 'M74 236 Q108 262 152 268';
+const COLLAR_SEAM = 'M243 85 C246 120 270 137 300 137';
+
+export default function drawTShirt(scene) {
+  loosenOutlines(scene);
+  addPanel(scene, {
+    outline: completePath('M300 88 Q268 88 252 78 L246 140 H300'),
+    material: JERSEY,
+    base: 0,
+    albedo: 0.85,
+  });
+  addPanel(scene, {
+    outline: completePath('M300 86 Q270 86 254 77 L252 90 Q270 98 300 98'),
+    material: FINE_RIB,
+    albedo: 0.9,
+  });
+  addNeckLabel(scene, 101);
+  drawBothSides((place, sign) =>
+    addPanel(scene, {
+      outline: place(
+        'M160 117 C130 128 112 166 96 200 Q82 226 71 246 Q108 274 150 279 L190 230 Z',
+      ),
+      material: JERSEY,
+      base: 2,
+      bevel: 30,
+      inflation: 0.5,
+      details: [
+        ripple({size: 30, height: 1.3, angle: 90 + 25 * sign}),
+        drape(place('M168 160 Q146 210 126 284'), 8, 7),
+        drape(place('M174 212 Q158 240 146 284'), 4, -5),
+        fold(place('M150 140 Q118 190 100 256'), 7, 3),
+        [0, -3].map(distance =>
+          stitches(offsetPath(place(SLEEVE_HEM), distance * sign)),
+        ),
+      ],
+    }),
+  );
+  addPanel(scene, {
+    outline: completePath(
+      'M300 130 C272 130 250 114 246 83 C218 96 184 106 158 117 C168 150 174 196 170 240 C172 300 178 350 174 410 Q171 470 167 522 Q240 533 300 531',
+    ),
+    material: JERSEY,
+    base: 5,
+    bevel: 36,
+    inflation: 0.45,
+    details: [
+      ripple({size: 62, height: 2.2, angle: 80}),
+      pair(seam, 'M246 92 C218 102 186 112 162 123', {depth: 0.6}),
+      pair(fold, 'M168 200 Q184 270 204 350', 7, 5),
+      drape('M206 300 Q200 420 214 540', 12, 7),
+      drape('M388 270 Q402 400 384 540', 13, 8),
+      drape('M320 390 Q318 470 306 540', 12, 4),
+      fold('M186 330 Q250 420 370 470', 8, 4.5),
+      fold('M176 410 Q230 470 320 496', 6, 3.5),
+      fold('M430 350 Q400 420 330 462', 6, 3),
+      wrinkles({
+        area: [300, 400, 105, 90],
+        angle: 55,
+        spread: 50,
+        count: 12,
+        length: 90,
+        width: 3.5,
+        height: 0.9,
+      }),
+      fold('M236 130 Q290 176 370 136', 5, 1.6),
+      stitches(HEM),
+      stitches(translatePath(HEM, 0, 3.5)),
+      stitches(completePath(offsetPath(COLLAR_SEAM, 3))),
+    ],
+  });
+  addPanel(scene, {
+    outline: 'M334 190 H392 V246 L363 257 L334 246 Z',
+    material: JERSEY,
+    lift: 0.8,
+    details: [
+      stitches('M337 191 V244 L363 254 L389 244 V191'),
+      stitches('M334 200 H392'),
+      fold('M330 188 Q362 204 396 190', 7, 2),
+    ],
+  });
+  addPanel(scene, {
+    outline: completePath(
+      'M300 123 C274 123 256 108 255 77 L243 84 C246 120 270 137 300 137',
+    ),
+    material: FINE_RIB,
+    lift: 2.5,
+    stiffness: 5,
+  });
+}

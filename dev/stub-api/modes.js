@@ -1,0 +1,55 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+import {ApiError, createValidationError} from './errors.js';
+
+const MODES = [
+  'normal',
+  'delay',
+  'timeout',
+  'error',
+  'empty',
+  'no_face',
+  'multi_face',
+  'rate_limited',
+];
+const DEFAULT_DELAY_MS = 2000;
+const RETRY_AFTER_SECONDS = 30;
+
+/** Validates the body of `PUT /stub/mode` and fills in its defaults. */
+export function parseBehavior({mode, delayMs, warnings = []} = {}) {
+  if (!MODES.includes(mode)) {
+    throw createValidationError('mode', mode, `one of ${MODES.join(', ')}`);
+  }
+  if (delayMs !== undefined && !(Number.isInteger(delayMs) && delayMs >= 0)) {
+    throw createValidationError('delayMs', delayMs, 'a non-negative integer');
+  }
+  if (!Array.isArray(warnings)) {
+    throw createValidationError('warnings', warnings, 'an array of codes');
+  }
+  return {
+    mode,
+    delayMs: delayMs ?? (mode === 'delay' ? DEFAULT_DELAY_MS : 0),
+    warnings,
+  };
+}
+
+/** Middleware for the modes that affect every endpoint. */
+export async function applyBehavior(request, response, next) {
+  const {behavior} = request.app.locals;
+  // A delayed request keeps the behavior that it arrived under.
+  response.locals.behavior = behavior;
+  // An unread upload would stall the client's progress events.
+  request.resume();
+  await sleep(behavior.delayMs);
+  switch (behavior.mode) {
+    case 'timeout':
+      return;
+    case 'error':
+      throw new ApiError(503, 'database_unavailable', 'Stub mode is "error"');
+    case 'rate_limited':
+      response.set('Retry-After', String(RETRY_AFTER_SECONDS));
+      throw new ApiError(429, 'rate_limited', 'Stub mode is "rate_limited"');
+    default:
+      next();
+  }
+}
