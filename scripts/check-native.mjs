@@ -5,6 +5,7 @@ import {checkAutolinking} from './native/autolinking.mjs';
 import {checkReleaseBundle} from './native/bundle.mjs';
 import {checkCodegen} from './native/codegen.mjs';
 import {checkIosProject} from './native/iosProject.mjs';
+import {checkWorklets} from './native/worklets.mjs';
 
 // Each check throws on a failure and otherwise returns a summary line.
 const CHECKS = {
@@ -13,6 +14,7 @@ const CHECKS = {
   'ios-autolinking': () => checkAutolinking('ios'),
   'android-autolinking': () => checkAutolinking('android'),
   codegen: checkCodegen,
+  worklets: checkWorklets,
   'ios-bundle': () => checkReleaseBundle('ios'),
   'android-bundle': () => checkReleaseBundle('android'),
 };

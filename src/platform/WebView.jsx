@@ -1,5 +1,5 @@
 import {isWebUrl} from '@huelark/core/links/webUrl';
-import {useEffect, useImperativeHandle, useRef, useState} from 'react';
+import {useEffect} from 'react';
 import {WebView as NativeWebView} from 'react-native-webview';
 
 // The library passes any URL outside this list to Linking.openURL, which would
@@ -16,7 +16,10 @@ function shouldLoadRequest({url, isTopFrame}) {
   return isWebUrl(url) || (!isTopFrame && INLINE_FRAME_PATTERN.test(url));
 }
 
-/** Shows an http or https page. Its ref has `goBack()` and `reload()`. */
+/**
+ * Shows an http or https page. Its ref has `goBack()` and `reload()`.
+ * Unmount it after `onError`: Android cannot reuse a web view whose process ended.
+ */
 export default function WebView({
   ref,
   url,
@@ -25,46 +28,25 @@ export default function WebView({
   onNavigationChange,
   onError,
 }) {
-  const nativeRef = useRef(null);
-  const isTerminatedRef = useRef(false);
-  const [instanceKey, setInstanceKey] = useState(0);
   // Android does not pass the first URL through `shouldLoadRequest`.
   const isUrlAllowed = isWebUrl(url);
 
   useEffect(() => {
     if (!isUrlAllowed) {
-      onError?.();
+      onError();
     }
   }, [isUrlAllowed, onError]);
-
-  useImperativeHandle(ref, () => ({
-    goBack: () => nativeRef.current?.goBack(),
-    reload() {
-      if (isTerminatedRef.current) {
-        // Android cannot reuse a web view whose render process has ended.
-        isTerminatedRef.current = false;
-        setInstanceKey(key => key + 1);
-      } else {
-        nativeRef.current?.reload();
-      }
-    },
-  }));
 
   function handleLoadError(event) {
     // Suppresses the library's own error view.
     event.preventDefault();
-    onError?.();
+    onError();
   }
 
   function handleHttpError({nativeEvent}) {
     if (!CHALLENGE_STATUS_CODES.includes(nativeEvent.statusCode)) {
-      onError?.();
+      onError();
     }
-  }
-
-  function handleProcessTermination() {
-    isTerminatedRef.current = true;
-    onError?.();
   }
 
   if (!isUrlAllowed) {
@@ -73,8 +55,7 @@ export default function WebView({
 
   return (
     <NativeWebView
-      key={instanceKey}
-      ref={nativeRef}
+      ref={ref}
       source={{uri: url}}
       containerStyle={style}
       originWhitelist={ALL_ORIGINS}
@@ -94,8 +75,8 @@ export default function WebView({
       }
       onError={handleLoadError}
       onHttpError={handleHttpError}
-      onContentProcessDidTerminate={handleProcessTermination}
-      onRenderProcessGone={handleProcessTermination}
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
     />
   );
 }
