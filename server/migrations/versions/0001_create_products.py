@@ -3,15 +3,11 @@
 import sqlalchemy as sa
 from alembic import op
 
-from huelark.products.models import Cube
-
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
-    # `cube` is a trusted extension: the database's owner can create it without being a superuser.
-    op.execute("CREATE EXTENSION IF NOT EXISTS cube")
     op.create_table(
         "retailers",
         sa.Column("id", sa.Integer, sa.Identity(), primary_key=True),
@@ -42,25 +38,22 @@ def upgrade() -> None:
         sa.Column("color_hex", sa.Text, nullable=False),
         sa.Column("category", sa.String(32), nullable=False),
         sa.Column("department", sa.String(32)),
-        sa.Column("din99o", Cube, nullable=False),
+        sa.Column("cell", sa.Integer, nullable=False),
+        sa.Column("din99o_l", sa.Double, nullable=False),
+        sa.Column("din99o_a", sa.Double, nullable=False),
+        sa.Column("din99o_b", sa.Double, nullable=False),
         sa.Column("product_ids", sa.ARRAY(sa.BigInteger), nullable=False),
         sa.ForeignKeyConstraint(["retailer_id"], ["retailers.id"], ondelete="CASCADE"),
-        sa.Index("ix_color_groups_retailer_id_category", "retailer_id", "category"),
-        sa.Index("ix_color_groups_category_department", "category", "department"),
-        sa.Index(
-            "ix_color_groups_din99o",
-            "din99o",
-            postgresql_using="gist",
-            postgresql_include=[
-                "first_product_id",
-                "retailer_id",
-                "product_count",
-                "color_hex",
-                "category",
-                "department",
-            ],
-        ),
     )
+    columns = ["first_product_id", "din99o_l", "din99o_a", "retailer_id", "product_count"]
+    columns += ["color_hex", "category", "department"]
+    for filter_columns in ([], ["retailer_id"], ["category"]):
+        op.create_index(
+            None,
+            "color_groups",
+            [*filter_columns, "cell", "din99o_b"],
+            postgresql_include=[column for column in columns if column not in filter_columns],
+        )
 
 
 def downgrade() -> None:

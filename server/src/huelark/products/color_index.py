@@ -6,8 +6,9 @@ from sqlalchemy.orm import Session
 
 from huelark.color.conversion import convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
+from huelark.products.grid import locate_point
 from huelark.products.limits import MAX_PAGE_DEPTH, MAX_PAGE_SIZE
-from huelark.products.models import ColorGroup, Product, format_cube
+from huelark.products.models import ColorGroup, Product
 
 BATCH_SIZE = 5000
 
@@ -47,10 +48,7 @@ def rebuild_color_groups(session: Session, retailer_id: int) -> None:
         points = convert_lab_to_din99o(convert_hexes_to_lab(group["color_hex"] for group in groups))
         session.connection().execute(
             insert(ColorGroup),
-            [
-                {**group, "din99o": format_cube(point)}
-                for group, point in zip(groups, points, strict=True)
-            ],
+            [{**group, **locate_point(point)} for group, point in zip(groups, points, strict=True)],
         )
 
 

@@ -1,32 +1,19 @@
 from decimal import Decimal
-from typing import Any
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Numeric, UniqueConstraint
-from sqlalchemy.dialects.postgresql.base import ischema_names
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    Double,
+    ForeignKey,
+    Identity,
+    Index,
+    Numeric,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column
-from sqlalchemy.types import UserDefinedType
 
-from huelark.color.conversion import FloatArray
 from huelark.database import Base
 from huelark.products.taxonomy import Category, Department
-
-
-class Cube(UserDefinedType[str]):
-    """A point or box of PostgreSQL's `cube` extension."""
-
-    cache_ok = True
-
-    def get_col_spec(self, **_: Any) -> str:  # noqa: ANN401
-        return "cube"
-
-
-# Lets Alembic reflect the column when it compares the database with the models.
-ischema_names["cube"] = Cube
-
-
-def format_cube(*corners: FloatArray) -> str:
-    """Format one corner as a `cube` point, or two as a box."""
-    return ",".join(str(tuple(corner.tolist())) for corner in corners)
 
 
 class Product(Base):
@@ -49,6 +36,14 @@ class Product(Base):
     department: Mapped[Department | None]
 
 
+def create_search_index(*key_columns: str) -> Index:
+    """Cover every column that the candidate queries read, so that they touch no table page."""
+    columns = ["first_product_id", "din99o_l", "din99o_a", "retailer_id", "product_count"]
+    columns += ["color_hex", "category", "department"]
+    included_columns = [column for column in columns if column not in key_columns]
+    return Index(None, *key_columns, postgresql_include=included_columns)
+
+
 class ColorGroup(Base):
     """The products of one retailer that the search cannot tell apart.
 
@@ -58,23 +53,10 @@ class ColorGroup(Base):
 
     __tablename__ = "color_groups"
     __table_args__ = (
-        # Covers the candidate queries, which then read no table pages.
-        Index(
-            None,
-            "din99o",
-            postgresql_using="gist",
-            postgresql_include=[
-                "first_product_id",
-                "retailer_id",
-                "product_count",
-                "color_hex",
-                "category",
-                "department",
-            ],
-        ),
-        # A narrow filter is faster to read whole than to find among the nearest neighbors.
-        Index(None, "retailer_id", "category"),
-        Index(None, "category", "department"),
+        create_search_index("cell", "din99o_b"),
+        # With these, a narrow filter skips the other products instead of rejecting each one.
+        create_search_index("retailer_id", "cell", "din99o_b"),
+        create_search_index("category", "cell", "din99o_b"),
     )
 
     first_product_id: Mapped[int] = mapped_column(BigInteger, primary_key=True, autoincrement=False)
@@ -83,6 +65,10 @@ class ColorGroup(Base):
     color_hex: Mapped[str]
     category: Mapped[Category]
     department: Mapped[Department | None]
-    din99o: Mapped[str] = mapped_column(Cube)
+    cell: Mapped[int]
+    """See `huelark.products.grid`."""
+    din99o_l: Mapped[float] = mapped_column(Double)
+    din99o_a: Mapped[float] = mapped_column(Double)
+    din99o_b: Mapped[float] = mapped_column(Double)
     product_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger))
     """In ascending order, and only as many as paging can reach."""

@@ -57,9 +57,9 @@ def number_within_runs(*sorted_keys: FloatArray | IntArray) -> IntArray:
 
 
 def rank_products(
-    target_lab: FloatArray, candidates: Candidates, cutoff: float, start: int, stop: int
+    target_lab: FloatArray, candidates: Candidates, cutoff: float, ranks: slice
 ) -> list[RankedProduct]:
-    """Return ranks `start` to `stop` (exclusive) among the candidates' products within `cutoff`.
+    """Return a slice of the ranking of the candidates' products within `cutoff`.
 
     The order is the rounded difference, then round-robin across retailers, then group and index.
     """
@@ -70,10 +70,10 @@ def rank_products(
     groups = np.flatnonzero(exact_delta_es <= cutoff)
     groups = groups[np.lexsort((group_ids[groups], retailer_ids[groups], delta_es[groups]))]
     # One element per product, holding the row of its group in `candidates`.
-    rows = np.repeat(groups, np.minimum(candidates.product_counts[groups], stop))
+    rows = np.repeat(groups, np.minimum(candidates.product_counts[groups], ranks.stop))
 
     turns = number_within_runs(delta_es[rows], retailer_ids[rows])
-    page = np.lexsort((retailer_ids[rows], turns, delta_es[rows]))[start:stop]
+    page = np.lexsort((retailer_ids[rows], turns, delta_es[rows]))[ranks]
     indices_in_group = number_within_runs(rows)
     return list(
         map(

@@ -1,5 +1,6 @@
 """The search's SQL. Each statement serves all the colors of a request."""
 
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -9,33 +10,62 @@ from sqlalchemy import Row, RowMapping, select, text
 from sqlalchemy.orm import Session
 
 from huelark.catalog.models import Retailer
-from huelark.color.conversion import FloatArray
-from huelark.products.models import ColorGroup, format_cube
+from huelark.products.grid import GridBox
+from huelark.products.models import ColorGroup
 from huelark.products.ranking import Candidates, RankedProduct
 from huelark.products.taxonomy import Category, Department
 
-# One row of columns per color: decoding an array is several times faster than decoding rows.
 # The planner sees the parameters' values, so it drops the filters that are NULL.
-SELECT_CANDIDATES = """
-    SELECT candidates.*
-    FROM unnest(CAST(:cubes AS cube[])) WITH ORDINALITY AS targets (region, position),
-    LATERAL (
-        SELECT array_agg(first_product_id), array_agg(retailer_id), array_agg(product_count),
-            array_agg(color_hex)
-        FROM (
-            SELECT first_product_id, retailer_id, product_count, color_hex
-            FROM color_groups
-            WHERE (CAST(:retailer_ids AS integer[]) IS NULL OR retailer_id = ANY(:retailer_ids))
-                AND (CAST(:categories AS text[]) IS NULL OR category = ANY(:categories))
-                AND (CAST(:department AS text) IS NULL OR department IS NULL
-                    OR department = :department)
-                {selection}
-        ) AS groups
-    ) AS candidates
-    ORDER BY position
+GROUPS_IN_BOX = """
+    SELECT first_product_id, retailer_id, product_count, color_hex
+    FROM color_groups
+    WHERE cell = ANY(cells)
+        AND din99o_l BETWEEN min_l AND max_l
+        AND din99o_a BETWEEN min_a AND max_a
+        AND din99o_b BETWEEN min_b AND max_b
+        AND (CAST(:retailer_ids AS integer[]) IS NULL OR retailer_id = ANY(:retailer_ids))
+        AND (CAST(:categories AS text[]) IS NULL OR category = ANY(:categories))
+        AND (CAST(:department AS text) IS NULL OR department IS NULL OR department = :department)
 """
-SELECT_NEAREST = text(SELECT_CANDIDATES.format(selection="ORDER BY din99o <-> region LIMIT :count"))
-SELECT_IN_BOX = text(SELECT_CANDIDATES.format(selection="AND din99o <@ region"))
+BOX_COLUMNS = """
+    cells integer[], min_l float8, min_a float8, min_b float8,
+    max_l float8, max_a float8, max_b float8
+"""
+# One row of arrays per color, which decodes several times faster than one row per group.
+CANDIDATE_COLUMNS = """
+    array_agg(first_product_id), array_agg(retailer_id), array_agg(product_count),
+    array_agg(color_hex)
+"""
+
+SELECT_GROUPS_IN_BOXES = text(f"""
+    SELECT candidates.*
+    FROM json_array_elements(:boxes) WITH ORDINALITY AS targets (box, position),
+        json_to_record(box) AS box ({BOX_COLUMNS}),
+        LATERAL (SELECT {CANDIDATE_COLUMNS} FROM ({GROUPS_IN_BOX}) AS groups) AS candidates
+    ORDER BY position
+""")
+
+# LIMIT 1 stops at the first box with enough products, so the larger ones are never read.
+SELECT_NEARBY_GROUPS = text(f"""
+    SELECT candidates.*
+    FROM json_array_elements(:box_sequences) WITH ORDINALITY AS targets (boxes, position)
+    LEFT JOIN LATERAL (
+        SELECT nearest.*
+        FROM json_to_recordset(boxes) AS box ({BOX_COLUMNS}),
+            LATERAL (
+                SELECT {CANDIDATE_COLUMNS}
+                FROM (
+                    {GROUPS_IN_BOX}
+                    ORDER BY (2 * din99o_l - min_l - max_l) ^ 2 + (2 * din99o_a - min_a - max_a) ^ 2
+                        + (2 * din99o_b - min_b - max_b) ^ 2
+                    LIMIT :product_count
+                ) AS groups
+                HAVING sum(product_count) >= :product_count
+            ) AS nearest
+        LIMIT 1
+    ) AS candidates ON true
+    ORDER BY position
+""")
 
 SELECT_PRODUCTS = text("""
     SELECT CAST(products.id AS text) AS id, title, retailers.name AS retailer, price_amount,
@@ -64,21 +94,22 @@ def create_candidates(row: Sequence[Any]) -> Candidates:
     return Candidates(group_ids, retailer_ids, product_counts, color_hexes)
 
 
-def find_nearest_groups(
-    session: Session, points: FloatArray, count: int, filters: Filters
+def find_nearby_groups(
+    session: Session, box_sequences: list[list[GridBox]], product_count: int, filters: Filters
 ) -> list[Candidates]:
-    """Return, for each DIN99o point, the `count` nearest groups."""
-    cubes = [format_cube(point) for point in points]
-    rows = session.execute(SELECT_NEAREST, {"cubes": cubes, "count": count, **vars(filters)})
+    """Per sequence, return the most central groups of its first box with `product_count` products.
+
+    The result is empty for a sequence in which no box has that many.
+    """
+    parameters = {"box_sequences": json.dumps(box_sequences), "product_count": product_count}
+    rows = session.execute(SELECT_NEARBY_GROUPS, parameters | vars(filters))
     return [create_candidates(row) for row in rows]
 
 
 def find_groups_in_boxes(
-    session: Session, boxes: Sequence[FloatArray], filters: Filters
+    session: Session, boxes: list[GridBox], filters: Filters
 ) -> list[Candidates]:
-    """Return, for each DIN99o box, all the groups inside it."""
-    cubes = [format_cube(*box) for box in boxes]
-    rows = session.execute(SELECT_IN_BOX, {"cubes": cubes, **vars(filters)})
+    rows = session.execute(SELECT_GROUPS_IN_BOXES, {"boxes": json.dumps(boxes)} | vars(filters))
     return [create_candidates(row) for row in rows]
 
 

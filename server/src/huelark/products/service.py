@@ -8,10 +8,14 @@ from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
 from huelark.products import repository
 from huelark.products.bounds import compute_bounding_box
+from huelark.products.grid import locate_box
 from huelark.products.limits import MAX_PAGE_DEPTH
 from huelark.products.ranking import RankedProduct, estimate_cutoff, rank_products
 from huelark.products.repository import Filters
 from huelark.products.schemas import Product, ProductQuery, Section
+
+# Half-widths, in DIN99o, of the boxes in which to look for a page's worth of nearby products.
+PROBE_RADII = (0.25, 0.5, 1, 2, 4, 8)
 
 
 def search_products(session: Session, query: ProductQuery) -> list[Section]:
@@ -20,17 +24,10 @@ def search_products(session: Session, query: ProductQuery) -> list[Section]:
     filters = resolve_filters(session, query)
     page_end = query.offset + query.limit
     # One product past the page tells whether a next page exists.
-    stop = page_end + 1
+    ranks = slice(query.offset, page_end + 1)
 
-    cutoffs = estimate_cutoffs(session, target_labs, stop, filters)
-    boxes = list(map(compute_bounding_box, target_labs, cutoffs))
-    candidates_by_color = repository.find_groups_in_boxes(session, boxes, filters)
-    rankings = [
-        rank_products(target_lab, candidates, cutoff, query.offset, stop)
-        for target_lab, candidates, cutoff in zip(
-            target_labs, candidates_by_color, cutoffs, strict=True
-        )
-    ]
+    cutoffs = estimate_cutoffs(session, target_labs, ranks.stop, filters)
+    rankings = rank_matches(session, target_labs, cutoffs, ranks, filters)
     pages = load_pages(session, [ranking[: query.limit] for ranking in rankings])
 
     next_page = query.page + 1 if page_end < MAX_PAGE_DEPTH else None
@@ -55,11 +52,27 @@ def resolve_filters(session: Session, query: ProductQuery) -> Filters:
 def estimate_cutoffs(
     session: Session, target_labs: FloatArray, product_count: int, filters: Filters
 ) -> list[float]:
-    points = convert_lab_to_din99o(target_labs)
-    nearest_by_color = repository.find_nearest_groups(session, points, product_count, filters)
+    """Per color, find a difference within which the best `product_count` products must lie."""
+    box_sequences = [
+        [locate_box(point - radius, point + radius) for radius in PROBE_RADII]
+        for point in convert_lab_to_din99o(target_labs)
+    ]
+    nearby_by_color = repository.find_nearby_groups(session, box_sequences, product_count, filters)
     return [
-        estimate_cutoff(target_lab, nearest, product_count)
-        for target_lab, nearest in zip(target_labs, nearest_by_color, strict=True)
+        estimate_cutoff(target_lab, nearby, product_count)
+        for target_lab, nearby in zip(target_labs, nearby_by_color, strict=True)
+    ]
+
+
+def rank_matches(
+    session: Session, target_labs: FloatArray, cutoffs: list[float], ranks: slice, filters: Filters
+) -> list[list[RankedProduct]]:
+    """Per color, fetch every group that can be within its cutoff and rank them exactly."""
+    boxes = [locate_box(*corners) for corners in map(compute_bounding_box, target_labs, cutoffs)]
+    groups_by_color = repository.find_groups_in_boxes(session, boxes, filters)
+    return [
+        rank_products(target_lab, groups, cutoff, ranks)
+        for target_lab, groups, cutoff in zip(target_labs, groups_by_color, cutoffs, strict=True)
     ]
 
 
