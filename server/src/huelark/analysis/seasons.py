@@ -9,102 +9,111 @@ from huelark.analysis.schemas import Contrast, Depth, Season, SubSeason, Swatche
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 
 # Skin ranges from pink (about 35°) to golden (about 70°) at every depth.
-_NEUTRAL_SKIN_HUE = 52.0
-_SKIN_HUE_PER_WARMTH = 12.0
+_NEUTRAL_SKIN_HUE = 49.0
+_SKIN_HUE_PER_WARMTH = 18.0
+_SKIN_WARMTH_RANGE = (-2.0, 2.0)
 
-# Ash brown and ash blond hair have a chroma below this fraction of their lightness; gold, copper
-# and chestnut exceed it. Black hair is near zero on both, so the skin decides its undertone.
-_NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS = 0.22
-_HAIR_CHROMA_PER_WARMTH = 5.0
+# Ash hair has a chroma below this line (8 for dark brown, 16 for blond); gold, copper and chestnut
+# are above it. Hair chroma is the most repeatable sign of warmth, so it has the finest unit.
+_NEUTRAL_HAIR_CHROMA = 6.0
+_NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS = 0.14
+_HAIR_CHROMA_PER_WARMTH = 4.0
+_MAX_HAIR_WARMTH = 2.0
+# Black hair is a sign of cool coloring with fair skin, but the norm with deep skin of any
+# undertone. The least warmth of hair is interpolated between these (skin lightness, warmth) points.
+_MIN_HAIR_WARMTH_BY_SKIN_LIGHTNESS = {50.0: -0.2, 72.0: -0.9}
 
 # Blue and gray irises have b* below this value; amber, hazel and green ones exceed it.
 _NEUTRAL_EYE_YELLOWNESS = 5.0
 _EYE_YELLOWNESS_PER_WARMTH = 40.0
-
-# No single feature outvotes the other two: gray hair does not make golden skin cool.
-_MAX_FEATURE_WARMTH = 1.25
-
-# The iris is small and often shaded, so the hair dominates the lightness of the features.
-_HAIR_LIGHTNESS_WEIGHT = 0.85
-
-# Medium brown hair belongs to Summer if it is ash and to Autumn if it is golden, so the boundary
-# between light and deep is dark blond for warm coloring and dark brown for cool coloring.
-_MIN_SPRING_LIGHTNESS = 48.0
-_MIN_SUMMER_LIGHTNESS = 30.0
-
-# Lightness difference between skin and hair. Fair skin with dark brown hair is high.
-_MIN_MEDIUM_CONTRAST = 25.0
-_MIN_HIGH_CONTRAST = 52.0
+_EYE_WARMTH_RANGE = (-0.5, 0.5)
 
 _MAX_NEUTRAL_WARMTH = 0.4
 
-# The mean of the skin's and the features' lightness.
-_MIN_MEDIUM_DEPTH_LIGHTNESS = 45.0
-_MIN_LIGHT_DEPTH_LIGHTNESS = 62.0
+# Exposure scales L* + 16 by one factor for all colors, so ratios of it are independent of exposure.
+_LIGHTNESS_OFFSET = 16.0
 
-# A difference in lightness that is as noticeable as one unit of warmth.
-_LIGHTNESS_PER_TRAIT_UNIT = 10.0
+# The iris is small and often shaded, so the hair dominates.
+_HAIR_LIGHTNESS_WEIGHT = 0.85
+# Between dark golden blond, which is Spring, and copper, which is Autumn.
+_MIN_SPRING_FEATURE_LIGHTNESS = 46.0
+
+# Contrast is 1 minus the ratio of the darker to the lighter of skin and hair. Fair skin has low
+# contrast with blond hair and high contrast with dark brown hair.
+_MIN_MEDIUM_CONTRAST = 0.3
+_MIN_HIGH_CONTRAST = 0.54
+
+# Tan skin with black hair is deep, and fair skin with blond hair is light.
+_MIN_MEDIUM_OVERALL_LIGHTNESS = 42.0
+_MIN_LIGHT_OVERALL_LIGHTNESS = 60.0
+
+# The typical (warmth, overall lightness, contrast) of each sub-season.
+_SUB_SEASON_PROTOTYPES = {
+    Season.SPRING: {
+        SubSeason.LIGHT_SPRING: (1.5, 75, 0.12),
+        SubSeason.WARM_SPRING: (3.0, 60, 0.20),
+        SubSeason.BRIGHT_SPRING: (1.0, 67, 0.36),
+    },
+    Season.SUMMER: {
+        SubSeason.LIGHT_SUMMER: (-1.0, 73, 0.15),
+        SubSeason.COOL_SUMMER: (-1.8, 55, 0.45),
+        SubSeason.SOFT_SUMMER: (-0.6, 55, 0.27),
+    },
+    Season.AUTUMN: {
+        SubSeason.SOFT_AUTUMN: (0.6, 54, 0.35),
+        SubSeason.WARM_AUTUMN: (2.5, 54, 0.45),
+        SubSeason.DEEP_AUTUMN: (1.2, 35, 0.52),
+    },
+    Season.WINTER: {
+        SubSeason.DEEP_WINTER: (-0.5, 33, 0.55),
+        SubSeason.COOL_WINTER: (-1.6, 46, 0.58),
+        SubSeason.BRIGHT_WINTER: (-0.6, 52, 0.72),
+    },
+}
+# Differences in the three traits that are about equally noticeable.
+_TRAIT_UNITS = np.array([1.0, 10.0, 0.12])
 
 
 @dataclass(frozen=True)
 class Traits:
-    # Positive is golden and negative is pink or ash; ±1 is unmistakable.
+    # Positive is golden; negative is pink or ash.
     warmth: float
-    # Of the hair and eyes only, so that skin depth alone never decides a season.
+    # Of the hair and eyes, so that deep skin can be Spring too.
     feature_lightness: float
+    # The mean of skin and features.
     overall_lightness: float
     contrast: float
 
 
 def compute_traits(swatches: Swatches) -> Traits:
     skin, hair, eye = convert_hexes_to_lab([swatches.skin_hex, swatches.hair_hex, swatches.eye_hex])
-    feature_lightness = _HAIR_LIGHTNESS_WEIGHT * hair[0] + (1 - _HAIR_LIGHTNESS_WEIGHT) * eye[0]
+    lightness = _HAIR_LIGHTNESS_WEIGHT * hair[0] + (1 - _HAIR_LIGHTNESS_WEIGHT) * eye[0]
+    darker, lighter = sorted([skin[0], hair[0]])
     return Traits(
         warmth=_compute_warmth(skin, hair, eye),
-        feature_lightness=feature_lightness,
-        overall_lightness=(skin[0] + feature_lightness) / 2,
-        contrast=abs(skin[0] - hair[0]),
+        feature_lightness=lightness,
+        overall_lightness=(skin[0] + lightness) / 2,
+        contrast=1 - (darker + _LIGHTNESS_OFFSET) / (lighter + _LIGHTNESS_OFFSET),
     )
 
 
 def classify_season(traits: Traits) -> Season:
     if traits.warmth > 0:
-        return Season.SPRING if traits.feature_lightness >= _MIN_SPRING_LIGHTNESS else Season.AUTUMN
-    if traits.feature_lightness < _MIN_SUMMER_LIGHTNESS or traits.contrast >= _MIN_HIGH_CONTRAST:
+        is_light = traits.feature_lightness >= _MIN_SPRING_FEATURE_LIGHTNESS
+        return Season.SPRING if is_light else Season.AUTUMN
+    if classify_depth(traits) is Depth.DEEP or classify_contrast(traits) is Contrast.HIGH:
         return Season.WINTER
     return Season.SUMMER
 
 
 def classify_sub_season(traits: Traits, season: Season) -> SubSeason:
-    """Return the sub-season of `season` that is named after the most pronounced trait."""
-    warm = traits.warmth / 2
-    middle_lightness = (_MIN_MEDIUM_DEPTH_LIGHTNESS + _MIN_LIGHT_DEPTH_LIGHTNESS) / 2
-    light = (traits.overall_lightness - middle_lightness) / _LIGHTNESS_PER_TRAIT_UNIT
-    middle_contrast = (_MIN_MEDIUM_CONTRAST + _MIN_HIGH_CONTRAST) / 2
-    bright = (traits.contrast - middle_contrast) / _LIGHTNESS_PER_TRAIT_UNIT / 2
-    scores = {
-        Season.SPRING: {
-            SubSeason.LIGHT_SPRING: light,
-            SubSeason.WARM_SPRING: warm,
-            SubSeason.BRIGHT_SPRING: bright,
-        },
-        Season.SUMMER: {
-            SubSeason.LIGHT_SUMMER: light,
-            SubSeason.COOL_SUMMER: -warm,
-            SubSeason.SOFT_SUMMER: -bright,
-        },
-        Season.AUTUMN: {
-            SubSeason.DEEP_AUTUMN: -light,
-            SubSeason.WARM_AUTUMN: warm,
-            SubSeason.SOFT_AUTUMN: -bright,
-        },
-        Season.WINTER: {
-            SubSeason.DEEP_WINTER: -light,
-            SubSeason.COOL_WINTER: -warm,
-            SubSeason.BRIGHT_WINTER: bright,
-        },
-    }[season]
-    return max(scores, key=lambda sub_season: scores[sub_season])
+    """Return the sub-season of `season` whose prototype is nearest to `traits`."""
+    point = np.array([traits.warmth, traits.overall_lightness, traits.contrast])
+    distances = {
+        sub_season: float(np.linalg.norm((point - prototype) / _TRAIT_UNITS))
+        for sub_season, prototype in _SUB_SEASON_PROTOTYPES[season].items()
+    }
+    return min(distances, key=lambda sub_season: distances[sub_season])
 
 
 def classify_undertone(traits: Traits) -> Undertone:
@@ -114,9 +123,9 @@ def classify_undertone(traits: Traits) -> Undertone:
 
 
 def classify_depth(traits: Traits) -> Depth:
-    if traits.overall_lightness >= _MIN_LIGHT_DEPTH_LIGHTNESS:
+    if traits.overall_lightness >= _MIN_LIGHT_OVERALL_LIGHTNESS:
         return Depth.LIGHT
-    return Depth.MEDIUM if traits.overall_lightness >= _MIN_MEDIUM_DEPTH_LIGHTNESS else Depth.DEEP
+    return Depth.MEDIUM if traits.overall_lightness >= _MIN_MEDIUM_OVERALL_LIGHTNESS else Depth.DEEP
 
 
 def classify_contrast(traits: Traits) -> Contrast:
@@ -127,10 +136,17 @@ def classify_contrast(traits: Traits) -> Contrast:
 
 def _compute_warmth(skin: FloatArray, hair: FloatArray, eye: FloatArray) -> float:
     skin_hue = math.degrees(math.atan2(skin[2], skin[1]))
+    # Only red and yellow count: blue-black hair is not warm.
     hair_chroma = math.hypot(max(hair[1], 0), max(hair[2], 0))
-    feature_warmths = [
-        (skin_hue - _NEUTRAL_SKIN_HUE) / _SKIN_HUE_PER_WARMTH,
-        (hair_chroma - _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS * hair[0]) / _HAIR_CHROMA_PER_WARMTH,
-        (eye[2] - _NEUTRAL_EYE_YELLOWNESS) / _EYE_YELLOWNESS_PER_WARMTH,
-    ]
-    return float(np.clip(feature_warmths, -_MAX_FEATURE_WARMTH, _MAX_FEATURE_WARMTH).sum())
+    neutral_hair_chroma = _NEUTRAL_HAIR_CHROMA + _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS * hair[0]
+    skin_warmth = (skin_hue - _NEUTRAL_SKIN_HUE) / _SKIN_HUE_PER_WARMTH
+    hair_warmth = (hair_chroma - neutral_hair_chroma) / _HAIR_CHROMA_PER_WARMTH
+    min_hair_warmth = np.interp(
+        skin[0], *zip(*_MIN_HAIR_WARMTH_BY_SKIN_LIGHTNESS.items(), strict=True)
+    )
+    eye_warmth = (eye[2] - _NEUTRAL_EYE_YELLOWNESS) / _EYE_YELLOWNESS_PER_WARMTH
+    return float(
+        np.clip(skin_warmth, *_SKIN_WARMTH_RANGE)
+        + np.clip(hair_warmth, min_hair_warmth, _MAX_HAIR_WARMTH)
+        + np.clip(eye_warmth, *_EYE_WARMTH_RANGE)
+    )

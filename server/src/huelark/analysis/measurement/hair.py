@@ -32,19 +32,22 @@ _EDGE_KERNEL = np.ones((9, 9), np.uint8)
 # Texture is the mean absolute detail of the log luminance. Strands of hair exceed
 # _STRAND_TEXTURE, which separates blond hair from a scalp of the same color. Even blurred black
 # hair exceeds _MIN_HAIR_TEXTURE, and plain fabric does not.
-_STRAND_TEXTURE = 0.045
+_STRAND_TEXTURE = 0.054
 _MIN_HAIR_TEXTURE = 0.02
 # Added before the logarithm, as a fraction of the skin's luminance, to ignore noise in blacks.
 _TEXTURE_FLOOR = 0.03
 
-# A bald head has a fringe of hair and shaded scalp, which cover less than half of the crown.
-_MIN_HAIR_FRACTION = 0.45
+# Baldness is judged above the forehead, because the sides have a fringe of hair and deep shade.
+_MIN_TOP_HAIR_FRACTION = 0.3
+_TOP_HALF_WIDTH = 0.6 * EYE_DISTANCE
 _MIN_HAIR_PIXEL_COUNT = EYE_DISTANCE**2 // 8
+
+# Added before taking ratios, which are otherwise noise in black hair.
+_REFLECTANCE_FLOOR = 0.012
 
 # The ratio of the 90th to the 10th percentile of luminance. Glossy hair reaches about 20; a
 # larger ratio is a pattern or a hat with a band.
 _MAX_HAIR_LUMINANCE_RATIO = 28
-_LUMINANCE_RATIO_FLOOR = 0.01
 
 # Melanin gives gray, brown, gold and red. Other chromaticities are fabric or fashion dye.
 _MIN_HAIR_TEMPERATURE = -0.5
@@ -53,13 +56,21 @@ _MIN_HAIR_TINT = -0.3
 # Saturated gold and copper spread further in tint, in proportion to their temperature.
 _TINT_RANGE_PER_TEMPERATURE = 0.12
 
-# People perceive the lit strands as the hair color, rather than the shadows between them.
-_HAIR_LUMINANCE_BAND = (0.35, 0.85)
-# Skin shows between the hairs of an eyebrow, so only its darker pixels are hair.
-_EYEBROW_LUMINANCE_BAND = (0.05, 0.4)
+# The brighter pixels of dark hair are gloss and scalp, whereas the darker pixels of light hair are
+# shadows and roots. The sample moves from one band to the other between these reflectances, which
+# are those of brown and dark blond hair.
+_DARK_HAIR_LUMINANCE_BAND = (0.15, 0.65)
+_LIGHT_HAIR_LUMINANCE_BAND = (0.35, 0.85)
+_DARK_TO_LIGHT_HAIR_REFLECTANCES = (0.06, 0.16)
+# Skin shows between the hairs of an eyebrow. Even in its darkest pixels, about half of the chroma
+# is the skin's.
+_EYEBROW_LUMINANCE_BAND = (0.02, 0.25)
+_EYEBROW_CHROMA_FRACTION = 0.55
 
 
-def sample_hair(face: AlignedFace, skin_color: LinearRgb) -> LinearRgb | None:
+def sample_hair(
+    face: AlignedFace, skin_color: LinearRgb, white_luminance: float
+) -> LinearRgb | None:
     """Return the color on the crown, or None if it is bald, cropped, or has fabric's texture."""
     crown = _create_crown_mask(face)
     colors = decode_srgb(face.pixels[:_CROWN_ROW_COUNT])
@@ -67,18 +78,20 @@ def sample_hair(face: AlignedFace, skin_color: LinearRgb) -> LinearRgb | None:
     crown_colors = colors[crown]
     smoothed_colors = np.asarray(cv2.blur(colors, (5, 5)), dtype=np.float32)
     skin_distance = compute_skin_distance(smoothed_colors[crown], skin_color)
-    is_hair = np.hypot(skin_distance, texture / _STRAND_TEXTURE) > 1.1
-    if is_hair.sum() < max(_MIN_HAIR_PIXEL_COUNT, _MIN_HAIR_FRACTION * len(is_hair)):
+    is_hair = np.hypot(skin_distance, texture / _STRAND_TEXTURE) > 1
+    if is_hair.sum() < _MIN_HAIR_PIXEL_COUNT or _is_bald(crown, is_hair):
         return None
     hair_colors = crown_colors[is_hair]
-    if np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE or _is_patterned(hair_colors):
+    if np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE or _is_patterned(
+        hair_colors / white_luminance
+    ):
         return None
-    return average_luminance_band(hair_colors, _HAIR_LUMINANCE_BAND)
+    return _average_strands(hair_colors, white_luminance)
 
 
 def is_natural_hair_color(corrected_color: LinearRgb) -> bool:
     """Return whether melanin can produce `corrected_color`, which has no color cast."""
-    temperature, tint = compute_chromaticity(corrected_color + 0.01)
+    temperature, tint = compute_chromaticity(corrected_color + _REFLECTANCE_FLOOR)
     tint_margin = _TINT_RANGE_PER_TEMPERATURE * max(temperature, 0)
     return bool(
         temperature > _MIN_HAIR_TEMPERATURE and _MIN_HAIR_TINT < tint < _MAX_HAIR_TINT + tint_margin
@@ -89,6 +102,12 @@ def sample_eyebrows(face: AlignedFace) -> LinearRgb | None:
     """Return the color of the eyebrows, or None if they are outside the photo."""
     colors = sample_colors(face, create_polygon_mask(face, *_EYEBROWS))
     return average_luminance_band(colors, _EYEBROW_LUMINANCE_BAND) if len(colors) else None
+
+
+def estimate_eyebrow_pigment(corrected_color: LinearRgb) -> LinearRgb:
+    """Return an eyebrow's `corrected_color` without the chroma of the skin beneath it."""
+    gray = compute_luminance(corrected_color)
+    return gray + _EYEBROW_CHROMA_FRACTION * (corrected_color - gray)
 
 
 def _create_crown_mask(face: AlignedFace) -> Mask:
@@ -104,6 +123,21 @@ def _compute_texture(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[np.flo
     return np.asarray(cv2.blur(cv2.absdiff(fine, coarse), (9, 9)), dtype=np.float32)
 
 
-def _is_patterned(colors: LinearRgb) -> bool:
-    dark, light = np.quantile(compute_luminance(colors), (0.1, 0.9)) + _LUMINANCE_RATIO_FLOOR
+def _average_strands(colors: LinearRgb, white_luminance: float) -> LinearRgb:
+    shaded = average_luminance_band(colors, _DARK_HAIR_LUMINANCE_BAND)
+    lit = average_luminance_band(colors, _LIGHT_HAIR_LUMINANCE_BAND)
+    reflectance = compute_luminance(shaded) / white_luminance
+    lit_weight = float(np.interp(reflectance, _DARK_TO_LIGHT_HAIR_REFLECTANCES, (0, 1)))
+    return shaded + lit_weight * (lit - shaded)
+
+
+def _is_bald(crown: Mask, is_hair: Mask) -> bool:
+    """`is_hair` has one element for each pixel of `crown`."""
+    _, columns = np.nonzero(crown)
+    is_top = np.abs(columns - EYE_MIDPOINT[0]) < _TOP_HALF_WIDTH
+    return bool(is_hair[is_top].sum() < _MIN_TOP_HAIR_FRACTION * is_top.sum())
+
+
+def _is_patterned(reflectances: LinearRgb) -> bool:
+    dark, light = np.quantile(compute_luminance(reflectances), (0.1, 0.9)) + _REFLECTANCE_FLOOR
     return bool(light > _MAX_HAIR_LUMINANCE_RATIO * dark)

@@ -1,11 +1,14 @@
-"""Estimates the color and the brightness of the light on a face."""
+"""Estimates the color and the brightness of the light on a face.
+
+No single cue is reliable, so each estimate combines the camera's own choice, the sclera and the
+bright surfaces of the scene. Chromaticities are (temperature, tint), as in `linear_rgb`.
+"""
 
 from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import NDArray
 
-from huelark.analysis.measurement.alignment import AlignedFace
 from huelark.analysis.measurement.linear_rgb import (
     NOISE_FLOOR,
     LinearRgb,
@@ -16,30 +19,43 @@ from huelark.analysis.measurement.linear_rgb import (
 )
 
 _THUMBNAIL_SIDE = 96
-_MAX_UNCLIPPED_LEVEL = 250
+# About sRGB level 250. JPEG spreads clipped values over the levels above it.
+_MAX_UNCLIPPED_VALUE = 0.96
 
-# The sclera's chromaticity under neutral light: blood vessels make it slightly warm and pink.
-_SCLERA_CHROMATICITY = np.array([0.3, -0.08], dtype=np.float32)
-# How far (temperature, tint) may be from the current estimate for a surface to count as neutral.
-_NEUTRAL_BANDWIDTH = np.array([0.35, 0.15], dtype=np.float32)
+# Exposure
+
+# The luminance of white in a well-exposed photo.
+_STANDARD_WHITE_LUMINANCE = 0.9
+# The samples include shaded pixels, so swatches look right slightly above that.
+_CORRECTED_WHITE_LUMINANCE = 1.05
+# The quantile of the photo that stands for white; specular highlights are above it.
+_WHITE_QUANTILE = 0.99
+# A clipped white hides its true value: with 60% of the photo clipped, it is half a stop higher.
+_WHITE_GAIN_PER_CLIPPED_FRACTION = 0.7
+# The eyelids shade the sclera.
+_SCLERA_TO_WHITE_RATIO = 0.4
+# Weights in a geometric mean, whose remainder goes to the camera's exposure. The sclera darkens in
+# a smile and behind glasses, and a scene may hold nothing white. Trusting either in full would
+# brighten deep skin until it looked light.
+_SCENE_EXPOSURE_WEIGHT = 0.65
+_SCLERA_EXPOSURE_WEIGHT = 0.2
+
+# White balance
+
+# Under neutral light. Blood vessels make the sclera slightly warm and pink.
+_TYPICAL_SCLERA_CHROMATICITY = np.array([0.35, -0.08], dtype=np.float32)
+_TYPICAL_SKIN_CHROMATICITY = np.array([0.9, -0.15], dtype=np.float32)
+# Weights in the first estimate, whose remainder goes to the camera's white balance.
+_SCLERA_BALANCE_WEIGHT = 0.4
+_SKIN_BALANCE_WEIGHT = 0.3
+
+# How far a surface may be from the current estimate and still count as gray.
+_NEUTRAL_BANDWIDTH = np.array([0.25, 0.12], dtype=np.float32)
 _MEAN_SHIFT_ITERATION_COUNT = 4
-# The sclera counts as much as a white surface that fills this fraction of the photo.
-_SCLERA_AREA_WEIGHT = 0.005
-# Every skin is at least this much warmer than gray, so warmer pixels are no neutral reference.
+# The first estimate counts as much as a white surface that fills this fraction of the photo.
+_FIRST_ESTIMATE_AREA = 0.005
+# All skin is at least this much warmer than gray, so warmer pixels are no reference.
 _MIN_SKIN_TEMPERATURE = 0.3
-
-# The quantile of the pixels around the head that stands for white, above which are highlights.
-_WHITE_QUANTILE = 0.95
-_SCLERA_TO_WHITE_RATIO = 0.45
-# The sclera darkens in a smile, and the surroundings may hold nothing white or a bright window.
-# The estimate is their weighted geometric mean, and stays within a factor of the sclera's.
-_SCLERA_EXPOSURE_WEIGHT = 0.3
-_MAX_EXPOSURE_DISAGREEMENT = 2.5
-
-# The luminance of white in a corrected photo.
-_TARGET_WHITE_LUMINANCE = 0.9
-# Two stops. More gain would amplify noise.
-_MAX_EXPOSURE_GAIN = 4.0
 
 
 @dataclass(frozen=True)
@@ -51,66 +67,70 @@ class Illuminant:
 
     def correct_color(self, color: LinearRgb) -> LinearRgb:
         """Return `color` as it would appear in neutral light at the standard exposure."""
-        gain = min(_TARGET_WHITE_LUMINANCE / self.luminance, _MAX_EXPOSURE_GAIN)
+        gain = _CORRECTED_WHITE_LUMINANCE / self.luminance
         corrected = color * gain / convert_chromaticity_to_rgb(self.chromaticity)
         # Scaling keeps the hue of a color that would otherwise clip in one channel.
         return corrected / max(1.0, float(corrected.max()))
 
 
 def estimate_illuminant(
-    pixels: NDArray[np.uint8],
-    face: AlignedFace,
-    skin_color: LinearRgb,
-    sclera_color: LinearRgb | None,
+    pixels: NDArray[np.uint8], skin_color: LinearRgb, sclera_color: LinearRgb | None
 ) -> Illuminant:
-    luminance = _estimate_white_luminance(face, sclera_color)
-    chromaticity = _estimate_chromaticity(pixels, skin_color, sclera_color, luminance)
+    step = max(1, max(pixels.shape) // _THUMBNAIL_SIDE)
+    scene_colors = decode_srgb(pixels[::step, ::step].reshape(-1, 3))
+    luminance = _estimate_white_luminance(scene_colors, sclera_color)
+    chromaticity = _refine_chromaticity(
+        _estimate_chromaticity_from_face(skin_color, sclera_color),
+        scene_colors,
+        skin_color,
+        luminance,
+    )
     return Illuminant(chromaticity=chromaticity, luminance=luminance)
 
 
-def _estimate_white_luminance(face: AlignedFace, sclera_color: LinearRgb | None) -> float:
-    levels = face.pixels[::4, ::4][face.photo_mask[::4, ::4]].max(axis=1)
-    scene_white = float(np.quantile(decode_srgb(levels), _WHITE_QUANTILE)) + NOISE_FLOOR
+def _estimate_white_luminance(scene_colors: LinearRgb, sclera_color: LinearRgb | None) -> float:
+    values = scene_colors.max(axis=1)
+    clipping_gain = 1 + _WHITE_GAIN_PER_CLIPPED_FRACTION * np.mean(values > _MAX_UNCLIPPED_VALUE)
+    scene_white = np.quantile(values, _WHITE_QUANTILE) * clipping_gain + NOISE_FLOOR
+    exposure = (scene_white / _STANDARD_WHITE_LUMINANCE) ** _SCENE_EXPOSURE_WEIGHT
+    if sclera_color is not None:
+        sclera_white = compute_luminance(sclera_color) / _SCLERA_TO_WHITE_RATIO
+        exposure *= (sclera_white / _STANDARD_WHITE_LUMINANCE) ** _SCLERA_EXPOSURE_WEIGHT
+    return float(exposure * _STANDARD_WHITE_LUMINANCE)
+
+
+def _estimate_chromaticity_from_face(
+    skin_color: LinearRgb, sclera_color: LinearRgb | None
+) -> NDArray[np.float32]:
+    skin_shift = compute_chromaticity(skin_color) - _TYPICAL_SKIN_CHROMATICITY
     if sclera_color is None:
-        # The brightest surface may be deep skin, so the camera's exposure counts equally.
-        return float(np.sqrt(scene_white * _TARGET_WHITE_LUMINANCE))
-    sclera_white = float(compute_luminance(sclera_color)) / _SCLERA_TO_WHITE_RATIO
-    ratio = np.clip(
-        scene_white / sclera_white, 1 / _MAX_EXPOSURE_DISAGREEMENT, _MAX_EXPOSURE_DISAGREEMENT
-    )
-    return float(sclera_white * ratio ** (1 - _SCLERA_EXPOSURE_WEIGHT))
+        return _SKIN_BALANCE_WEIGHT * skin_shift
+    sclera_shift = compute_chromaticity(sclera_color) - _TYPICAL_SCLERA_CHROMATICITY
+    return _SKIN_BALANCE_WEIGHT * skin_shift + _SCLERA_BALANCE_WEIGHT * sclera_shift
 
 
-def _estimate_chromaticity(
-    pixels: NDArray[np.uint8],
+def _refine_chromaticity(
+    first_estimate: NDArray[np.float32],
+    scene_colors: LinearRgb,
     skin_color: LinearRgb,
-    sclera_color: LinearRgb | None,
     white_luminance: float,
 ) -> NDArray[np.float32]:
-    """Return the mode of the bright surfaces that are close to the sclera's estimate of gray.
+    """Return the mode of the bright surfaces near `first_estimate`, found by mean shift.
 
-    The sclera is always present but small and noisy. A white shirt or a gray wall is precise, but
-    only the sclera tells it from a blue one. Mean shift that starts at the sclera uses both.
+    A white shirt or a gray wall is a precise reference, but only the face tells it from a blue one.
     """
-    step = max(1, max(pixels.shape) // _THUMBNAIL_SIDE)
-    thumbnail = pixels[::step, ::step].reshape(-1, 3)
-    colors = decode_srgb(thumbnail)
-    chromaticities = compute_chromaticity(colors)
+    chromaticities = compute_chromaticity(scene_colors)
     max_temperature = compute_chromaticity(skin_color)[0] - _MIN_SKIN_TEMPERATURE
-    is_candidate = (thumbnail.max(axis=1) <= _MAX_UNCLIPPED_LEVEL) & (
-        chromaticities[:, 0] < max_temperature
-    )
-    brightness = np.minimum(compute_luminance(colors) / white_luminance, 1)
-    area_weights = is_candidate * brightness**2 / len(colors)
+    is_unclipped = scene_colors.max(axis=1) <= _MAX_UNCLIPPED_VALUE
+    is_candidate = is_unclipped & (chromaticities[:, 0] < max_temperature)
+    brightness = np.minimum(compute_luminance(scene_colors[is_candidate]) / white_luminance, 1)
+    areas = brightness**2 / len(scene_colors)
+    candidates = chromaticities[is_candidate]
 
-    prior = np.zeros(2, np.float32)
-    if sclera_color is not None:
-        prior = compute_chromaticity(sclera_color) - _SCLERA_CHROMATICITY
-    estimate = prior
+    estimate = first_estimate
     for _ in range(_MEAN_SHIFT_ITERATION_COUNT):
-        distances = np.square((chromaticities - estimate) / _NEUTRAL_BANDWIDTH).sum(axis=1)
-        weights = area_weights * np.exp(-distances / 2)
-        estimate = (weights @ chromaticities + _SCLERA_AREA_WEIGHT * prior) / (
-            weights.sum() + _SCLERA_AREA_WEIGHT
-        )
+        squared_distances = np.square((candidates - estimate) / _NEUTRAL_BANDWIDTH).sum(axis=1)
+        weights = areas * np.exp(-squared_distances / 2)
+        weighted_sum = weights @ candidates + _FIRST_ESTIMATE_AREA * first_estimate
+        estimate = weighted_sum / (weights.sum() + _FIRST_ESTIMATE_AREA)
     return estimate

@@ -6,13 +6,19 @@ from numpy.typing import NDArray
 from huelark.analysis.errors import NoFaceError
 from huelark.analysis.measurement.alignment import AlignedFace
 from huelark.analysis.measurement.eyes import sample_eyes
-from huelark.analysis.measurement.hair import is_natural_hair_color, sample_eyebrows, sample_hair
+from huelark.analysis.measurement.hair import (
+    estimate_eyebrow_pigment,
+    is_natural_hair_color,
+    sample_eyebrows,
+    sample_hair,
+)
 from huelark.analysis.measurement.illumination import estimate_illuminant
 from huelark.analysis.measurement.linear_rgb import encode_srgb
 from huelark.analysis.measurement.photo_quality import detect_lighting_warnings
+from huelark.analysis.measurement.saturation import correct_saturation
 from huelark.analysis.measurement.skin import sample_skin
 from huelark.analysis.schemas import AnalysisWarning, Swatches
-from huelark.color.conversion import convert_rgb_to_hex
+from huelark.color.conversion import convert_lab_to_hex, convert_rgb_to_lab
 
 
 def measure_swatches(
@@ -24,22 +30,25 @@ def measure_swatches(
     if skin is None or eyebrow_color is None:
         raise NoFaceError("The upper half of the face is outside the photo.")
     eyes = sample_eyes(face, skin.color)
-    illuminant = estimate_illuminant(pixels, face, skin.color, eyes.sclera_color if eyes else None)
+    illuminant = estimate_illuminant(pixels, skin.color, eyes.sclera_color if eyes else None)
     warnings = detect_lighting_warnings(face, skin, illuminant)
 
-    hair_color = sample_hair(face, skin.color)
-    if hair_color is None or not is_natural_hair_color(illuminant.correct_color(hair_color)):
-        hair_color = eyebrow_color
+    # Eyebrows follow the pigmentation of both hair and irises, so they substitute for either.
+    fallback_color = estimate_eyebrow_pigment(illuminant.correct_color(eyebrow_color))
+    crown_color = sample_hair(face, skin.color, illuminant.luminance)
+    hair_color = None if crown_color is None else illuminant.correct_color(crown_color)
+    if hair_color is None or not is_natural_hair_color(hair_color):
+        hair_color = fallback_color
         warnings.append(AnalysisWarning.HAIR_FROM_EYEBROWS)
     if eyes is None:
+        eye_color = fallback_color
         warnings.append(AnalysisWarning.EYES_NOT_VISIBLE)
+    else:
+        eye_color = illuminant.correct_color(eyes.iris_color)
     if skin.is_partly_covered:
         warnings.append(AnalysisWarning.SKIN_PARTLY_COVERED)
 
-    # The eyebrows' pigmentation follows the irises', so the substitute barely moves the season.
-    eye_color = eyes.iris_color if eyes else eyebrow_color
-    skin_hex, hair_hex, eye_hex = (
-        convert_rgb_to_hex(encode_srgb(illuminant.correct_color(color)))
-        for color in (skin.color, hair_color, eye_color)
-    )
+    colors = [illuminant.correct_color(skin.color), hair_color, eye_color]
+    labs = convert_rgb_to_lab(encode_srgb(np.array(colors)))
+    skin_hex, hair_hex, eye_hex = map(convert_lab_to_hex, correct_saturation(labs, labs[0]))
     return Swatches(skin_hex=skin_hex, hair_hex=hair_hex, eye_hex=eye_hex), warnings
