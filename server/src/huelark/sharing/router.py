@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import limits
 from fastapi import APIRouter, Depends, Request, Response
 from fastapi.routing import APIRoute
 from starlette.requests import HTTPConnection
@@ -23,7 +24,7 @@ CLIENT_PATHS = ("/", "/pick", "/analyze", "/profiles", "/history", "/settings")
 # Link preview crawlers and uptime monitors also send HEAD.
 _READ_METHODS = ["GET", "HEAD"]
 
-limit_palette_image_rate = create_rate_limit("palette_image", "120/minute")
+limit_palette_image_rate = create_rate_limit("palette_image", limits.parse("120/minute"))
 
 
 class NavigationRoute(APIRoute):

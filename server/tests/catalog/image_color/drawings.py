@@ -93,6 +93,17 @@ def draw_bottle(color, *, cap_color, cap_width=80):
     return Image.composite(shaded_bottle, image, bottle)
 
 
+def draw_lipstick(color):
+    """Draw a bullet in a gold sleeve on a black base, beside its black cap."""
+    image = _create_backdrop()
+    draw = ImageDraw.Draw(image)
+    draw.polygon([(118, 190), (118, 70), (135, 55), (182, 115), (182, 190)], color)
+    draw.rectangle((110, 190, 190, 300), CAP_COLORS["gold"])
+    draw.rectangle((102, 300, 198, 450), CAP_COLORS["black"])
+    draw.rectangle((220, 250, 316, 450), CAP_COLORS["black"])
+    return image
+
+
 def draw_swatch(color):
     """Draw a brush stroke of polish with a specular highlight."""
     image = _create_backdrop()

@@ -9,6 +9,7 @@ from tests.catalog.image_color.drawings import (
     CAP_COLORS,
     draw_bottle,
     draw_cloth,
+    draw_lipstick,
     draw_model,
     draw_shirt,
     draw_swatch,
@@ -88,6 +89,11 @@ def test_patterned_cloth_reads_as_its_ground(color, pattern_color, pattern, fold
     image = draw_cloth(color, pattern=pattern, pattern_color=pattern_color, fold_depth=fold_depth)
 
     assert_measured_color(image, color, category=category)
+
+
+@pytest.mark.parametrize("color", [RED, NUDE, PALE_PINK])
+def test_category_finds_the_lipstick_in_its_case(color):
+    assert_measured_color(draw_lipstick(color), color, category="makeup")
 
 
 @pytest.mark.parametrize("color", [RED, NAVY])

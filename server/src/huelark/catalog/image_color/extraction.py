@@ -46,4 +46,5 @@ def _select_dominant_material(
     weights = weights * priors[histogram.bin_indices]
     mode_index = np.argmax(histogram.compute_shares(weights))
     memberships = np.interp(histogram.similarity[mode_index], [0.05, 0.3], [0, 1])
-    return np.asarray(weights * memberships[histogram.bin_indices])
+    # The exponent spreads the sample over the whole product, beyond its center.
+    return np.asarray(weights**0.7 * memberships[histogram.bin_indices])

@@ -40,7 +40,9 @@ class ColorHistogram:
     def compute_shares(self, pixel_weights: FloatArray | Mask) -> FloatArray:
         """Return for each bin the fraction of `pixel_weights` that has a similar color."""
         totals = np.bincount(self.bin_indices.ravel(), pixel_weights.ravel())
-        return self.similarity @ totals / max(float(totals.sum()), 1e-9)
+        # Not `@`: BLAS starts threads that cost more than the product and spin afterward.
+        similar_totals = np.einsum("ij,j->i", self.similarity, totals)
+        return np.asarray(similar_totals / max(float(totals.sum()), 1e-9))
 
 
 def build_histogram(lab: FloatArray) -> ColorHistogram:

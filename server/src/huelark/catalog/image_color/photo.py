@@ -13,7 +13,8 @@ from huelark.images.decoding import InvalidImageError, decode_image
 FloatArray = NDArray[np.floating[Any]]
 Mask = NDArray[np.bool_]
 
-MAX_PIXEL_COUNT = 50_000_000
+# Admits a 5000 × 6000 photo, and bounds a decoded image at 120 MB.
+MAX_PIXEL_COUNT = 30_000_000
 # Large enough to resolve a strap or a bottle cap, and small enough to blend a weave into its color.
 _MAX_SIDE = 112
 _PADDING_TOLERANCE = 6

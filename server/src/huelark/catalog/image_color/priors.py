@@ -12,6 +12,7 @@ from huelark.catalog.image_color.photo import FloatArray
 from huelark.catalog.image_color.silhouette import Silhouette, compute_depths
 
 _COSMETIC_CATEGORIES = ("nail_polish", "makeup")
+_CATEGORIES_WITHOUT_MODELS = ("fabric", "yarn", "home")
 
 
 def compute_subject_priors(
@@ -27,7 +28,10 @@ def compute_subject_priors(
         # Nude shades have the colors of skin, but only skin reaches out of the frame.
         return np.asarray(factors * crop_factors ** (3 * compute_skin_likelihoods(histogram)))
 
-    person_factors = compute_person_factors(histogram, silhouette, weights)
+    if category in _CATEGORIES_WITHOUT_MODELS:
+        person_factors = np.ones_like(crop_factors)
+    else:
+        person_factors = compute_person_factors(histogram, silhouette, weights)
     print_factors = _compute_print_factors(histogram, silhouette, person_factors)
     # Trim, soles and the garments that a stylist adds are more often neutral than the product.
     chroma_factors = np.interp(histogram.chromas, [4, 25], [1, 1.5])
@@ -54,7 +58,7 @@ def _compute_packaging_factors(histogram: ColorHistogram) -> FloatArray:
     """Discount the black, white, silver and gold of caps, tubes, labels and compacts."""
     is_gold = np.interp(histogram.hues, [68, 76, 95, 103], [0, 1, 1, 0])
     is_gold *= np.interp(histogram.chromas, [55, 68], [1, 0])
-    return np.interp(histogram.chromas, [5, 12], [0.2, 1]) * (1 - 0.75 * is_gold)
+    return np.interp(histogram.chromas, [5, 12], [0.12, 1]) * (1 - 0.85 * is_gold)
 
 
 def _compute_print_factors(

@@ -15,7 +15,7 @@ _CHEST_POSITION = 0.45
 _LEG_POSITION = 0.65
 _BOTTLE_POSITION = 0.75
 _FOOT_POSITION = 0.85
-_POSITION_SIGMA = 0.2
+_POSITION_SIGMA = 0.25
 
 # English puts the head noun last, so the last match decides: "Cap Sleeve Dress", "Dress Pants".
 _GARMENT_NOUN_PATTERN = re.compile(
@@ -77,9 +77,12 @@ def compute_position_weights(
     silhouette: Silhouette, category: str | None, title: str | None
 ) -> FloatArray:
     """Favor the product's expected height, and thick parts over limbs, straps and handles."""
+    depth_weights = np.interp(compute_depths(silhouette.mask), [0, 0.05, 0.65], [0.05, 0.2, 1])
+    # Makeup has no expected height: a lipstick's color is at its top and a foundation's below.
+    if category == "makeup":
+        return depth_weights
     offsets = silhouette.row_positions - _select_product_position(silhouette, category, title)
     row_weights = 0.03 + np.exp(-0.5 * (offsets / _POSITION_SIGMA) ** 2)
-    depth_weights = np.interp(compute_depths(silhouette.mask), [0, 0.05, 0.65], [0.05, 0.2, 1])
     return np.asarray(row_weights * depth_weights)
 
 

@@ -62,7 +62,8 @@ def _subtract_border_colors(histogram: ColorHistogram) -> FloatArray:
     center = np.exp(-0.5 * (x / 0.4) ** 2) * np.exp(-0.5 * (y / 0.55) ** 2)
     border = np.maximum((np.abs(x) > 0.88) | (y < -0.94), 0.4 * (y > 0.94))
     border_ratios = histogram.compute_shares(border) / (histogram.compute_shares(center) + 1e-9)
-    probabilities = 1 / (1 + (border_ratios / 0.35) ** 2)
+    # The floor keeps a garment that reaches the border ahead of the print on it.
+    probabilities = 0.1 + 0.9 / (1 + (border_ratios / 0.35) ** 2)
     return np.asarray(
         probabilities[histogram.bin_indices] * np.interp(center, [0.02, 0.25], [0, 1])
     )
@@ -82,7 +83,7 @@ def _subtract_plain_backdrop(lab: FloatArray, border: Mask) -> FloatArray | None
     silhouette = cv2.drawContours(np.zeros_like(outline), contours, -1, [1], cv2.FILLED)
     # An enclosed pixel near the backdrop's color is a white product, a shadow or a gap under an
     # arm, so it keeps a reduced probability.
-    return np.asarray(silhouette * np.interp(distances, [0, tolerance, 25], [0.3, 0.55, 1]))
+    return np.asarray(silhouette * np.interp(distances, [0, tolerance, 25], [0.15, 0.55, 1]))
 
 
 def _compute_backdrop_distances(lab: FloatArray, border: Mask) -> FloatArray:
@@ -99,5 +100,5 @@ def _compute_backdrop_distances(lab: FloatArray, border: Mask) -> FloatArray:
         inliers = residuals <= max(np.quantile(residuals, _PLAIN_BORDER_SHARE), 0.5)
         coefficients = np.linalg.lstsq(border_terms[inliers], border_colors[inliers], rcond=None)[0]
         residuals = np.linalg.norm(border_colors - border_terms @ coefficients, axis=1)
-    differences = lab - (terms.reshape(-1, 4) @ coefficients).reshape(lab.shape)
+    differences = lab - cv2.transform(terms, coefficients.T)
     return np.asarray(np.sqrt(np.einsum("ijk,ijk->ij", differences, differences)))
