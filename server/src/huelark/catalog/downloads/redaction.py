@@ -8,6 +8,7 @@ URL_PATTERN = re.compile(
     r"(?P<scheme>[a-z][a-z0-9+.-]*://)(?:[^/?#]*@)?(?P<host>[^/?#@]*)(?P<rest>.*)",
     re.IGNORECASE | re.DOTALL,
 )
+HOST_PATTERN = re.compile(r"([\w.-]+|\[[0-9a-fA-F:.]+\])(:[0-9]+)?")
 
 
 def redact_url(url: str) -> str:
@@ -18,6 +19,9 @@ def redact_url(url: str) -> str:
     match = URL_PATTERN.fullmatch(url.strip())
     if match is None:
         return url
+    if not HOST_PATTERN.fullmatch(match["host"]):
+        # An unescaped "/" in a password makes the credentials look like the host.
+        return f"{match['scheme']}..."
     return match["scheme"] + match["host"] + ("/..." if match["rest"].strip("/") else "")
 
 

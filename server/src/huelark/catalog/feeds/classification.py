@@ -17,7 +17,7 @@ WORD_PATTERN = re.compile(r"[^\W_]+")
 PATH_SEPARATOR_PATTERN = re.compile(r">|~~| / ")
 # In "Dress with belt" and "Yarn for socks", the product is named before the preposition.
 TITLE_QUALIFIER_PATTERN = re.compile(r"\s(?:with|for|in|[-–|])\s|[,(]", re.IGNORECASE)
-LINK_PATH_PATTERN = re.compile(r"^(?:[a-z]*:?//[^/]*)?([^?#]*).*", re.DOTALL)
+ORIGIN_PATTERN = re.compile(r"^(https?:)?//[^/]*")
 MATERIAL_CATEGORIES = (Category.FABRIC, Category.YARN)
 # Their subcategories borrow the words of others: "Yarn > Sock", "Shoes > Dress".
 DOMINANT_CATEGORIES = (*MATERIAL_CATEGORIES, Category.SHOES)
@@ -44,6 +44,8 @@ class KeywordMatcher(Generic[LabelT]):
 
     def find_labels(self, text: str) -> list[LabelT]:
         words = WORD_PATTERN.findall(html.unescape(text).lower().replace("&", " and "))
+        if self._first_words.isdisjoint(words):
+            return []
         labels = []
         next_index = 0
         for index, word in enumerate(words):
@@ -95,9 +97,9 @@ def classify_department(
 def _find_described_audiences(item: FeedItem) -> frozenset[Audience]:
     """Return the audiences of the first text, or segment of a path, that names any."""
     # Many stores name the department only in the link: /products/mens-oxford-shirt.
-    link_path = LINK_PATH_PATTERN.sub(r"\1", item.product_url)
+    link_path = ORIGIN_PATTERN.sub("", item.product_url.partition("?")[0])
     texts = (*item.product_types, item.tags, item.title, link_path)
-    segments = (segment for text in texts for segment in text.split(">"))
+    segments = ">".join(texts).split(">")
     audiences = next(filter(None, map(_find_audiences, segments)), frozenset())
     # "Women's baby cable sweater" is for an adult.
     is_adult = Audience.WOMEN in audiences or Audience.MEN in audiences

@@ -24,12 +24,14 @@ from huelark.products.taxonomy import Category, Department
 
 # The "#" is required, because stores also use six-digit numbers as color codes.
 FEED_COLOR_PATTERN = re.compile(r"#[0-9A-Fa-f]{6}")
+KEY_SEPARATOR = "\x1f"
 
 CREATE_TABLES = """
     PRAGMA journal_mode = OFF;
+    PRAGMA cache_size = -16384; -- KiB
     CREATE TABLE variants (
         id INTEGER PRIMARY KEY,
-        item_key TEXT UNIQUE,
+        item_id TEXT UNIQUE,
         group_key TEXT NOT NULL,
         has_stable_group_key INTEGER NOT NULL,
         image_url TEXT NOT NULL,
@@ -46,12 +48,13 @@ CREATE_TABLES = """
 """
 INSERT_VARIANT = f"INSERT OR IGNORE INTO variants VALUES (NULL{', ?' * 15})"
 GROUP_VARIANTS = """
-    CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, external_id TEXT);
+    CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, colorway_key TEXT);
     INSERT INTO colorways
-    SELECT id, iif(has_stable_group_key, group_key, coalesce(min_item_key, group_key))
+    SELECT id, iif(has_stable_group_key OR min_item_id IS NULL,
+        'group:' || group_key, 'item:' || min_item_id)
     FROM (
         SELECT id, group_key, has_stable_group_key, title IS NOT NULL AS is_listed,
-            min(item_key) OVER sizes AS min_item_key, row_number() OVER sizes AS size_rank
+            min(item_id) OVER sizes AS min_item_id, row_number() OVER sizes AS size_rank
         FROM variants
         WINDOW sizes AS (
             PARTITION BY group_key
@@ -76,8 +79,10 @@ GROUP_VARIANTS = """
     HAVING count(variant_id) > 0;
 """
 SELECT_COLORWAYS = """
-    SELECT variants.*, external_id, color_hex, image_outcomes.color_name AS image_color_name,
-        skip_reason, skip_detail
+    SELECT colorway_key, location, feed_color_hex,
+        title, price_amount, currency, image_url, product_url, category, department,
+        variants.color_name,
+        image_url, color_hex, image_outcomes.color_name, skip_reason, skip_detail
     FROM colorways
     JOIN variants ON id = variant_id
     LEFT JOIN image_outcomes ON url = image_url
@@ -91,7 +96,6 @@ class ColorwayIndex:
     def __init__(self) -> None:
         # An empty name makes SQLite use a temporary file, which it deletes on close.
         self._connection = sqlite3.connect("")
-        self._connection.row_factory = sqlite3.Row
         self._connection.executescript(CREATE_TABLES)
 
     def close(self) -> None:
@@ -113,7 +117,7 @@ class ColorwayIndex:
         if self._connection.execute(INSERT_VARIANT, row).rowcount:
             return True
         self._connection.execute(
-            "DELETE FROM variants WHERE item_key = ? AND title IS NULL", (row[0],)
+            "DELETE FROM variants WHERE item_id = ? AND title IS NULL", (row[0],)
         )
         return bool(self._connection.execute(INSERT_VARIANT, row).rowcount)
 
@@ -144,26 +148,23 @@ class ColorwayIndex:
 
     def iterate_colorways(self) -> Iterator[tuple[Colorway, ImageOutcome]]:
         """Yield colorways in feed order. The outcome of an unmeasured image has only its URL."""
-        for row in self._connection.execute(SELECT_COLORWAYS):
+        for (
+            colorway_key, location, feed_color_hex, title, price_amount, currency, image_url,
+            product_url, category, department, color_name, *outcome
+        ) in self._connection.execute(SELECT_COLORWAYS):  # fmt: skip
             listing = Listing(
-                title=row["title"],
-                price_amount=Decimal(row["price_amount"]),
-                currency=row["currency"],
-                image_url=row["image_url"],
-                product_url=row["product_url"],
-                category=Category(row["category"]),
-                department=row["department"] and Department(row["department"]),
-                color_name=row["color_name"],
+                title,
+                Decimal(price_amount),
+                currency,
+                image_url,
+                product_url,
+                Category(category),
+                department and Department(department),
+                color_name,
             )
-            outcome = ImageOutcome(
-                url=listing.image_url,
-                color_hex=row["color_hex"],
-                color_name=row["image_color_name"],
-                skip_reason=row["skip_reason"],
-                skip_detail=row["skip_detail"],
-            )
-            colorway = Colorway(row["external_id"], row["location"], listing, row["feed_color_hex"])
-            yield colorway, outcome
+            # The hash gives untrusted text of any length a fixed size.
+            external_id = blake2b(colorway_key.encode(), digest_size=12).hexdigest()
+            yield Colorway(external_id, location, listing, feed_color_hex), ImageOutcome(*outcome)
 
 
 def _create_grouping_values(
@@ -173,20 +174,13 @@ def _create_grouping_values(
     # Without a style id or a color name, the title or the image identifies the colorway. Those
     # change over time, so such a colorway takes its external id from its items' ids.
     has_stable_group_key = bool(item.style_id and color_key)
-    group_key = _hash_values(
-        item.style_id or title, color_key, "" if has_stable_group_key else image_url
-    )
+    group_values = (item.style_id or title, color_key, "" if has_stable_group_key else image_url)
     return (
-        _hash_values(item.item_id) if item.item_id else None,
-        group_key,
+        item.item_id or None,
+        KEY_SEPARATOR.join(group_values),
         has_stable_group_key,
         image_url,
         item.has_variant_image,
         color_key,
         color_name.upper() if FEED_COLOR_PATTERN.fullmatch(color_name) else None,
     )
-
-
-def _hash_values(*values: str) -> str:
-    """Give untrusted text of any length a fixed-size key."""
-    return blake2b("\0".join(values).encode(), digest_size=12).hexdigest()

@@ -15,6 +15,7 @@ from huelark.catalog.limits import MAX_LINE_LENGTH
 
 DELIMITERS = "\t,;|"
 MAX_HEADER_LINE_NUMBER = 20
+DOCUMENT_PATTERNS = {"XML": re.compile(rb"<"), "JSON": re.compile(rb'(\[\s*)?\{\s*"')}
 
 # The default of 128 KiB is smaller than some HTML descriptions.
 csv.field_size_limit(MAX_LINE_LENGTH)
@@ -51,8 +52,9 @@ def read_delimited_rows(
     file: BinaryIO, columns: Columns, required_fields: Sequence[str]
 ) -> Iterator[tuple[str, dict[str, str]] | SkippedRow]:
     """Yield each row's location and its value for every field of `columns`."""
-    if syntax := {b"<": "XML", b"{": "JSON", b"[": "JSON"}.get(read_prefix(file)[:1]):
-        raise FeedError(f"The feed is {syntax}, but its format expects delimited text.")
+    for syntax, pattern in DOCUMENT_PATTERNS.items():
+        if pattern.match(read_prefix(file)):
+            raise FeedError(f"The feed is {syntax}, but its format expects delimited text.")
 
     empty_row = dict.fromkeys(columns, "")
     with _open_lines(file) as lines:

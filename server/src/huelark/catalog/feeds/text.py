@@ -18,10 +18,12 @@ NEGATIVE_VALUES = frozenset(
 
 def clean_text(text: str) -> str:
     """Decode HTML entities, even doubly escaped ones, and collapse whitespace."""
-    decoded = HTML_ENTITY_PATTERN.sub(
-        lambda match: html.unescape(html.unescape(match[0])), text[: 4 * MAX_TEXT_LENGTH]
-    )
-    return " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", decoded).split())[:MAX_TEXT_LENGTH]
+    text = text[: 4 * MAX_TEXT_LENGTH]
+    if "&" in text:
+        text = HTML_ENTITY_PATTERN.sub(lambda match: html.unescape(html.unescape(match[0])), text)
+    if not text.isprintable():
+        text = CONTROL_CHARACTER_PATTERN.sub(" ", text)
+    return " ".join(text.split())[:MAX_TEXT_LENGTH]
 
 
 @lru_cache(maxsize=64)

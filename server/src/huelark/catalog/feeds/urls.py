@@ -10,7 +10,8 @@ from huelark.catalog.limits import MAX_URL_BYTES
 
 HTTP_URL_PATTERN = re.compile(r"(?P<scheme>https?)://(?P<authority>[^/?#]+)", re.IGNORECASE)
 SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+.-]*:", re.IGNORECASE)
-UNSAFE_CHARACTER_PATTERN = re.compile(r"[^!-~]+|[\"<>\\]")
+# Anything but printable ASCII, and the characters " < > \ of printable ASCII.
+UNSAFE_CHARACTER_PATTERN = re.compile(r"[^!#-;=?-\[\]-~]")
 LOCAL_HOST_SUFFIXES = (".localhost", ".local", ".internal", ".lan", ".home.arpa", ".test")
 
 
@@ -38,6 +39,8 @@ def resolve_url(link: str, base_url: str | None, field_name: str) -> str:
 def _join_url(link: str, base_url: str | None) -> str:
     if SCHEME_PATTERN.match(link):
         return link
+    if link.startswith("www."):
+        return f"https://{link}"
     if base_url:
         return urljoin(base_url, link)
     if link.startswith("//"):

@@ -81,6 +81,8 @@ def publish_staged_products(session: Session, retailer_id: int) -> ProductChange
         result = session.execute(text(statement), {"retailer_id": retailer_id})
         return cast("CursorResult[Any]", result).rowcount
 
+    # With the default of 4 MB, the joins and sorts of a large catalog spill to disk.
+    session.execute(text("SET LOCAL work_mem = '64MB'"))
     removed_count = execute_statement(DELETE_PRODUCTS)
     updated_count = execute_statement(UPDATE_PRODUCTS)
     added_count = execute_statement(INSERT_PRODUCTS)

@@ -8,8 +8,9 @@ from urllib.parse import unquote, urlencode
 
 from pydantic import Field
 
+from huelark.catalog.errors import FeedError
 from huelark.catalog.feeds.files import read_prefix
-from huelark.catalog.feeds.json_documents import FeedModel, read_json_products
+from huelark.catalog.feeds.json_documents import FeedModel, read_json_products, read_json_values
 from huelark.catalog.feeds.records import FeedItem, ParsedRow, SkippedRow
 from huelark.catalog.feeds.variant_options import find_color_name, has_only_size_options
 
@@ -90,8 +91,11 @@ def parse_woocommerce_feed(file: BinaryIO) -> Iterator[ParsedRow]:
 
 def _read_products(file: BinaryIO) -> Iterator[tuple[str, WooProduct] | SkippedRow]:
     # The endpoint returns a list, or a single object when it is given an id.
-    json_path = "item" if read_prefix(file).startswith(b"[") else ""
-    return read_json_products(file, json_path, WooProduct)
+    if read_prefix(file).startswith(b"["):
+        return read_json_products(file, "item", WooProduct)
+    if next(read_json_values(file, "prices"), None) is None:
+        raise FeedError("The JSON is not a list of WooCommerce products. Check the feed's format.")
+    return read_json_products(file, "", WooProduct)
 
 
 def _create_item(location: str, product: WooProduct) -> FeedItem:

@@ -1,0 +1,123 @@
+"""Files as people and spreadsheets save them read like clean ones, or fail with their cause."""
+
+import codecs
+import csv
+import gzip
+import zipfile
+from io import BytesIO
+
+import pytest
+
+from huelark.catalog.errors import FeedError
+from huelark.catalog.feeds.files import open_feed_file
+from huelark.catalog.feeds.records import FeedFormat, SkipReason
+from tests.catalog.feed_files import create_feed, create_row, load_fixture, read_feed_bytes
+
+ROWS = (create_row("a", title="Café shirt, lined"), create_row("b", price="1,600.00 USD"))
+FEED = create_feed(*ROWS)
+
+
+def create_zip(files):
+    data = BytesIO()
+    with zipfile.ZipFile(data, "w", zipfile.ZIP_DEFLATED) as archive:
+        for name, content in files.items():
+            archive.writestr(name, content)
+    return data.getvalue()
+
+
+EQUIVALENT_FEEDS = {
+    "bom": codecs.BOM_UTF8 + FEED,
+    "commas": create_feed(*ROWS, delimiter=","),
+    "semicolons": create_feed(*ROWS, delimiter=";"),
+    "pipes": create_feed(*ROWS, delimiter="|"),
+    "all quoted": create_feed(*ROWS, delimiter=",", quoting=csv.QUOTE_ALL),
+    "line feeds": FEED.replace(b"\r\n", b"\n"),
+    "carriage returns": FEED.replace(b"\r\n", b"\r"),
+    "no final newline": FEED.rstrip(),
+    "header case and spacing": FEED.replace(b"image_link", b" Image Link "),
+    "empty rows": FEED.replace(b"\r\n", b"\r\n\r\n\t\t\t\r\n"),
+    "title rows": b"[Export] Spring catalog; price list\r\n\r\n" + FEED,
+    "trailing empty cells": FEED.replace(b"0000\r\n", b"0000\t\t\r\n"),
+    "gzip": gzip.compress(FEED),
+    "zip": create_zip({"export/feed.txt": FEED, "__MACOSX/export/._feed.txt": b"metadata"}),
+}
+
+
+@pytest.mark.parametrize("name", EQUIVALENT_FEEDS)
+def test_reads_a_variant_like_the_clean_file(name):
+    contents = read_feed_bytes(EQUIVALENT_FEEDS[name])
+
+    assert [(listing.title, listing.price_amount) for listing in contents.listings] == [
+        ("Café shirt, lined", 20),
+        ("Shirt b", 1600),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("name", "feed_format"),
+    [("google_rss.xml", FeedFormat.GOOGLE), ("shopify.json", FeedFormat.SHOPIFY)],
+)
+def test_ignores_a_bom_and_blank_lines_before_a_document(name, feed_format):
+    document = load_fixture(name)
+
+    contents = read_feed_bytes(codecs.BOM_UTF8 + b"\r\n" + document, feed_format)
+
+    assert contents.listings == read_feed_bytes(document, feed_format).listings
+
+
+def test_skips_a_row_with_extra_cells_and_reports_its_line():
+    feed = create_feed(*ROWS, delimiter=",").replace(b'"1,600.00 USD"', b"1,600.00 USD")
+
+    assert read_feed_bytes(feed).skips == [("line 3", SkipReason.MALFORMED_ROW)]
+
+
+def test_reads_an_unquoted_cell_that_starts_with_a_quote():
+    feed = FEED.replace(b"Shirt b", b'"Luna" shirt')
+
+    assert read_feed_bytes(feed).listings[1].title == "Luna shirt"
+
+
+UNUSABLE_FEEDS = [
+    (b"", FeedFormat.GOOGLE, "is empty"),
+    (FEED.splitlines()[0], FeedFormat.GOOGLE, "has no items"),
+    (b"<!DOCTYPE html><html><body>Not found</body></html>", FeedFormat.SHOPIFY, "HTML page"),
+    (b"<Error><Code>AccessDenied</Code></Error>", FeedFormat.GOOGLE, "root element is <Error>"),
+    (FEED.decode().encode("cp1252"), FeedFormat.GOOGLE, "not UTF-8"),
+    (FEED.decode().encode("utf-16"), FeedFormat.GOOGLE, "not UTF-8"),
+    (FEED.replace(b"price", b"cost"), FeedFormat.GOOGLE, "missing: 'price'"),
+    (FEED, FeedFormat.AWIN, "missing: 'product_name'"),
+    (FEED, FeedFormat.WOOCOMMERCE, "not UTF-8 JSON"),
+    (load_fixture("shopify.json"), FeedFormat.GOOGLE, "is JSON"),
+    (load_fixture("shopify.json"), FeedFormat.WOOCOMMERCE, "not a list of WooCommerce products"),
+    (load_fixture("woocommerce.json"), FeedFormat.SHOPIFY, 'no "products" list'),
+    (load_fixture("google_rss.xml"), FeedFormat.SHOPIFY_CSV, "is XML"),
+    (FEED[:-20], FeedFormat.GOOGLE, "truncated: its last row, line 3"),
+    (FEED.replace(b"Caf", b'"Caf'), FeedFormat.GOOGLE, "quote in the row at line 2"),
+    (load_fixture("google_rss.xml")[:-30], FeedFormat.GOOGLE, "XML is truncated"),
+    (load_fixture("shopify.json")[:-30], FeedFormat.SHOPIFY, "JSON is truncated"),
+    (gzip.compress(FEED)[:-9], FeedFormat.GOOGLE, "archive is truncated"),
+    (create_zip({"feed.txt": FEED})[:-30], FeedFormat.GOOGLE, "archive is truncated"),
+    (create_zip({"a.txt": FEED, "b.txt": FEED}), FeedFormat.GOOGLE, "contains 2"),
+    (create_zip({"xl/workbook.xml": b""}), FeedFormat.GOOGLE, "Excel workbook"),
+]
+
+
+@pytest.mark.parametrize(
+    ("feed", "feed_format", "expected_message"),
+    UNUSABLE_FEEDS,
+    ids=[message for *_, message in UNUSABLE_FEEDS],
+)
+def test_names_the_cause_of_an_unusable_feed(feed, feed_format, expected_message):
+    with pytest.raises(FeedError, match=expected_message):
+        read_feed_bytes(feed, feed_format)
+
+
+def test_stops_decompressing_at_the_limit(tmp_path):
+    path = tmp_path / "feed.gz"
+    path.write_bytes(gzip.compress(b"a" * 2000))
+
+    with (
+        pytest.raises(FeedError, match="more than 1,000 bytes"),
+        open_feed_file(path, max_decompressed_bytes=1000),
+    ):
+        pass
