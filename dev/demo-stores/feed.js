@@ -1,6 +1,10 @@
 import {stringify} from 'csv-stringify/sync';
 
-import {getImagePath, getProductPath} from './catalog/products.js';
+import {
+  getFeedColor,
+  getImagePath,
+  getProductPath,
+} from './catalog/products.js';
 
 const AUDIENCES = {
   women: {gender: 'female', age_group: 'adult'},
@@ -20,7 +24,7 @@ export function formatFeed(products, origin) {
     availability: 'in_stock',
     price: `${product.price.toFixed(2)} USD`,
     brand: product.store.name,
-    color: product.store.hasHexColors ? product.colorHex : product.colorName,
+    color: getFeedColor(product),
     google_product_category: product.item.productType,
     product_type: product.item.productType.split(' > ').at(-1),
     gender: '',

@@ -1,10 +1,11 @@
-/** Starts `app` on PORT, or on `defaultPort`, on every interface so that a phone can reach it. */
+/** Starts `app` on HOST and PORT, which default to localhost and `defaultPort`. */
 export function startServer(app, {name, defaultPort}) {
-  const server = app.listen(process.env.PORT ?? defaultPort, error => {
+  const {HOST = 'localhost', PORT = defaultPort} = process.env;
+  const server = app.listen(PORT, HOST, error => {
     if (error) {
       console.error(`${name} failed to start: ${error.message}`);
       process.exit(1);
     }
-    console.log(`${name}: http://localhost:${server.address().port}`);
+    console.log(`${name}: http://${HOST}:${server.address().port}`);
   });
 }

@@ -13,6 +13,7 @@ const MODES = [
   'rate_limited',
 ];
 const DEFAULT_DELAY_MS = 2000;
+const RATE_LIMITED_PATHS = ['/products', '/analysis', '/feedback'];
 const RETRY_AFTER_SECONDS = 30;
 
 /** Validates the body of `PUT /stub/mode` and fills in its defaults. */
@@ -41,15 +42,17 @@ export async function applyBehavior(request, response, next) {
   // An unread upload would stall the client's progress events.
   request.resume();
   await sleep(behavior.delayMs);
-  switch (behavior.mode) {
-    case 'timeout':
-      return;
-    case 'error':
-      throw new ApiError(503, 'database_unavailable', 'Stub mode is "error"');
-    case 'rate_limited':
-      response.set('Retry-After', String(RETRY_AFTER_SECONDS));
-      throw new ApiError(429, 'rate_limited', 'Stub mode is "rate_limited"');
-    default:
-      next();
+  if (behavior.mode === 'error') {
+    throw new ApiError(500, 'internal_error', 'Stub mode is "error"');
+  }
+  if (
+    behavior.mode === 'rate_limited' &&
+    RATE_LIMITED_PATHS.includes(request.path)
+  ) {
+    response.set('Retry-After', String(RETRY_AFTER_SECONDS));
+    throw new ApiError(429, 'rate_limited', 'Stub mode is "rate_limited"');
+  }
+  if (behavior.mode !== 'timeout') {
+    next();
   }
 }

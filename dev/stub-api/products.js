@@ -1,6 +1,6 @@
+import {createValidationError} from './errors.js';
 import {getImagePath, getProductPath} from '../demo-stores/catalog/products.js';
 import {rankByColor} from '../demo-stores/catalog/similarity.js';
-import {createValidationError} from './errors.js';
 
 const MAX_DELTA_E = 12;
 const MAX_COLOR_COUNT = 12;
@@ -18,16 +18,14 @@ export const CATEGORIES = [
   {slug: 'other', name: 'Other'},
 ];
 
-/** Answers `GET /products` by scanning `products`. Ties keep catalog order. */
+/** Answers `GET /products` by scanning `products`. */
 export function searchProducts(products, query, origin) {
   const page = parseInteger('page', query.page ?? 1, Infinity);
   const limit = parseInteger('limit', query.limit ?? 24, 100);
   const candidates = products.filter(createFilter(query));
 
   const sections = parseColors(query.colors).map(colorHex => {
-    const matches = rankByColor(candidates, colorHex).filter(
-      ({deltaE}) => deltaE <= MAX_DELTA_E,
-    );
+    const matches = rankByColor(candidates, colorHex, MAX_DELTA_E);
     return {
       colorHex,
       products: matches

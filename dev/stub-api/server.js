@@ -1,14 +1,14 @@
 import cors from 'cors';
 import express from 'express';
 
-import {createProducts} from '../demo-stores/catalog/products.js';
-import {startServer} from '../demo-stores/listen.js';
-import {createStoresRouter, getOrigin} from '../demo-stores/router.js';
-import {STORES} from '../demo-stores/stores.js';
 import {getAnalysis, getPalette} from './analysis.js';
 import {ApiError, createValidationError, sendError} from './errors.js';
 import {applyBehavior, parseBehavior} from './modes.js';
 import {CATEGORIES, searchProducts} from './products.js';
+import {createProducts} from '../demo-stores/catalog/products.js';
+import {startServer} from '../demo-stores/listen.js';
+import {createStoresRouter, getOrigin} from '../demo-stores/router.js';
+import {STORES} from '../demo-stores/stores.js';
 
 const MAX_FEEDBACK_LENGTH = 2000;
 

@@ -62,6 +62,28 @@ export const ACCESSORY_ITEMS = [
     ],
   },
   {
+    image: 'backpack',
+    productType: 'Luggage & Bags > Backpacks',
+    description:
+      'Hard-wearing canvas with a leather base, a zip pocket and a padded sleeve inside.',
+    styles: [
+      ['northgate', 'men', 'Canvas daypack', 110],
+      ['daybreak', null, 'Campus backpack', 54.5],
+      ['little-tern', 'kids', 'Kids’ school backpack', 36],
+    ],
+  },
+  {
+    image: 'cap',
+    productType: `${ACCESSORIES} > Hats`,
+    description:
+      'Six panels of washed cotton twill, a curved brim and an adjustable strap.',
+    styles: [
+      ['northgate', 'men', 'Washed twill cap', 35],
+      ['daybreak', null, 'Cotton baseball cap', 19.5],
+      ['little-tern', 'kids', 'Kids’ baseball cap', 14],
+    ],
+  },
+  {
     image: 'beanie',
     productType: `${ACCESSORIES} > Hats`,
     description:

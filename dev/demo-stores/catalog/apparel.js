@@ -96,6 +96,28 @@ export const APPAREL_ITEMS = [
     ],
   },
   {
+    image: 'coat',
+    productType: `${CLOTHING} > Outerwear > Coats & Jackets`,
+    description:
+      'Double-breasted and belted, in a tight weave that sheds light rain.',
+    styles: [
+      ['fennel-finch', 'women', 'Belted trench coat', 248],
+      ['northgate', 'men', 'Gabardine trench coat', 320],
+      ['daybreak', 'women', 'Classic trench coat', 118],
+    ],
+  },
+  {
+    image: 'overalls',
+    productType: `${CLOTHING} > One-Pieces > Overalls`,
+    description:
+      'Soft corduroy with adjustable straps, a bib pocket and cuffs to let down as they grow.',
+    styles: [
+      ['little-tern', 'kids', 'Kids’ corduroy overalls', 44],
+      ['little-tern', 'kids', 'Kids’ playground overalls', 38],
+      ['daybreak', 'kids', 'Kids’ cord dungarees', 34.5],
+    ],
+  },
+  {
     image: 'puffer',
     productType: `${CLOTHING} > Outerwear > Coats & Jackets`,
     description:

@@ -17,7 +17,7 @@ const ITEMS_BY_CATEGORY = {
 
 /**
  * An item is one drawing and the styles that are sold with it:
- * - `image`: the drawing's name in `studio/drawings.js`
+ * - `image`: the name of a file in `studio/drawings/`
  * - `productType`: a path in Google's product taxonomy
  * - `shades`: a key of `SHADE_RANGES`
  * - `productCount`: the number of colors, over all its styles
@@ -25,5 +25,5 @@ const ITEMS_BY_CATEGORY = {
  */
 export const ITEMS = Object.entries(ITEMS_BY_CATEGORY).flatMap(
   ([category, items]) =>
-    items.map(item => ({category, shades: 'any', productCount: 350, ...item})),
+    items.map(item => ({category, shades: 'any', productCount: 300, ...item})),
 );

@@ -4,6 +4,7 @@ import seedrandom from 'seedrandom';
 import {findStore} from '../stores.js';
 import {generateColors, SHADE_RANGES} from './colors.js';
 import {ITEMS} from './items.js';
+import {convertToLab} from './similarity.js';
 
 /** Returns the demo catalog, which is the same on every call. */
 export function createProducts() {
@@ -18,18 +19,29 @@ export function getImagePath(product) {
   return `/images/${product.item.image}/${product.colorHex.slice(1)}.jpg`;
 }
 
+export function getFeedColor({store, colorHex}) {
+  return store.hasHexColors ? colorHex : getColorName(colorHex);
+}
+
 function createItemProducts(item) {
   const random = seedrandom(item.image);
   const colors = generateColors(SHADE_RANGES[item.shades], random);
-  return Array.from({length: item.productCount}, () => {
+  const productsByColorway = new Map();
+  while (productsByColorway.size < item.productCount) {
     const style = item.styles[Math.floor(random() * item.styles.length)];
-    return createProduct(item, style, colors.next().value);
-  });
+    const product = createProduct(item, style, colors.next().value);
+    // The server keeps one product per style and feed color.
+    const colorway = `${product.styleId} ${getFeedColor(product)}`;
+    if (!productsByColorway.has(colorway)) {
+      productsByColorway.set(colorway, product);
+    }
+  }
+  return [...productsByColorway.values()];
 }
 
 function createProduct(item, style, colorHex) {
-  const [storeSlug, department, styleName, price] = style;
-  const styleId = styleName
+  const [storeSlug, department, title, price] = style;
+  const styleId = title
     .normalize('NFD')
     .toLowerCase()
     .replace(/[^a-z -]/g, '')
@@ -37,15 +49,12 @@ function createProduct(item, style, colorHex) {
   return {
     id: `${styleId}-${colorHex.slice(1).toLowerCase()}`,
     styleId,
-    title: styleName,
+    title,
     store: findStore(storeSlug),
     item,
     department,
     price,
     colorHex,
-    // Naming a color compares it with every known name, so it is deferred until read.
-    get colorName() {
-      return getColorName(colorHex);
-    },
+    lab: convertToLab(colorHex),
   };
 }

@@ -53,7 +53,7 @@ function measureSheen(fixedLight, shading) {
     .map((_, index) => fixedLight[index * 4 + 1])
     .filter((_, index) => shading[index] > minShadingLevel)
     .sort();
-  return LINEAR_LEVELS[levels[levels.length >> 1]];
+  return LINEAR_LEVELS[levels[Math.floor(levels.length / 2)]];
 }
 
 function tintLayers({fixedLight, shading, sheen}, colorHex) {
@@ -76,7 +76,7 @@ function tintLayers({fixedLight, shading, sheen}, colorHex) {
 /** Maps each level of the shading layer to the light that one channel of `albedo` reflects. */
 function createToneCurve(albedo) {
   // Light bounces inside the folds of a pale surface, which softens and saturates its shadows.
-  const contrast = 1.12 - 0.55 * albedo;
+  const contrast = 1.18 - 0.46 * albedo;
   const headroom = Math.max(1 - albedo, 0.01);
   return LINEAR_LEVELS.map(level => {
     const light = albedo * (level * MAX_SHADING) ** contrast;

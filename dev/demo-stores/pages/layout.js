@@ -1,5 +1,7 @@
-import {getImagePath, getProductPath} from '../catalog/products.js';
+import {getColorName} from '@huelark/core/color/names';
+
 import {html} from './html.js';
+import {getImagePath, getProductPath} from '../catalog/products.js';
 
 export function formatPrice(product) {
   return `$${product.price.toFixed(2)}`;
@@ -36,7 +38,9 @@ export function renderProductGrid(products) {
         <a href="${getProductPath(product)}">
           <img src="${getImagePath(product)}" alt="" loading="lazy" />
           <strong>${product.title}</strong>
-          <span>${product.colorName} · ${formatPrice(product)}</span>
+          <span
+            >${getColorName(product.colorHex)} · ${formatPrice(product)}</span
+          >
         </a>
       </li>`,
   );

@@ -1,7 +1,9 @@
-import {getImagePath, getProductPath} from '../catalog/products.js';
-import {rankByColor} from '../catalog/similarity.js';
+import {getColorName} from '@huelark/core/color/names';
+
 import {html} from './html.js';
 import {formatPrice, renderPage, renderProductGrid} from './layout.js';
+import {getImagePath, getProductPath} from '../catalog/products.js';
+import {rankByColor} from '../catalog/similarity.js';
 
 const OTHER_COLORWAY_COUNT = 6;
 const RELATED_PRODUCT_COUNT = 4;
@@ -19,7 +21,7 @@ const SIZES = {
 };
 
 export function renderProductPage(product, storeProducts) {
-  const title = `${product.title} in ${product.colorName}`;
+  const title = `${product.title} in ${getColorName(product.colorHex)}`;
   const otherStyles = storeProducts.filter(({item}) => item !== product.item);
   const relatedProducts = rankByColor(otherStyles, product.colorHex)
     .slice(0, RELATED_PRODUCT_COUNT)
@@ -62,11 +64,11 @@ function renderColorways(product, storeProducts) {
         class="swatch"
         href="${getProductPath(colorway)}"
         style="background-color: ${colorway.colorHex}"
-        aria-label="${colorway.colorName}"
+        aria-label="${getColorName(colorway.colorHex)}"
         aria-current="${colorway === product}"></a>`,
   );
   return html`<fieldset>
-    <legend>Color: <strong>${product.colorName}</strong></legend>
+    <legend>Color: <strong>${getColorName(product.colorHex)}</strong></legend>
     ${swatches}
   </fieldset>`;
 }

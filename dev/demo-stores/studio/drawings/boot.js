@@ -109,7 +109,7 @@ export default function drawBoot(scene) {
     ],
   });
   scene.addFloorShadow('M64 470 H206 V479 H64 Z');
-  scene.addFloorShadow('M300 472 Q420 462 530 466 Q500 482 330 479 Z');
+  scene.addFloorShadow('M320 470 H490 Q460 480 340 478 Z');
   scene.floorShadows.push({
     outline: scene.tracePath('M180 464 H340 V478 H180 Z'),
     blur: 6,

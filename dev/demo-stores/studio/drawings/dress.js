@@ -74,13 +74,14 @@ function addSkirt(scene) {
     textureSize: [700, 360],
     getPoint: (u, v) => {
       const turn = (u - 0.5) * TAU;
-      const phase = turn * 15 + 2.4 * noise(turn * 1.5, v * 0.5 + 3);
-      const wave = Math.sin(phase) + 0.22 * Math.cos(2 * phase);
+      const phase = turn * 15 + 1.7 * noise(turn * 1.5, v * 0.5 + 3);
+      const wave = Math.sin(phase) + 0.1 * Math.cos(2 * phase);
       const gathers =
         2.2 * noise(turn * 9, v * 1.2) * Math.min(v * 14, 1) * (1 - v) ** 2;
-      const foldDepth = 17 * v ** 0.95 * (1 + 0.35 * noise(turn * 2, 8));
+      const foldDepth = 15 * v ** 0.95 * (1 + 0.35 * noise(turn * 2, 8));
       const radius = lerp(49, 158, v ** 0.8) + wave * foldDepth + gathers;
-      const angle = turn + 0.075 * v * Math.cos(phase);
+      const angle =
+        turn - 0.055 * v * Math.cos(phase) + 0.02 * v * Math.sin(2 * phase);
       const z = radius * Math.cos(angle) * 0.72;
       return [
         300 + radius * Math.sin(angle) + 5 * v * v,

@@ -113,5 +113,5 @@ export default function drawHandbag(scene) {
     lift: 4,
     inflation: 1,
   });
-  scene.addFloorShadow(createEllipse(300, 510, 196, 7));
+  scene.addFloorShadow(createEllipse(300, 508, 178, 7));
 }

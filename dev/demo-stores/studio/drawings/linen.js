@@ -18,8 +18,8 @@ function getDrapeHeight(x, y) {
   const distance = Math.hypot(x + 170, y + 260);
   const angle = Math.atan2(y + 260, x + 170) + 0.07 * Math.sin(distance / 130);
   const phase = 40 * angle + 2.4 * noise(angle * 4.5, distance / 520);
-  const ridge = Math.sin(phase - 0.6 * Math.cos(phase));
-  const amplitude = 15 * (1 + 0.6 * noise(angle * 5 + 9, distance / 380));
+  const ridge = Math.sin(phase + 0.5 * Math.cos(phase));
+  const amplitude = 17 * (1 + 0.5 * noise(angle * 5 + 9, distance / 380));
   return (
     amplitude * ridge +
     0.9 * noise(angle * 34, distance / 90) +

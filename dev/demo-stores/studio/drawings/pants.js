@@ -8,18 +8,17 @@ import {
   stitches,
   wrinkles,
 } from '../engine/details.js';
-import {createMaterial, HORN, TWILL} from '../engine/materials.js';
+import {HORN, TWILL} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
 import {completePath} from '../engine/paths.js';
 import {addButton, loosenOutlines} from '../parts.js';
-
-const LINING = createMaterial({color: '#D9D3C5', sheen: 1});
 
 export default function drawPants(scene) {
   loosenOutlines(scene, 0.9);
   addPanel(scene, {
     outline: completePath('M300 37 Q250 37 220 43 L222 64 H300'),
-    material: LINING,
+    material: TWILL,
+    albedo: 0.6,
     base: 0,
     details: [emboss((x, y) => (40 - y) / 4)],
   });
@@ -30,7 +29,7 @@ export default function drawPants(scene) {
     material: TWILL,
     base: 3,
     bevel: 42,
-    inflation: 0.5,
+    inflation: 0.62,
     details: [
       ripple({size: 36, height: 1.3}),
       pair(fold, 'M250 40 Q240 340 235 598', 2.4, 2.2, 0),
@@ -42,36 +41,36 @@ export default function drawPants(scene) {
       pair(seam, 'M204 150 C202 250 206 320 205 380 S203 500 205 558', {
         depth: 0.4,
       }),
-      pair(fold, 'M300 214 Q260 200 214 166', 4, 3),
+      pair(fold, 'M300 214 Q260 200 214 166', 6, 2.4),
       fold('M298 226 Q266 240 226 290', 5, 3.5),
       fold('M302 224 Q340 228 386 252', 4, 2.6),
       fold('M306 250 Q330 310 344 390', 6, 3.5),
       wrinkles({
         area: [240, 380, 18, 34],
-        angle: -25,
-        count: 5,
-        length: 80,
-        width: 4,
+        angle: -35,
+        count: 3,
+        length: 90,
+        width: 6,
         height: 2,
       }),
       wrinkles({
         area: [360, 390, 18, 34],
-        angle: 30,
-        count: 5,
-        length: 80,
-        width: 4,
+        angle: 40,
+        count: 3,
+        length: 90,
+        width: 6,
         height: 2,
       }),
-      fold('M198 480 Q232 496 276 530', 5, 4),
-      fold('M404 470 Q372 504 326 516', 5, 4),
+      fold('M198 480 Q232 496 276 530', 8, 3.5),
+      fold('M404 470 Q372 504 326 516', 8, 3.5),
       drape('M270 400 Q258 480 258 566', 6, -3),
       wrinkles({
         area: [300, 300, 90, 220],
         angle: 60,
-        spread: 70,
-        count: 30,
-        length: 50,
-        width: 2.2,
+        spread: 30,
+        count: 14,
+        length: 60,
+        width: 3,
         height: 0.5,
       }),
     ],

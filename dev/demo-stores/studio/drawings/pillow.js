@@ -4,16 +4,17 @@ import {addPanel} from '../engine/panel.js';
 import {createCurve, createEllipse} from '../engine/paths.js';
 import {addTube} from '../engine/surface.js';
 
+const COVER = {...LINEN, bumpHeight: 0.24, mottling: 0.26};
 const OUTLINE =
   'M300 116 C370 116 440 104 494 88 Q508 86 506 100 C494 170 496 240 498 300 S500 430 510 488 Q512 502 496 502 C430 498 370 504 300 504 S170 498 104 502 Q88 502 90 488 C100 430 100 360 102 300 S104 170 92 102 Q90 88 104 90 C160 104 230 116 300 116 Z';
 
 export default function drawPillow(scene) {
   addPanel(scene, {
     outline: OUTLINE,
-    material: LINEN,
+    material: COVER,
     base: 0,
     bevel: 400,
-    inflation: 0.72,
+    inflation: 0.95,
     details: [
       ripple({size: 90, height: 2.2, angle: 40, stretch: 1.8}),
       fold('M90 100 Q150 150 200 236', 10, 7),
@@ -21,7 +22,7 @@ export default function drawPillow(scene) {
       fold('M506 96 Q450 150 404 230', 10, 7),
       fold('M510 496 Q450 450 390 400', 10, 6),
       fold('M92 498 Q150 450 190 390', 9, 6),
-      drape('M310 250 Q304 170 300 110', 13, -11),
+      drape('M308 220 Q304 160 300 110', 24, -9),
       wrinkles({
         area: [300, 116, 150, 6],
         angle: 90,
@@ -61,7 +62,7 @@ export default function drawPillow(scene) {
     material: LINEN,
     steps: [900, 16],
     textureSize: [1650, 26],
-    getCenter: ratio => [...getEdgePoint(ratio), 18],
+    getCenter: ratio => [...getEdgePoint(ratio), 26],
     getRadius: () => 4.2,
   });
   scene.addFloorShadow(createEllipse(300, 503, 204, 7));

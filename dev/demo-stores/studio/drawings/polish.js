@@ -2,27 +2,15 @@ import {emboss, inlay, pair, shade} from '../engine/details.js';
 import {
   BLACK_PLASTIC,
   BRASS,
-  createMaterial,
+  GLASS,
   LACQUER,
+  TINTED_GLASS,
+  WHITE_PRINT,
 } from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
 import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {lettering} from '../lettering.js';
-
-export const GLASS = createMaterial({
-  color: '#E4E9EA',
-  tint: 0.2,
-  gloss: 1,
-  roughness: 0.05,
-});
-export const TINTED_GLASS = createMaterial({
-  color: '#E4E9EA',
-  tint: 0.8,
-  gloss: 1,
-  roughness: 0.05,
-});
-export const WHITE_PRINT = createMaterial({color: '#F8F6F1'});
 
 const CAVITY = completePath(
   'M300 282 H270 C266 302 250 304 226 306 Q203 308 203 334 V470 Q203 496 230 498 Q270 503 300 503',

@@ -1,10 +1,15 @@
 import {inlay, shade} from '../engine/details.js';
-import {BRASS, LACQUER} from '../engine/materials.js';
+import {
+  BRASS,
+  GLASS,
+  LACQUER,
+  TINTED_GLASS,
+  WHITE_PRINT,
+} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
 import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {lettering} from '../lettering.js';
-import {GLASS, TINTED_GLASS, WHITE_PRINT} from './polish.js';
 
 const CAVITY = completePath(
   'M300 270 H272 C272 296 262 302 246 310 C204 330 180 364 180 408 C180 452 208 484 246 494 Q274 500 300 500',

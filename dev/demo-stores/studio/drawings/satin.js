@@ -1,32 +1,19 @@
 import {SATIN} from '../engine/materials.js';
-import {gaussian, noise, smoothstep} from '../engine/math.js';
+import {noise, rotate} from '../engine/math.js';
 import {addSwatch} from '../parts.js';
 
 export default function drawSatin(scene) {
-  addSwatch(scene, {material: SATIN, getHeight: getSwirlHeight});
+  addSwatch(scene, {material: SATIN, getHeight: getWaveHeight});
 }
 
-/** Folds that spiral out from a twist a little off center. */
-function getSwirlHeight(x, y) {
-  const [offsetX, offsetY] = [x - 330, y - 280];
-  const distance = Math.hypot(offsetX, offsetY);
-  const angle =
-    Math.atan2(offsetY, offsetX) +
-    4.6 * Math.exp(-distance / 210) +
-    0.07 * noise(x / 170, y / 170);
-  const phase =
-    9 * angle +
-    2 * noise(Math.cos(angle) * 1.3 + distance / 420, Math.sin(angle) * 1.3);
-  const ridge = Math.sin(phase + 0.55 * Math.cos(phase));
-  const amplitude =
-    14 *
-    smoothstep(-10, 190, distance) *
-    (1 +
-      0.45 *
-        noise(Math.cos(angle) * 2 + 5, Math.sin(angle) * 2 + distance / 300));
-  return (
-    amplitude * ridge +
-    14 * gaussian(distance / 80) +
-    1.2 * noise(x / 90, y / 90)
-  );
+/** Folds that cross the image in an S and merge into one another. */
+function getWaveHeight(x, y) {
+  const [along, across] = rotate(x - 300, y - 300, 38);
+  const flow =
+    (across + 74 * Math.sin(along / 135 + 0.4)) *
+    (1 + 0.3 * Math.sin(along / 230));
+  const phase = flow / 17 + 2.1 * noise(along / 520 + 4, flow / 190);
+  const ridge = Math.sin(phase + 0.45 * Math.cos(phase));
+  const amplitude = 12 * (1 + 0.7 * noise(along / 330, flow / 150 + 11));
+  return amplitude * ridge + 1.3 * noise(along / 260, flow / 34);
 }

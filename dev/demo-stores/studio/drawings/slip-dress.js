@@ -33,7 +33,7 @@ export default function drawSlipDress(scene) {
     });
   });
   addPanel(scene, {
-    outline: completePath('M300 126 Q266 126 244 120 L250 160 H300'),
+    outline: completePath('M300 128 Q272 128 252 122 L250 160 H300'),
     material: SATIN,
     base: 0,
     albedo: 0.6,
@@ -61,8 +61,8 @@ export default function drawSlipDress(scene) {
       ripple({size: 34, height: 0.8, angle: 70}),
       pair(seam, 'M240 164 Q270 180 300 160', {depth: 0.4, puckering: 0.2}),
       pair(stitches, 'M260 103 Q275 133 300 147'),
-      fold('M350 190 Q310 250 236 300', 6, 3.5),
-      fold('M352 236 Q310 290 244 340', 7, 3),
+      fold('M350 190 Q310 250 236 300', 9, 3),
+      fold('M352 236 Q310 290 244 340', 10, 2.4),
       fold('M250 186 Q262 226 256 270', 4, 2),
       drape('M246 290 Q234 440 208 574', 11, 15),
       drape('M284 300 Q268 440 264 580', 12, 20),

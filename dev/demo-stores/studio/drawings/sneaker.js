@@ -16,7 +16,7 @@ import {
 } from '../engine/paths.js';
 
 const RUBBER = createMaterial({
-  color: '#EFEBE1',
+  color: '#E6E1D5',
   texture: sampleFibers,
   bumpHeight: 0.06,
   gloss: 0.25,
@@ -54,14 +54,14 @@ export default function drawSneaker(scene) {
   });
   addPanel(scene, {
     outline:
-      'M52 372 C40 320 54 262 64 220 Q65 214 68 214 C96 216 112 254 156 256 C194 256 208 232 226 218 Q234 213 244 219 C296 246 350 276 412 289 C456 298 500 302 528 314 C548 323 554 338 552 366 L540 400 H60 Z',
+      'M52 372 C40 320 54 262 64 220 Q65 214 68 214 C96 216 112 254 156 256 C194 256 208 232 226 218 Q234 213 244 219 C296 246 350 276 412 289 C456 298 500 302 528 314 C548 323 554 338 552 366 L480 398 H60 Z',
     material: SUEDE,
     base: 8,
-    bevel: 70,
-    inflation: 0.7,
+    bevel: 90,
+    inflation: 0.85,
     details: [
       emboss(
-        (x, y) => -7 * gaussian((x - 220) / 80) * gaussian((y - 350) / 50),
+        (x, y) => -11 * gaussian((x - 220) / 80) * gaussian((y - 350) / 50),
       ),
       seam(offsetPath(COLLAR, 15), {depth: 2, puckering: 0.15}),
       stitches(offsetPath(COLLAR, 19), {pitch: 4.5}),
@@ -98,9 +98,7 @@ export default function drawSneaker(scene) {
   );
   addLaces(scene);
   addSole(scene);
-  scene.addFloorShadow(
-    'M52 404 Q300 396 530 398 Q560 404 520 412 Q300 419 60 414 Z',
-  );
+  scene.addFloorShadow('M52 406 H500 Q480 415 380 416 H60 Z');
 }
 
 function addOverlay(scene, outline, stitchPath) {
@@ -125,7 +123,10 @@ function addLaces(scene) {
       inflation: 0.7,
       details: [shade(`M${x} ${y} h0.5`, 3, 0.05)],
     });
-    const lacePaths = [`M${x} ${y} q2 -26 17 -31`, `M${x} ${y} q12 -20 34 -15`];
+    const lacePaths = [
+      `M${x} ${y} q0 -22 ${16 - index} ${-42 + index * 2.4}`,
+      `M${x} ${y} q10 -22 34 ${-27 + index * 2}`,
+    ];
     for (const lace of lacePaths.slice(0, index < 6 ? 2 : 1).reverse()) {
       addPanel(scene, {
         outline: [
@@ -145,7 +146,7 @@ function addSole(scene) {
   addPanel(scene, {
     outline: `${WELT} C564 362 562 382 550 392 C510 408 450 414 380 414 H70 Q48 414 45 404 Q42 380 46 358 Z`,
     material: RUBBER,
-    base: 20,
+    base: 30,
     bevel: 4,
     inflation: 1,
     details: [

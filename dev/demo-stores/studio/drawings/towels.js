@@ -1,53 +1,88 @@
-import {emboss, inlay, ripple, seam} from '../engine/details.js';
 import {FINE_RIB, TERRY} from '../engine/materials.js';
-import {addPanel} from '../engine/panel.js';
-import {createEllipse} from '../engine/paths.js';
-import {loosenOutlines} from '../parts.js';
+import {clamp, lerp, noise, rotate, smoothstep} from '../engine/math.js';
+import {createCurve, toPoints} from '../engine/paths.js';
+import {addSurface} from '../engine/surface.js';
 
+const YAW_DEGREES = -30;
+const THICKNESS = 72;
 // From the bottom of the stack to the top.
 const TOWELS = [
-  {left: 72, right: 528, top: 352, bottom: 462},
-  {left: 82, right: 516, top: 258, bottom: 364},
-  {left: 96, right: 508, top: 170, bottom: 270},
+  {halfWidth: 178, halfDepth: 136, y: 392, yaw: 0},
+  {halfWidth: 174, halfDepth: 132, y: 323, yaw: 2},
+  {halfWidth: 168, halfDepth: 128, y: 254, yaw: -1.5},
 ];
 
 export default function drawTowels(scene) {
-  loosenOutlines(scene, 1.3);
-  addPanel(scene, {
-    outline:
-      'M110 200 C116 166 140 140 170 134 Q300 126 436 134 C466 140 490 166 496 200 Z',
-    material: TERRY,
-    base: -20,
-    bevel: 8,
-    details: [emboss((x, y) => (y - 170) * 0.9), ripple({size: 60, angle: 0})],
-  });
-  TOWELS.forEach(towel => addTowel(scene, towel));
-  scene.addFloorShadow(createEllipse(300, 458, 216, 10));
+  scene.pitch = 22;
+  for (const towel of TOWELS) {
+    addTowel(scene, towel);
+  }
+  const {halfWidth, halfDepth, y} = TOWELS[0];
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ];
+  scene.addFloorShadow(
+    corners.map(([x, z]) =>
+      scene
+        .project(
+          placePoint(
+            x * (halfWidth - 8),
+            y + THICKNESS / 2,
+            z * (halfDepth - 20),
+            0,
+          ),
+        )
+        .slice(0, 2),
+    ),
+  );
 }
 
-/** A folded towel seen from its rounded edge, with its layers showing at the right end. */
-function addTowel(scene, {left, right, top, bottom}) {
-  const middle = (top + bottom) / 2;
-  const bandX = left + 64;
-  addPanel(scene, {
-    outline: `M${left + 50} ${top} Q300 ${top - 5} ${right - 40} ${top} C${right} ${top} ${right + 4} ${middle - 10} ${right - 7} ${middle}
-      C${right + 6} ${middle + 12} ${right} ${bottom} ${right - 40} ${bottom} Q300 ${bottom + 5} ${left + 50} ${bottom}
-      C${left - 16} ${bottom} ${left - 16} ${top} ${left + 50} ${top} Z`,
-    material: TERRY,
-    base: 0,
-    bevel: 60,
-    inflation: 0.95,
-    details: [
-      ripple({size: 50, height: 1.8, angle: 0}),
-      inlay(
-        `M${bandX + 8} ${top - 8} Q${bandX - 12} ${middle} ${bandX + 8} ${bottom + 8} h30 Q${bandX + 18} ${middle} ${bandX + 38} ${top - 8} Z`,
-        FINE_RIB,
-        -2.5,
-      ),
-      seam(
-        `M${right} ${middle} Q300 ${middle + 8} ${bandX + 70} ${middle + 2}`,
-        {depth: 10, width: 2.4, puckering: 0.5},
-      ),
-    ],
+function placePoint(x, y, z, yaw) {
+  const [turnedX, turnedZ] = rotate(x, z, YAW_DEGREES + yaw);
+  return [300 + turnedX, y, turnedZ];
+}
+
+/** A thick slab that is folded once toward the camera, so that its side shows the fold. */
+function addTowel(scene, {halfWidth, halfDepth, y, yaw}) {
+  const radius = THICKNESS / 4;
+  const foldZ = halfDepth - 2 * radius;
+  const spine = toPoints(
+    `M${-halfDepth} ${-radius} H${foldZ} a${radius} ${radius} 0 0 1 0 ${2 * radius} H${-halfDepth}`,
+  );
+  const getSpinePoint = createCurve(spine);
+  const flatWidth = halfWidth - radius;
+  const getSectionPoint = createCurve(
+    `M0 ${-radius} H${flatWidth} a${radius} ${radius} 0 0 1 0 ${2 * radius} H${-flatWidth} a${radius} ${radius} 0 0 1 0 ${-2 * radius} Z`,
+  );
+  const isBorder = v => Math.abs(getSectionPoint(v)[0] - halfWidth * 0.56) < 15;
+
+  addSurface(scene, {
+    material: (u, v) => (isBorder(v) ? FINE_RIB : TERRY),
+    steps: [520, 640],
+    textureSize: [spine.length, 4 * halfWidth],
+    getPoint: (u, v) => {
+      const [spineZ, spineY] = getSpinePoint(u);
+      const [x, sectionOffset] = getSectionPoint(v);
+      const foldAngle = Math.atan2(spineY, Math.max(spineZ - foldZ, 0));
+      const endRounding = Math.sqrt(
+        1 - (1 - clamp((spineZ + halfDepth) / radius)) ** 2,
+      );
+      const borderDip =
+        0.14 * smoothstep(18, 13, Math.abs(x - halfWidth * 0.56));
+      const plumpness = lerp(1.14, 0.98, (x / halfWidth) ** 4) - borderDip;
+      const offset = sectionOffset * endRounding * plumpness;
+      const z = spineZ + offset * Math.cos(foldAngle);
+      const sag =
+        2.4 * noise(x / 130 + y, z / 130) + 0.7 * noise(x / 40, z / 50 + y);
+      return placePoint(
+        x + 2.5 * noise(u * 5, y),
+        y + spineY + offset * Math.sin(foldAngle) + sag,
+        z,
+        yaw,
+      );
+    },
   });
 }

@@ -1,5 +1,5 @@
-import {addScaled, cross, normalize, TAU} from '../engine/math.js';
 import {WOOL} from '../engine/materials.js';
+import {addScaled, cross, normalize, TAU} from '../engine/math.js';
 import {createCurve, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {addYarn} from '../parts.js';
@@ -9,16 +9,16 @@ const YARN_RADIUS = 6.2;
 
 // Each band is a run of parallel turns, wound over the bands before it.
 const BANDS = [
-  {axis: [0.1, 1, 0.1], radius: 164, turns: [-13, 13]},
-  {axis: [1, 0.25, -0.25], radius: 171, turns: [-9, 9]},
-  {axis: [-0.5, 0.75, 0.75], radius: 178, turns: [-4, 5]},
-  {axis: [0.72, 0.66, 0.3], radius: 186, turns: [-4, 3]},
-  {axis: [-0.8, 0.42, -0.62], radius: 193, turns: [-2, 2]},
+  {axis: [0.1, 1, 0.1], radius: 176, turns: [-17, 17]},
+  {axis: [1, 0.25, -0.25], radius: 180, turns: [-9, 9]},
+  {axis: [-0.5, 0.75, 0.75], radius: 184, turns: [-4, 5]},
+  {axis: [0.72, 0.66, 0.3], radius: 188, turns: [-4, 3]},
+  {axis: [-0.8, 0.42, -0.62], radius: 192, turns: [-2, 2]},
 ];
 
 export default function drawYarnBall(scene) {
   addLathe(scene, {
-    profile: 'M0 122 A160 160 0 0 1 0 442',
+    profile: 'M0 110 A172 172 0 0 1 0 454',
     x: CENTER[0],
     material: WOOL,
     getAlbedo: () => 0.5,
@@ -29,7 +29,7 @@ export default function drawYarnBall(scene) {
     }
   }
   const getTailPoint = createCurve(
-    'M380 440 C440 450 520 452 520 482 C520 516 420 500 350 506 S250 530 190 516',
+    'M350 420 C400 452 520 452 520 482 C520 516 420 500 350 506 S250 530 190 516',
   );
   addYarn(scene, {
     getCenter: ratio => [...getTailPoint(ratio), 40],
@@ -37,7 +37,7 @@ export default function drawYarnBall(scene) {
     length: 520,
   });
   scene.floorShadows.push(
-    {outline: createEllipse(300, 470, 100, 13), blur: 6, opacity: 0.5},
+    {outline: createEllipse(304, 466, 84, 12), blur: 7, opacity: 0.5},
     {outline: createEllipse(330, 466, 170, 24), blur: 16, opacity: 0.28},
     {outline: traceTailShadow(getTailPoint), blur: 3, opacity: 0.4},
   );

@@ -1,7 +1,7 @@
-import {IMAGE_SIZE} from '../../images/layers.js';
 import {clamp} from './math.js';
+import {IMAGE_SIZE} from '../../images/layers.js';
 
-export const SUPERSAMPLING = 2;
+export const SUPERSAMPLING = 3;
 export const RASTER_SIZE = IMAGE_SIZE * SUPERSAMPLING;
 
 /** A rectangle of the supersampled image. Its buffers are row-major; its methods take image pixels. */

@@ -1,9 +1,9 @@
 import seedrandom from 'seedrandom';
 
-import {IMAGE_SIZE} from '../../images/layers.js';
 import {rotate, toRadians} from './math.js';
 import {toPoints} from './paths.js';
 import {Raster, RASTER_SIZE} from './Raster.js';
+import {IMAGE_SIZE} from '../../images/layers.js';
 
 export const CENTER = IMAGE_SIZE / 2;
 

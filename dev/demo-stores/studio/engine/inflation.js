@@ -2,7 +2,7 @@ import {clamp, lerp} from './math.js';
 import {SUPERSAMPLING} from './Raster.js';
 
 const COARSEST_SIZE = 24;
-const FINEST_ITERATION_COUNT = 24;
+const FINEST_ITERATION_COUNT = 32;
 const OVER_RELAXATION = 1.5;
 
 /**

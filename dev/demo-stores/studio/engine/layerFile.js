@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 
-import {IMAGE_SIZE, MAX_SHADING} from '../../images/layers.js';
-import {encodeSrgb} from '../../images/srgb.js';
 import {lightScene} from './lighting.js';
 import {RASTER_SIZE, SUPERSAMPLING} from './Raster.js';
+import {IMAGE_SIZE, MAX_SHADING} from '../../images/layers.js';
+import {encodeSrgb} from '../../images/srgb.js';
 
 const DROP_SHADOWS = [
-  {offset: [0.5, 1], blur: 1.2, opacity: 0.22},
+  {offset: [0, 1], blur: 1.2, opacity: 0.22},
   {offset: [3, 5], blur: 5, opacity: 0.14},
   {offset: [6, 11], blur: 13, opacity: 0.09},
 ];

@@ -48,7 +48,7 @@ export function lightScene(scene, mask) {
   const tinted = diffuse
     .filter((_, index) => materials[index]?.tint === 1)
     .sort();
-  const exposure = 1 / tinted[tinted.length >> 1];
+  const exposure = 1 / tinted[Math.floor(tinted.length / 2)];
   return {
     shading: diffuse.map(
       (light, index) => light * exposure * (materials[index]?.tint ?? 0),
@@ -74,7 +74,7 @@ function getFixedLight({rgb, tint, isMetal}, channel, diffuse, specular) {
     return Math.min(albedo ** lerp(1.5, 0.7, clamp(specular)) * specular, 1);
   }
   const light =
-    (1 - tint) * albedo * Math.max(diffuse, 0) ** (1.1 - 0.6 * albedo);
+    (1 - tint) * albedo * Math.max(diffuse, 0) ** (1.1 - 0.4 * albedo);
   return Math.min(light + specular, 1);
 }
 
@@ -119,12 +119,12 @@ function getSpecularLight({x, y, material, normal, ambient, key}) {
     const bands =
       0.3 * gaussian((reflection[0] - 0.5) / 0.3) +
       0.25 * gaussian((reflection[0] + 0.4) / 0.35);
-    return (0.06 + bands + 0.85 * Math.tanh(radiance / 2.2)) * ambient;
+    return (0.13 + bands + 0.85 * Math.tanh(radiance / 2.2)) * ambient;
   }
   const fresnel =
     BASE_REFLECTANCE + 0.4 * (1 - material.roughness) * (1 - facing) ** 5;
   const sheen =
-    0.011 * clamp(dot(normal, HALF_VECTOR)) ** 12 * key +
+    0.017 * clamp(dot(normal, HALF_VECTOR)) ** 16 * key +
     0.016 * (1 - facing) ** 2;
   return (
     (material.gloss * fresnel * radiance + material.sheen * sheen) * ambient

@@ -1,5 +1,5 @@
-import {parseLinearRgb} from '../../images/srgb.js';
 import {fract, gaussian, noise, smoothstep, TAU} from './math.js';
+import {parseLinearRgb} from '../../images/srgb.js';
 
 /**
  * - `tint`: the share of the product's color; the rest is `color`
@@ -53,7 +53,7 @@ const samplePebbles = (x, y) =>
   Math.abs(noise(x / 4.2, y / 4.2)) ** 0.6 * 2 - 1;
 
 const sampleSpeckles = (x, y) =>
-  0.15 * noise(x / 50, y / 9) -
+  0.07 * noise(x / 50, y / 40) -
   smoothstep(0.74, 0.92, noise(x / 4, y / 4)) *
     gaussian(noise(x / 11, y / 11) * 3);
 
@@ -135,8 +135,21 @@ export const PEARL = createMaterial({
   roughness: 0.3,
 });
 export const WHITE_COTTON = createCloth(sampleTwill, 0.15, 0.07, {
-  color: '#EEEBE4',
+  color: '#E8E4DB',
 });
 export const PAPER = createCloth(sampleFibers, 0.04, 0.03, {color: '#E9E1D1'});
 export const INK = createMaterial({color: '#4A4540'});
 export const CLAY = createCloth(sampleSpeckles, 0.1, 0.6, {color: '#CDB99E'});
+export const GLASS = createMaterial({
+  color: '#E4E9EA',
+  tint: 0.2,
+  gloss: 1,
+  roughness: 0.05,
+});
+export const TINTED_GLASS = createMaterial({
+  color: '#E4E9EA',
+  tint: 0.8,
+  gloss: 1,
+  roughness: 0.05,
+});
+export const WHITE_PRINT = createMaterial({color: '#F8F6F1'});

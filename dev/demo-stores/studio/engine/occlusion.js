@@ -3,8 +3,8 @@ import {RASTER_SIZE, SUPERSAMPLING} from './Raster.js';
 
 export const KEY_LIGHT = normalize([-0.56, -0.56, 0.66]);
 
-const AZIMUTH_COUNT = 6;
-const SHADOW_RAY_COUNT = 3;
+const AZIMUTH_COUNT = 3;
+const SHADOW_RAY_COUNT = 2;
 const SHADOW_SOFTNESS = 0.7;
 const STEP_DISTANCES = [0.8, 1.4, 2.4, 4, 6.5, 10, 16, 25, 40];
 // The depth buffer holds only front faces, so anything this far in front is taken to be clear of a ray.

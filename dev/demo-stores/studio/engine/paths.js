@@ -1,7 +1,7 @@
 import {svgPathProperties as PathProperties} from 'svg-path-properties';
 
-import {IMAGE_SIZE} from '../../images/layers.js';
 import {clamp, createRange, lerp, normalize, subtract, TAU} from './math.js';
+import {IMAGE_SIZE} from '../../images/layers.js';
 
 // A path is SVG path data or an array of [x, y] points, in image pixels with y down.
 
