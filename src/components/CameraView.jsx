@@ -32,16 +32,16 @@ export default function CameraView({
   async function takePhoto() {
     setStatus('capturing');
     haptics.playImpact();
-    const photo = await cameraRef.current.takePhoto().catch(() => null);
-    const wasClosed = cameraRef.current === null;
-    if (wasClosed) {
-      if (photo) {
-        await files.deleteFile(photo.uri);
+    try {
+      const photo = await cameraRef.current.takePhoto();
+      // The ref is null if the camera was closed during the capture.
+      await (cameraRef.current
+        ? onCapture(photo)
+        : files.deleteFile(photo.uri));
+    } catch (error) {
+      if (cameraRef.current) {
+        onError(error);
       }
-    } else if (photo) {
-      onCapture(photo);
-    } else {
-      onError();
     }
   }
 

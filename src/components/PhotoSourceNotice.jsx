@@ -32,13 +32,14 @@ const NOTICES = {
 };
 
 /** Explains an `errorCode` of `usePhotoSource`. */
-export default function PhotoSourceNotice({errorCode}) {
+export default function PhotoSourceNotice({errorCode, onDismiss}) {
   const {permissions} = useServices();
 
   return (
     <Notice
       {...NOTICES[errorCode]}
       onAction={() => permissions.openSettings()}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -34,6 +34,7 @@ export default function SegmentedControl({
             {...roleProps}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
+                adjustsFontSizeToFit
                 color={isSelected ? colors.text : colors.textSecondary}
                 numberOfLines={1}
                 variant="label">

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 
 import {
   colors,
@@ -9,6 +9,9 @@ import {
   spacing,
   textStyles,
 } from '../theme/theme';
+
+// Android would use it as an opaque highlight, and takes the accent from its theme.
+const SELECTION_COLOR = Platform.select({ios: colors.accent});
 
 /** A bordered text input. `label` is spoken; the caller draws a visible one. */
 export default function TextField({
@@ -32,7 +35,7 @@ export default function TextField({
       onBlur={handleBlur}
       onFocus={() => setIsFocused(true)}
       placeholderTextColor={colors.caption}
-      selectionColor={colors.accent}
+      selectionColor={SELECTION_COLOR}
       style={[
         styles.field,
         isFocused && styles.focused,

@@ -11,7 +11,7 @@ import {useServices} from '../services/ServicesContext';
  * is for `PhotoSourceNotice`.
  */
 export default function usePhotoSource(onPhoto) {
-  const {files, permissions, photoLibrary} = useServices();
+  const {crashReporter, files, permissions, photoLibrary} = useServices();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [errorCode, setErrorCode] = useState(null);
   const isMountedRef = useRef(false);
@@ -24,6 +24,11 @@ export default function usePhotoSource(onPhoto) {
     };
   }, []);
 
+  function reportFailure(code, error) {
+    crashReporter.recordError(error);
+    setErrorCode(code);
+  }
+
   async function deliverPhoto(photo) {
     if (!isMountedRef.current) {
       await files.deleteFile(photo.uri);
@@ -33,8 +38,8 @@ export default function usePhotoSource(onPhoto) {
     setErrorCode(null);
     try {
       await onPhoto(photo);
-    } catch {
-      setErrorCode('unreadable_photo');
+    } catch (error) {
+      reportFailure('unreadable_photo', error);
     }
   }
 
@@ -53,8 +58,11 @@ export default function usePhotoSource(onPhoto) {
     isPickingRef.current = true;
     Keyboard.dismiss();
     const photo = await photoLibrary.pickPhoto().catch(error => {
-      const isDenied = error.code === 'permission_denied';
-      setErrorCode(isDenied ? 'library_denied' : 'unreadable_photo');
+      if (error.code === 'permission_denied') {
+        setErrorCode('library_denied');
+      } else {
+        reportFailure('unreadable_photo', error);
+      }
       return null;
     });
     isPickingRef.current = false;
@@ -63,14 +71,15 @@ export default function usePhotoSource(onPhoto) {
     }
   }
 
-  function handleCameraError() {
+  function handleCameraError(error) {
     setIsCameraOpen(false);
-    setErrorCode('camera_unavailable');
+    reportFailure('camera_unavailable', error);
   }
 
   return {
     isCameraOpen,
     errorCode,
+    clearError: () => setErrorCode(null),
     openCamera,
     choosePhoto,
     cameraProps: {

@@ -50,3 +50,11 @@ export const SWATCH_OPTIONS = {
     Black: '#1F1815',
   }),
 };
+
+/** A few typical colors that illustrate each season. Palettes come from the server. */
+export const SEASON_SAMPLES = {
+  spring: ['#F5705A', '#F9CF4F', '#8CC63F', '#2BB8B3'],
+  summer: ['#D98BA0', '#B7A3CC', '#8FA9D0', '#7FB5B0'],
+  autumn: ['#B5532A', '#C98A2B', '#7A7F35', '#2F6B62'],
+  winter: ['#C8102E', '#5B2A86', '#0B3FA8', '#007A5E'],
+};

@@ -1,5 +1,14 @@
-export const PRIVACY_NOTES = [
-  'There is no account. Your palettes, history and settings stay on this device.',
-  'A photo sent for analysis is read once and never stored. A photo you pick a color from never leaves this device.',
-  'Searches and feedback carry a random id for this install, not your name.',
-];
+export const PRIVACY_NOTES = {
+  account: {
+    title: 'No account',
+    text: 'Your palettes, history and settings are stored only on this device.',
+  },
+  photos: {
+    title: 'No photos kept',
+    text: 'A photo sent for analysis is read once and never stored. A photo you pick a color from never leaves this device.',
+  },
+  requests: {
+    title: 'No name attached',
+    text: 'Searches and feedback carry only a random id for this install.',
+  },
+};

@@ -16,6 +16,7 @@ import Button from '../../components/Button';
 import ColorStrip from '../../components/ColorStrip';
 import SegmentedControl from '../../components/SegmentedControl';
 import Sheet from '../../components/Sheet';
+import useAnnouncement from '../../components/useAnnouncement';
 import {colors, spacing} from '../../theme/theme';
 
 const TABS = [
@@ -31,6 +32,9 @@ export default function AdjustSheet({ref, result}) {
   const [measuredResult] = useState(result);
   const [field, setField] = useState('skinHex');
   const isLoading = adjustmentStatus === 'loading';
+  const errorMessage =
+    adjustmentErrorCode && getRequestErrorMessage(adjustmentErrorCode);
+  useAnnouncement(errorMessage);
   const adjustField = value => dispatch(adjustmentRequested({[field]: value}));
 
   return (
@@ -46,9 +50,13 @@ export default function AdjustSheet({ref, result}) {
             )}
           </View>
           <ColorStrip colorHexes={result.palette} style={styles.strip} />
-          {adjustmentStatus === 'failed' && (
-            <AppText color={colors.error} role="alert" variant="footnote">
-              {getRequestErrorMessage(adjustmentErrorCode)}
+          {errorMessage && (
+            <AppText
+              aria-live="polite"
+              color={colors.error}
+              role="alert"
+              variant="footnote">
+              {errorMessage}
             </AppText>
           )}
         </View>

@@ -6,6 +6,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import ModalFooter from '../../components/ModalFooter';
 import StateMessage from '../../components/StateMessage';
+import useAnnouncement from '../../components/useAnnouncement';
 import {drawingColors} from '../../theme/theme';
 
 export default function AnalysisFailure({
@@ -15,6 +16,7 @@ export default function AnalysisFailure({
   onReset,
 }) {
   const {message, canRetry} = describeAnalysisError(errorCode);
+  useAnnouncement(message);
 
   return (
     <>

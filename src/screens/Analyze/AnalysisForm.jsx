@@ -25,7 +25,6 @@ import TextField from '../../components/TextField';
 import {colors, spacing} from '../../theme/theme';
 
 const CAMERA_LABELS = {self: 'Take selfie', friend: 'Take photo'};
-const NAME_PLACEHOLDERS = {self: 'Me', friend: 'Friend'};
 
 export default function AnalysisForm({
   person,
@@ -84,7 +83,7 @@ export default function AnalysisForm({
             label="Name (optional)"
             maxLength={MAX_LABEL_LENGTH}
             onChangeText={label => onPersonChange({...person, label})}
-            placeholder={NAME_PLACEHOLDERS[person.subject]}
+            placeholder="Shown in Profiles"
             value={person.label}
           />
         </View>

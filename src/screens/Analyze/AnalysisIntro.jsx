@@ -1,9 +1,7 @@
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import {StyleSheet, View} from 'react-native';
 
-import PaletteRing from './PaletteRing';
+import FaceRing from './FaceRing';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
 import {colors, radii, spacing} from '../../theme/theme';
 
 const TITLES = {self: 'Find your colors', friend: 'Find their colors'};
@@ -11,15 +9,12 @@ const TITLES = {self: 'Find your colors', friend: 'Find their colors'};
 export default function AnalysisIntro({subject}) {
   return (
     <View style={styles.card}>
-      <PaletteRing size={104}>
-        <Icon icon={ScanFace} size={34} />
-      </PaletteRing>
+      <FaceRing size={104} />
       <AppText role="heading" style={styles.title} variant="title">
         {TITLES[subject]}
       </AppText>
       <AppText color={colors.textSecondary} style={styles.message}>
-        One photo gives a season and 12 colors that suit the skin, hair and
-        eyes.
+        One photo shows the season and the 12 colors that suit best.
       </AppText>
     </View>
   );

@@ -1,29 +1,28 @@
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import PaletteRing from './PaletteRing';
+import FaceRing from './FaceRing';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
 import ModalFooter from '../../components/ModalFooter';
+import useAnnouncement from '../../components/useAnnouncement';
 import {colors, radii, spacing} from '../../theme/theme';
 
 export default function AnalysisProgress({job, onCancel}) {
   const isUploading = job.status === 'uploading';
   const percent = Math.floor(job.uploadProgress * 100);
+  const title = isUploading ? 'Sending the photo' : 'Reading the colors';
+  useAnnouncement(title);
 
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <PaletteRing isSpinning size={144}>
-          <Icon icon={ScanFace} size={44} />
-        </PaletteRing>
+        <FaceRing isSpinning size={132} />
         <AppText
           aria-live="polite"
           role="heading"
           style={styles.title}
           variant="heading">
-          {isUploading ? 'Sending the photo' : 'Reading the colors'}
+          {title}
         </AppText>
         <AppText color={colors.textSecondary} style={styles.message}>
           {isUploading ? `${percent}% sent` : 'Skin, hair and eyes'}

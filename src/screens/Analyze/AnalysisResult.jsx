@@ -55,7 +55,7 @@ export default function AnalysisResult({person, result}) {
         {warningMessages.length > 0 && (
           <Notice
             icon={Info}
-            message={warningMessages.join('\n')}
+            message={warningMessages.join(' ')}
             title="About this photo"
           />
         )}

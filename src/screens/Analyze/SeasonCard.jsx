@@ -6,29 +6,31 @@ import {
 import {getColorName} from '@huelark/core/color/names';
 import {StyleSheet, View} from 'react-native';
 
-import PaletteRing from './PaletteRing';
+import PaletteFan from './PaletteFan';
 import AppText from '../../components/AppText';
 import Swatch from '../../components/Swatch';
 import TextButton from '../../components/TextButton';
+import useAnnouncement from '../../components/useAnnouncement';
 import {colors, radii, spacing} from '../../theme/theme';
 
 export default function SeasonCard({caption, result, onAdjust}) {
+  const seasonName = formatSeason(result.subSeason);
+  useAnnouncement(seasonName);
+
   return (
     <View style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText numberOfLines={2} variant="overline">
-            {caption}
-          </AppText>
-          <AppText role="heading" variant="title">
-            {formatSeason(result.subSeason)}
-          </AppText>
-        </View>
-        <PaletteRing colorHexes={result.palette} size={76}>
-          <Swatch colorHex={result.skinHex} size={38} />
-        </PaletteRing>
+      <PaletteFan colorHexes={result.palette} skinHex={result.skinHex} />
+      <View style={styles.summary}>
+        <AppText numberOfLines={2} style={styles.centered} variant="overline">
+          {caption}
+        </AppText>
+        <AppText role="heading" style={styles.centered} variant="title">
+          {seasonName}
+        </AppText>
+        <AppText color={colors.textSecondary} style={styles.centered}>
+          {describeResult(result)}
+        </AppText>
       </View>
-      <AppText color={colors.textSecondary}>{describeResult(result)}</AppText>
       <View style={styles.footer}>
         <View style={styles.swatches}>
           {SWATCHES.map(({field, name}) => (
@@ -38,7 +40,7 @@ export default function SeasonCard({caption, result, onAdjust}) {
               key={field}
               role="img"
               style={styles.swatch}>
-              <Swatch colorHex={result[field]} size={28} />
+              <Swatch colorHex={result[field]} size={26} />
               <AppText variant="chip">{name}</AppText>
             </View>
           ))}
@@ -57,8 +59,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingBottom: spacing.xs,
   },
-  header: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
-  titles: {flex: 1, gap: 2},
+  summary: {gap: spacing.xxs},
+  centered: {textAlign: 'center'},
   footer: {
     alignItems: 'center',
     borderTopColor: colors.swatchHairline,
@@ -74,8 +76,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexShrink: 1,
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    gap: 10,
     paddingVertical: spacing.xxs,
   },
-  swatch: {alignItems: 'center', flexDirection: 'row', gap: 6},
+  swatch: {alignItems: 'center', flexDirection: 'row', gap: spacing.xxs},
 });

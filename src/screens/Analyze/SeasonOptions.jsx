@@ -1,8 +1,10 @@
+import {SEASON_SAMPLES} from '@huelark/core/analysis/swatchOptions';
 import {SEASONS} from '@huelark/core/analysis/text';
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../components/AppText';
+import ColorStrip from '../../components/ColorStrip';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {colors, radii, spacing} from '../../theme/theme';
@@ -21,6 +23,10 @@ export default function SeasonOptions({selectedSlug, disabled, onSelect}) {
             onPress={() => onSelect(slug)}
             role="radio"
             style={[styles.option, isSelected && styles.selected]}>
+            <ColorStrip
+              colorHexes={SEASON_SAMPLES[slug]}
+              style={styles.sample}
+            />
             <View style={styles.text}>
               <AppText variant="bodyStrong">{name}</AppText>
               <AppText variant="caption">{summary}</AppText>
@@ -41,11 +47,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
     flexDirection: 'row',
-    // Four rows are then as tall as three rows of shades, and the sheet keeps its height.
-    minHeight: 57.75,
-    paddingHorizontal: spacing.md,
+    gap: spacing.sm,
+    minHeight: 58,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
   },
   selected: {backgroundColor: colors.accentTint, borderColor: colors.accent},
+  sample: {height: 34, width: 72},
   text: {flex: 1},
 });

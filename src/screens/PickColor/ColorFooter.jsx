@@ -10,6 +10,7 @@ import Button from '../../components/Button';
 import ModalFooter from '../../components/ModalFooter';
 import Swatch from '../../components/Swatch';
 import TextField from '../../components/TextField';
+import useAnnouncement from '../../components/useAnnouncement';
 import {
   colors,
   MAX_FONT_SCALE,
@@ -28,6 +29,7 @@ export default function ColorFooter({pickedColor, onShop}) {
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const colorName = getColorName(colorHex);
+  useAnnouncement(isHexValid ? null : HEX_ERROR_MESSAGE);
 
   function normalizeHexText() {
     if (isHexValid) {

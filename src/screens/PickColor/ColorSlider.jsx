@@ -89,5 +89,10 @@ const styles = StyleSheet.create({
     height: THUMB_SIZE,
     width: THUMB_SIZE,
   },
-  slider: {...StyleSheet.absoluteFill, height: sizes.touchTarget},
+  // In a row, Android's thin native control stretches to the full touch target.
+  slider: {
+    ...StyleSheet.absoluteFill,
+    flexDirection: 'row',
+    height: sizes.touchTarget,
+  },
 });

@@ -27,7 +27,6 @@ const WHITE = '#FFFFFF';
 const SHADE_GRADIENT = ['#00000000', '#000000'];
 // A sweep starts at 3 o'clock, and hue 0 is at the top.
 const SWEEP_TRANSFORM = [{rotate: -Math.PI / 2}];
-const SQUARE_THUMB_RADIUS = 13;
 
 /** A hue ring around a saturation/brightness square, run on the UI thread. */
 function ColorWheel({size, sharedHsv, onChange}) {
@@ -129,7 +128,7 @@ function ColorWheel({size, sharedHsv, onChange}) {
           <WheelThumb
             center={squarePoint}
             colorHex={colorHex}
-            radius={SQUARE_THUMB_RADIUS}
+            radius={ringWidth / 4 + 5}
           />
         </Canvas>
       </View>

@@ -5,22 +5,19 @@ import {
   transformViewport,
 } from '@huelark/core/picker/viewport';
 import {Canvas, Group, Image} from '@shopify/react-native-skia';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import {useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useImperativeHandle, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useDerivedValue, useSharedValue} from 'react-native-reanimated';
 
 import Loupe from './Loupe';
 import usePhotoGestures from './usePhotoGestures';
-import IconButton from '../../components/IconButton';
-import {colors, radii, spacing} from '../../theme/theme';
 
-const ZOOM_STEP = 2;
-
-/** A zoomable photo with a loupe at `sample.pixel`. `onPick` receives a pixel. */
-export default function PhotoSampler({photo, sample, viewSize, onPick}) {
+/**
+ * A zoomable photo with a loupe at `sample.pixel`. It calls
+ * `onSample(bitmap, pixel)`, and `ref` has `zoomBy(zoomFactor)`.
+ */
+export default function PhotoSampler({ref, photo, sample, viewSize, onSample}) {
   const {width, height} = photo.bitmap;
   const layout = useMemo(
     () => ({
@@ -33,6 +30,10 @@ export default function PhotoSampler({photo, sample, viewSize, onPick}) {
   );
   const viewport = useSharedValue(createFittedViewport(layout));
   const pixel = useSharedValue(sample.pixel);
+  const onPick = useCallback(
+    nextPixel => onSample(photo.bitmap, nextPixel),
+    [onSample, photo],
+  );
   const gesture = usePhotoGestures({layout, viewport, pixel, onPick});
 
   useEffect(() => {
@@ -60,54 +61,32 @@ export default function PhotoSampler({photo, sample, viewSize, onPick}) {
     );
   }
 
+  useImperativeHandle(ref, () => ({zoomBy}));
+
   return (
-    <>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          aria-label="Your photo"
-          role="img"
-          style={StyleSheet.absoluteFill}>
-          <Canvas colorSpace="srgb" style={styles.canvas}>
-            <Group transform={imageTransform}>
-              <Image height={height} image={photo.image} width={width} />
-            </Group>
-            <Loupe
-              colorHex={sample.colorHex}
-              image={photo.image}
-              layout={layout}
-              pixel={pixel}
-              point={point}
-            />
-          </Canvas>
-        </View>
-      </GestureDetector>
-      <View style={styles.zoomButtons}>
-        <IconButton
-          icon={ZoomOut}
-          label="Zoom out"
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon={ZoomIn}
-          label="Zoom in"
-          onPress={() => zoomBy(ZOOM_STEP)}
-        />
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        aria-label="Your photo"
+        role="img"
+        style={StyleSheet.absoluteFill}>
+        <Canvas colorSpace="srgb" style={styles.canvas}>
+          <Group transform={imageTransform}>
+            <Image height={height} image={photo.image} width={width} />
+          </Group>
+          <Loupe
+            colorHex={sample.colorHex}
+            image={photo.image}
+            layout={layout}
+            pixel={pixel}
+            point={point}
+          />
+        </Canvas>
       </View>
-    </>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: {flex: 1},
-  zoomButtons: {
-    backgroundColor: colors.surface,
-    borderColor: colors.swatchHairline,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    bottom: spacing.xs,
-    flexDirection: 'row',
-    position: 'absolute',
-    right: spacing.xs,
-  },
 });

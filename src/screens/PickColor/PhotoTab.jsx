@@ -1,92 +1,88 @@
-import Pipette from 'lucide-react-native/icons/pipette';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import {useRef} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
+import PhotoPrompt from './PhotoPrompt';
 import PhotoSampler from './PhotoSampler';
 import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
 import PhotoSourceNotice from '../../components/PhotoSourceNotice';
-import StateMessage from '../../components/StateMessage';
-import TextButton from '../../components/TextButton';
 import useLayoutSize from '../../components/useLayoutSize';
 import {colors, radii, spacing} from '../../theme/theme';
 
+const ZOOM_STEP = 2;
+
 export default function PhotoTab({photoSource, sampledPhoto}) {
-  const {errorCode, choosePhoto, openCamera} = photoSource;
+  const {errorCode, clearError, choosePhoto, openCamera} = photoSource;
   const {isLoading, photo, sample, samplePixel} = sampledPhoto;
   const [viewSize, handleLayout] = useLayoutSize();
-  const notice = errorCode && <PhotoSourceNotice errorCode={errorCode} />;
+  const samplerRef = useRef(null);
 
-  if (isLoading) {
-    return (
-      <View style={[styles.frame, styles.loading]}>
-        <ActivityIndicator aria-label="Opening photo" color={colors.accent} />
-      </View>
-    );
+  if (!photo && !isLoading) {
+    return <PhotoPrompt photoSource={photoSource} />;
   }
 
-  if (!photo) {
-    return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        {notice}
-        <StateMessage
-          actionLabel="Choose photo"
-          actionVariant="secondary"
-          icon={Pipette}
-          message="Tap any point in a photo to shop its color. The photo stays on your phone."
-          onAction={choosePhoto}
-          style={styles.emptyMessage}
-          title="Match something you own">
-          <TextButton label="Take photo" onPress={openCamera} />
-        </StateMessage>
-      </ScrollView>
-    );
-  }
+  const tools = [
+    {icon: Images, label: 'Choose photo', onPress: choosePhoto},
+    {icon: Camera, label: 'Take photo', onPress: openCamera},
+    {
+      icon: ZoomOut,
+      label: 'Zoom out',
+      onPress: () => samplerRef.current?.zoomBy(1 / ZOOM_STEP),
+    },
+    {
+      icon: ZoomIn,
+      label: 'Zoom in',
+      onPress: () => samplerRef.current?.zoomBy(ZOOM_STEP),
+    },
+  ];
 
   return (
     <View style={styles.tab}>
-      {notice && <View style={styles.notice}>{notice}</View>}
       <View onLayout={handleLayout} style={styles.frame} testID="photo-frame">
-        {viewSize && (
+        {isLoading && (
+          <ActivityIndicator aria-label="Opening photo" color={colors.accent} />
+        )}
+        {!isLoading && viewSize && (
           <PhotoSampler
-            onPick={samplePixel}
+            onSample={samplePixel}
             photo={photo}
+            ref={samplerRef}
             sample={sample}
             viewSize={viewSize}
           />
         )}
       </View>
       <AppText style={styles.hint} variant="caption">
-        Tap or drag to pick. Two fingers zoom and move.
+        Tap to pick, pinch to zoom and move
       </AppText>
-      <View style={styles.actions}>
-        <TextButton label="Choose photo" onPress={choosePhoto} />
-        <TextButton label="Take photo" onPress={openCamera} />
+      <View style={styles.toolbar}>
+        {tools.map(tool => (
+          <IconButton {...tool} disabled={isLoading} key={tool.label} />
+        ))}
       </View>
+      {errorCode && (
+        <View style={styles.notice}>
+          <PhotoSourceNotice errorCode={errorCode} onDismiss={clearError} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tab: {flex: 1},
-  notice: {marginHorizontal: spacing.md, marginTop: spacing.sm},
+  tab: {flex: 1, marginHorizontal: spacing.md, marginTop: spacing.sm},
   frame: {
     backgroundColor: colors.tile,
     borderRadius: radii.control,
     flex: 1,
-    marginHorizontal: spacing.md,
-    marginTop: spacing.sm,
+    justifyContent: 'center',
     overflow: 'hidden',
   },
-  loading: {justifyContent: 'center', marginBottom: spacing.sm},
-  emptyContent: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
-  },
-  emptyMessage: {paddingHorizontal: 0, paddingVertical: spacing.xs},
-  hint: {
-    marginHorizontal: spacing.md,
-    marginTop: spacing.xs,
-    textAlign: 'center',
-  },
-  actions: {flexDirection: 'row', gap: spacing.xxl, justifyContent: 'center'},
+  hint: {marginTop: spacing.xs, textAlign: 'center'},
+  toolbar: {flexDirection: 'row', justifyContent: 'space-evenly'},
+  notice: {left: 0, position: 'absolute', right: 0, top: 0},
 });

@@ -3,6 +3,7 @@ import {
   measurePinch,
   transformViewport,
 } from '@huelark/core/picker/viewport';
+import {useMemo} from 'react';
 import {Keyboard} from 'react-native';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
@@ -24,55 +25,57 @@ export default function usePhotoGestures({layout, viewport, pixel, onPick}) {
   // Stays true until the next gesture, so the last finger of a pinch picks nothing.
   const isPinch = useSharedValue(false);
 
-  function handlePickStart() {
-    Keyboard.dismiss();
-    haptics.playImpact();
-  }
-
-  function movePick(point) {
-    'worklet';
-    if (!isPinch.get()) {
-      const nextPixel = mapPointToPixel(point, viewport.get(), layout);
-      pixel.set(nextPixel);
-      scheduleOnRN(onPick, nextPixel);
+  return useMemo(() => {
+    function handlePickStart() {
+      Keyboard.dismiss();
+      haptics.playImpact();
     }
-  }
 
-  function startPick(point) {
-    'worklet';
-    if (!isPinch.get()) {
-      movePick(point);
-      scheduleOnRN(handlePickStart);
-    }
-  }
-
-  const pan = Gesture.Pan()
-    .withTestId('photo-pan')
-    .minDistance(DRAG_DISTANCE)
-    .onTouchesDown(({allTouches}) => {
+    function movePick(point) {
       'worklet';
-      isPinch.set(allTouches.length > 1);
-      previousTouches.set(allTouches);
-    })
-    .onTouchesMove(({allTouches}) => {
-      'worklet';
-      if (allTouches.length === 2 && previousTouches.get().length === 2) {
-        const pinch = measurePinch(previousTouches.get(), allTouches);
-        viewport.set(transformViewport(viewport.get(), pinch, layout));
+      if (!isPinch.get()) {
+        const nextPixel = mapPointToPixel(point, viewport.get(), layout);
+        pixel.set(nextPixel);
+        scheduleOnRN(onPick, nextPixel);
       }
-      previousTouches.set(allTouches);
-    })
-    .onStart(startPick)
-    .onUpdate(movePick);
-  const tap = Gesture.Tap()
-    .withTestId('photo-tap')
-    .maxDistance(DRAG_DISTANCE)
-    .maxDuration(HOLD_DURATION_MS)
-    .onStart(startPick);
-  const hold = Gesture.LongPress()
-    .maxDistance(DRAG_DISTANCE)
-    .minDuration(HOLD_DURATION_MS)
-    .onStart(startPick);
+    }
 
-  return Gesture.Simultaneous(pan, tap, hold);
+    function startPick(point) {
+      'worklet';
+      if (!isPinch.get()) {
+        movePick(point);
+        scheduleOnRN(handlePickStart);
+      }
+    }
+
+    const pan = Gesture.Pan()
+      .withTestId('photo-pan')
+      .minDistance(DRAG_DISTANCE)
+      .onTouchesDown(({allTouches}) => {
+        'worklet';
+        isPinch.set(allTouches.length > 1);
+        previousTouches.set(allTouches);
+      })
+      .onTouchesMove(({allTouches}) => {
+        'worklet';
+        if (allTouches.length === 2 && previousTouches.get().length === 2) {
+          const pinch = measurePinch(previousTouches.get(), allTouches);
+          viewport.set(transformViewport(viewport.get(), pinch, layout));
+        }
+        previousTouches.set(allTouches);
+      })
+      .onStart(startPick)
+      .onUpdate(movePick);
+    const tap = Gesture.Tap()
+      .withTestId('photo-tap')
+      .maxDistance(DRAG_DISTANCE)
+      .maxDuration(HOLD_DURATION_MS)
+      .onStart(startPick);
+    const hold = Gesture.LongPress()
+      .maxDistance(DRAG_DISTANCE)
+      .minDuration(HOLD_DURATION_MS)
+      .onStart(startPick);
+
+    return Gesture.Simultaneous(pan, tap, hold);
+  }, [haptics, isPinch, layout, onPick, pixel, previousTouches, viewport]);
 }

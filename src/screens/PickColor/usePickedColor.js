@@ -20,24 +20,24 @@ export default function usePickedColor(initialHex) {
     setHexText(convertHsvToHex(nextHsv));
   }, []);
 
-  const changeHsv = useCallback(
-    components => {
-      const nextHsv = {...hsv, ...components};
-      sharedHsv.set(nextHsv);
-      syncHsv(nextHsv);
-    },
-    [hsv, sharedHsv, syncHsv],
-  );
-
-  function changeHexText(text) {
-    setHexText(text);
-    const hex = parseHex(text);
-    if (hex) {
-      const nextHsv = convertHexToHsv(hex, hsv.hue);
-      sharedHsv.set(nextHsv);
-      setHsv(nextHsv);
-    }
+  function changeHsv(components) {
+    const nextHsv = {...hsv, ...components};
+    sharedHsv.set(nextHsv);
+    syncHsv(nextHsv);
   }
+
+  const changeHexText = useCallback(
+    text => {
+      setHexText(text);
+      const hex = parseHex(text);
+      if (hex) {
+        const nextHsv = convertHexToHsv(hex, sharedHsv.get().hue);
+        sharedHsv.set(nextHsv);
+        setHsv(nextHsv);
+      }
+    },
+    [sharedHsv],
+  );
 
   return {
     colorHex: convertHsvToHex(hsv),

@@ -1,5 +1,5 @@
 import {sampleColor} from '@huelark/core/picker/sampling';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 
 import decodePhoto from './decodePhoto';
 import {useServices} from '../../services/ServicesContext';
@@ -14,11 +14,14 @@ export default function useSampledPhoto(onSample) {
   const [photo, setPhoto] = useState(null);
   const [sample, setSample] = useState(null);
 
-  function sampleBitmap(bitmap, pixel) {
-    const colorHex = sampleColor(bitmap, pixel);
-    setSample({pixel, colorHex});
-    onSample(colorHex);
-  }
+  const samplePixel = useCallback(
+    (bitmap, pixel) => {
+      const colorHex = sampleColor(bitmap, pixel);
+      setSample({pixel, colorHex});
+      onSample(colorHex);
+    },
+    [onSample],
+  );
 
   async function openPhoto(file) {
     setIsLoading(true);
@@ -26,7 +29,7 @@ export default function useSampledPhoto(onSample) {
       const decodedPhoto = await decodePhoto(services, file);
       const {bitmap} = decodedPhoto;
       setPhoto(decodedPhoto);
-      sampleBitmap(bitmap, {
+      samplePixel(bitmap, {
         x: Math.floor(bitmap.width / 2),
         y: Math.floor(bitmap.height / 2),
       });
@@ -35,11 +38,5 @@ export default function useSampledPhoto(onSample) {
     }
   }
 
-  return {
-    isLoading,
-    photo,
-    sample,
-    openPhoto,
-    samplePixel: pixel => sampleBitmap(photo.bitmap, pixel),
-  };
+  return {isLoading, photo, sample, openPhoto, samplePixel};
 }

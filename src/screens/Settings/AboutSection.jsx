@@ -1,4 +1,3 @@
-import {PRIVACY_NOTES} from '@huelark/core/settings/privacyNote';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {View} from 'react-native';
 
@@ -12,9 +11,6 @@ import {useConfig} from '../../services/ConfigContext';
 import {useServices} from '../../services/ServicesContext';
 import {colors} from '../../theme/theme';
 
-const CRASH_REPORT_NOTE =
-  'Crash reports go to Firebase Crashlytics, without photos, colors or feedback.';
-
 export default function AboutSection() {
   const {links} = useServices();
   const {version, webUrl} = useConfig();
@@ -27,36 +23,24 @@ export default function AboutSection() {
   }
 
   return (
-    <>
-      <Section title="Privacy">
-        {[...PRIVACY_NOTES, CRASH_REPORT_NOTE].map(note => (
-          <AppText color={colors.textSecondary} key={note}>
-            {note}
+    <Section title="About">
+      <View style={listStyles.list}>
+        <Touchable onPress={openWebVersion} role="link" style={listStyles.row}>
+          <AppText
+            color={colors.accent}
+            style={listStyles.label}
+            variant="bodyMedium">
+            Open web version
           </AppText>
-        ))}
-      </Section>
-      <Section title="About">
-        <View style={listStyles.list}>
-          <Touchable
-            onPress={openWebVersion}
-            role="link"
-            style={listStyles.row}>
-            <AppText
-              color={colors.accent}
-              style={listStyles.label}
-              variant="bodyMedium">
-              Open web version
-            </AppText>
-            <Icon color={colors.accent} icon={ExternalLink} size={20} />
-          </Touchable>
-          <View accessible style={[listStyles.row, listStyles.divider]}>
-            <AppText style={listStyles.label} variant="bodyMedium">
-              Version
-            </AppText>
-            <AppText color={colors.textSecondary}>{version}</AppText>
-          </View>
+          <Icon color={colors.accent} icon={ExternalLink} size={20} />
+        </Touchable>
+        <View accessible style={[listStyles.row, listStyles.divider]}>
+          <AppText style={listStyles.label} variant="bodyMedium">
+            Version
+          </AppText>
+          <AppText color={colors.textSecondary}>{version}</AppText>
         </View>
-      </Section>
-    </>
+      </View>
+    </Section>
   );
 }

@@ -15,6 +15,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
+import useAnnouncement from '../../components/useAnnouncement';
 import {colors, spacing} from '../../theme/theme';
 
 function describeQueue(queuedCount, isOnline) {
@@ -33,6 +34,9 @@ export default function FeedbackSection({isOnline}) {
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isQueued = queuedCount > 0;
+  const statusText =
+    isQueued || hasSubmitted ? describeQueue(queuedCount, isOnline) : null;
+  useAnnouncement(statusText);
 
   function changeText(nextText) {
     setText(nextText);
@@ -48,7 +52,7 @@ export default function FeedbackSection({isOnline}) {
 
   return (
     <Section
-      description="Missing a store? Found a color that’s off? Tell us."
+      description="Missing a store, or a color looks off?"
       title="Feedback">
       <TextField
         label="Your feedback"
@@ -61,7 +65,7 @@ export default function FeedbackSection({isOnline}) {
       />
       <View style={styles.statusRow}>
         <View aria-live="polite" style={styles.status}>
-          {(isQueued || hasSubmitted) && (
+          {statusText && (
             <>
               <Icon
                 color={colors.accent}
@@ -72,7 +76,7 @@ export default function FeedbackSection({isOnline}) {
                 color={colors.accent}
                 style={styles.statusText}
                 variant="caption">
-                {describeQueue(queuedCount, isOnline)}
+                {statusText}
               </AppText>
             </>
           )}

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {listStyles} from './listStyles';
 import Skeleton from '../../components/Skeleton';
 import SkeletonBlock from '../../components/SkeletonBlock';
-import {radii} from '../../theme/theme';
 
 const NAME_WIDTHS = [132, 96, 148, 112, 124];
 
@@ -15,7 +14,7 @@ export default function RetailerListSkeleton() {
           key={width}
           style={[listStyles.row, index > 0 && listStyles.divider]}>
           <SkeletonBlock style={[styles.name, {width}]} />
-          <SkeletonBlock style={styles.switch} />
+          <SkeletonBlock style={listStyles.checkbox} />
         </View>
       ))}
     </Skeleton>
@@ -24,5 +23,4 @@ export default function RetailerListSkeleton() {
 
 const styles = StyleSheet.create({
   name: {height: 14},
-  switch: {borderRadius: radii.full, height: 28, marginLeft: 'auto', width: 48},
 });

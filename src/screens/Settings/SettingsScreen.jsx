@@ -8,6 +8,7 @@ import {useSelector} from 'react-redux';
 import AboutSection from './AboutSection';
 import FeedbackSection from './FeedbackSection';
 import FilterSections from './FilterSections';
+import PrivacySection from './PrivacySection';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenTitle from '../../components/ScreenTitle';
 import TabHeader from '../../components/TabHeader';
@@ -35,6 +36,7 @@ export default function SettingsScreen() {
           <FilterSections isOnline={isOnline} />
           <FeedbackSection isOnline={isOnline} />
           <AboutSection />
+          <PrivacySection />
         </View>
       </KeyboardAwareScrollView>
     </View>

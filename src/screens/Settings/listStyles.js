@@ -19,4 +19,5 @@ export const listStyles = StyleSheet.create({
   },
   divider: {borderTopColor: colors.divider, borderTopWidth: 1},
   label: {flex: 1},
+  checkbox: {borderRadius: 6, height: 24, marginLeft: 'auto', width: 24},
 });

@@ -1,0 +1,57 @@
+import {createProfile} from '@huelark/core/testing/factories';
+
+import {getPalette} from '../../dev/stub-api/analysis.js';
+import {emulateSafeArea, scaleText} from '../phone/support/device.js';
+import {waitUntilStable} from '../phone/support/shop.js';
+import {storeProfiles} from '../phone/support/storeProfiles.js';
+import {getCenter, startTouch} from '../phone/support/touch.js';
+import {expect, getPreviewUrl, test} from '../support/fixtures.js';
+
+function createSeasonProfile(label, season, createdAt) {
+  const result = getPalette({...createProfile(), season});
+  return createProfile({...result, id: season, label, createdAt});
+}
+
+async function openProfiles(page, stub) {
+  await emulateSafeArea(page);
+  await page.goto(getPreviewUrl({apiUrl: stub.url}));
+  await page.getByRole('tab', {name: 'Profiles'}).tap();
+}
+
+test('empty', async ({page, saveScreenshot, stub}) => {
+  await openProfiles(page, stub);
+  await expect(page.getByText('No saved palettes yet')).toBeVisible();
+  await saveScreenshot('profiles-empty');
+});
+
+test('list', async ({page, saveScreenshot, stub}) => {
+  await storeProfiles(page, [
+    createSeasonProfile('Me', 'autumn', '2026-12-18T12:00:00Z'),
+    createSeasonProfile('Mom', 'summer', '2026-11-02T12:00:00Z'),
+    createSeasonProfile(
+      'My oldest friend from the choir in Leeds',
+      'winter',
+      '2026-09-27T12:00:00Z',
+    ),
+  ]);
+  await openProfiles(page, stub);
+  await expect(page.getByText('Mom')).toBeVisible();
+  await saveScreenshot('profiles-list');
+
+  await page.getByRole('button', {name: 'Rename Mom'}).tap();
+  await saveScreenshot('profiles-rename');
+  await page.getByRole('button', {name: 'Save name'}).tap();
+
+  const touch = await startTouch(
+    page,
+    await getCenter(page.getByRole('button', {name: /^Mom,/})),
+  );
+  await touch.moveBy({x: -140});
+  await saveScreenshot('profiles-swipe');
+  await touch.release();
+  await waitUntilStable(page.getByRole('button', {name: 'Undo'}));
+  await saveScreenshot('profiles-undo');
+
+  await scaleText(page, 1.3);
+  await saveScreenshot('profiles-large-text');
+});
