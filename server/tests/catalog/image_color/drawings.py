@@ -104,6 +104,17 @@ def draw_lipstick(color):
     return image
 
 
+def draw_hand(nail_color, *, skin_color):
+    """Draw four fingers with painted nails, reaching in from the bottom edge."""
+    hand = Image.new("RGBA", SIZE)
+    draw = ImageDraw.Draw(hand)
+    draw.rectangle((60, 380, 334, 500), skin_color)
+    for left, top in [(60, 150), (130, 100), (200, 120), (270, 190)]:
+        draw.rounded_rectangle((left, top, left + 64, 420), 32, skin_color)
+        draw.rounded_rectangle((left + 11, top + 4, left + 53, top + 70), 20, nail_color)
+    return Image.composite(add_folds(hand.convert("RGB"), 0.12), _create_backdrop(), hand)
+
+
 def draw_swatch(color):
     """Draw a brush stroke of polish with a specular highlight."""
     image = _create_backdrop()

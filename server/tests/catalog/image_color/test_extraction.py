@@ -9,6 +9,7 @@ from tests.catalog.image_color.drawings import (
     CAP_COLORS,
     draw_bottle,
     draw_cloth,
+    draw_hand,
     draw_lipstick,
     draw_model,
     draw_shirt,
@@ -89,6 +90,12 @@ def test_patterned_cloth_reads_as_its_ground(color, pattern_color, pattern, fold
     image = draw_cloth(color, pattern=pattern, pattern_color=pattern_color, fold_depth=fold_depth)
 
     assert_measured_color(image, color, category=category)
+
+
+@pytest.mark.parametrize("skin_color", [LIGHT_SKIN, MEDIUM_SKIN, DEEP_SKIN])
+@pytest.mark.parametrize("color", [RED, NAVY, BLACK])
+def test_category_finds_the_polish_on_a_hand(color, skin_color):
+    assert_measured_color(draw_hand(color, skin_color=skin_color), color, category="nail_polish")
 
 
 @pytest.mark.parametrize("color", [RED, NUDE, PALE_PINK])

@@ -1,5 +1,6 @@
 """Measures the color of the product in a photo."""
 
+import cv2
 import numpy as np
 
 from huelark.catalog.image_color.histogram import ColorHistogram, build_histogram
@@ -10,6 +11,9 @@ from huelark.catalog.image_color.silhouette import build_silhouette, compute_pos
 from huelark.catalog.image_color.subject import estimate_subject
 
 _CLOTH_CATEGORIES = ("fabric", "yarn")
+
+# On images this small, OpenCV's thread pool saves no time and nearly doubles the CPU time.
+cv2.setNumThreads(1)
 
 
 def extract_product_color(

@@ -36,7 +36,7 @@ def _select_quantile(mean_lab: FloatArray, highlight_lightness: float) -> float:
     lightness, a, b = mean_lab
     chroma = np.hypot(a, b)
     if lightness < 50:
-        dark_quantile = np.interp(chroma, [3, 7], [_BLACK_QUANTILE, _DARK_COLOR_QUANTILE])
+        dark_quantile = float(np.interp(chroma, [3, 7], [_BLACK_QUANTILE, _DARK_COLOR_QUANTILE]))
         return float(np.interp(lightness, [24, 40], [dark_quantile, _LIT_QUANTILE]))
-    light_quantile = np.interp(chroma, [8, 14], [_WHITE_QUANTILE, _LIT_QUANTILE])
+    light_quantile = float(np.interp(chroma, [8, 14], [_WHITE_QUANTILE, _LIT_QUANTILE]))
     return float(np.interp(highlight_lightness, [78, 88], [_LIT_QUANTILE, light_quantile]))

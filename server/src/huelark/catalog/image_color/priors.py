@@ -20,13 +20,8 @@ def compute_subject_priors(
 ) -> FloatArray:
     """Rate colors by what else a subject contains: packaging, skin, prints and other garments."""
     crop_factors = _compute_crop_factors(histogram, silhouette)
-    is_bottle = silhouette.is_bottle
-    if category in _COSMETIC_CATEGORIES or (category is None and is_bottle):
-        factors = crop_factors * _compute_packaging_factors(histogram)
-        if is_bottle:
-            return factors
-        # Nude shades have the colors of skin, but only skin reaches out of the frame.
-        return np.asarray(factors * crop_factors ** (3 * compute_skin_likelihoods(histogram)))
+    if category in _COSMETIC_CATEGORIES or (category is None and silhouette.is_bottle):
+        return np.asarray(crop_factors * _compute_cosmetic_factors(histogram, silhouette))
 
     if category in _CATEGORIES_WITHOUT_MODELS:
         person_factors = np.ones_like(crop_factors)
@@ -48,10 +43,21 @@ def compute_name_factors(histogram: ColorHistogram, color_name: str | None) -> F
 
 def _compute_crop_factors(histogram: ColorHistogram, silhouette: Silhouette) -> FloatArray:
     """Discount what the frame cuts through: photographers keep the product whole."""
-    cut_pixels = silhouette.mask.copy()
-    cut_pixels[1:-1, 1:-1] = False
-    cut_lengths = histogram.compute_shares(cut_pixels) * cut_pixels.sum()
-    return np.interp(cut_lengths / cut_pixels.shape[1], [0.02, 0.12], [1, 0.5])
+    cut_mask = silhouette.cut_mask
+    cut_lengths = histogram.compute_shares(cut_mask) * cut_mask.sum()
+    return np.interp(cut_lengths / cut_mask.shape[1], [0.02, 0.12], [1, 0.5])
+
+
+def _compute_cosmetic_factors(histogram: ColorHistogram, silhouette: Silhouette) -> FloatArray:
+    """Discount packaging, and the hand or face that wears the product."""
+    packaging_factors = _compute_packaging_factors(histogram)
+    skin_likelihoods = compute_skin_likelihoods(histogram)
+    # Nude shades have the colors of skin, but only skin reaches out of the frame.
+    cut_skin_length = skin_likelihoods[histogram.bin_indices[silhouette.cut_mask]].sum()
+    if silhouette.is_bottle or cut_skin_length < 0.1 * silhouette.mask.shape[1]:
+        return packaging_factors
+    # Nails and lips are a few percent of the skin around them, and packaging is less likely.
+    return np.asarray(np.sqrt(packaging_factors) * (1 - 0.99 * skin_likelihoods))
 
 
 def _compute_packaging_factors(histogram: ColorHistogram) -> FloatArray:

@@ -38,6 +38,13 @@ class Silhouette:
         return bool(self.mask[0].mean() > 0.12)
 
     @property
+    def cut_mask(self) -> Mask:
+        """The pixels at which the frame cuts through the subject."""
+        cut_mask = self.mask.copy()
+        cut_mask[1:-1, 1:-1] = False
+        return cut_mask
+
+    @property
     def top_mask(self) -> Mask:
         """The pixels at the height of a model's head and neck."""
         return self.mask & (self.row_positions < 0.22)
@@ -78,8 +85,11 @@ def compute_position_weights(
 ) -> FloatArray:
     """Favor the product's expected height, and thick parts over limbs, straps and handles."""
     depth_weights = np.interp(compute_depths(silhouette.mask), [0, 0.05, 0.65], [0.05, 0.2, 1])
-    # Makeup has no expected height: a lipstick's color is at its top and a foundation's below.
-    if category == "makeup":
+    # A lipstick's color is at its top and a foundation's below. Painted nails can be anywhere.
+    is_on_hand = (
+        category == "nail_polish" and silhouette.cut_mask.any() and not silhouette.is_bottle
+    )
+    if category == "makeup" or is_on_hand:
         return depth_weights
     offsets = silhouette.row_positions - _select_product_position(silhouette, category, title)
     row_weights = 0.03 + np.exp(-0.5 * (offsets / _POSITION_SIGMA) ** 2)
