@@ -3,6 +3,14 @@ import {getRequestErrorMessage} from '../api/errorMessages.js';
 export const CONSENT_NOTE =
   'The photo is sent to Huelark for analysis and is not kept. Only the colors come back, and they stay on this device.';
 
+export const INTRO_TITLES = {
+  self: 'Find your colors',
+  friend: 'Find their colors',
+};
+
+export const INTRO_MESSAGE =
+  'One photo gives a season and 12 colors that suit the skin, hair and eyes.';
+
 export const LIGHTING_TIPS = [
   'Face a window, in soft daylight',
   'Take off glasses and hats',
@@ -69,10 +77,21 @@ export function describeResult({undertone, depth, contrast, subSeason}) {
   return `A ${undertone} undertone, ${depthText} and ${contrast} contrast, paired with ${ADVICE_BY_SUB_SEASON[subSeason]}.`;
 }
 
+/** Describes a job that is uploading or analyzing. */
+export function describeProgress({status, uploadProgress}) {
+  const percent = Math.floor(uploadProgress * 100);
+  return status === 'uploading'
+    ? {percent, title: 'Sending the photo', message: `${percent}% sent`}
+    : {percent, title: 'Reading the colors', message: 'Skin, hair and eyes'};
+}
+
 /** `canRetry` is false when the user needs another photo. */
 export function describeAnalysisError(errorCode) {
   const photoMessage = PHOTO_ERROR_MESSAGES[errorCode];
   return {
+    title: photoMessage
+      ? 'That photo won’t work'
+      : 'The analysis didn’t finish',
     message: photoMessage ?? getRequestErrorMessage(errorCode),
     canRetry: !photoMessage,
   };

@@ -14,12 +14,14 @@ export function createJsonResponse(body, {status = 200, headers} = {}) {
   return new Response(JSON.stringify(body), {status, headers});
 }
 
-function createSection(color, {page, limit}, productCount) {
+function createSection(color, query, productCount) {
+  const page = Number(query.page);
+  const limit = Number(query.limit);
   const offset = (page - 1) * limit;
   const length = Math.max(0, Math.min(limit, productCount - offset));
   return {
     colorHex: `#${color}`,
-    nextPage: offset + limit < productCount ? Number(page) + 1 : null,
+    nextPage: offset + limit < productCount ? page + 1 : null,
     products: Array.from({length}, (_, index) =>
       createProduct({
         id: `${color}-${offset + index + 1}`,

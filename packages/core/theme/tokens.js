@@ -52,3 +52,18 @@ export const DOTTED_RING_COLORS = [
   '#C2408A',
   '#E8627C',
 ];
+
+/** The fan deck of paint cards on an empty state (bright) or an error state (muted). */
+export const STATE_DRAWING = {
+  cardAngles: [-34, -6, 22],
+  tintOpacities: [1, 0.62, 0.3],
+  brightColors: ['#2A9D8F', '#E9A23B', '#D8572A'],
+  mutedColors: ['#B4B4B4', '#9A9A9A', '#7E7E7E'],
+};
+
+/** The colors of the three products pictured on the start screen. */
+export const SAMPLE_COLORS = {
+  dress: '#B5562B',
+  polish: '#D23B73',
+  sweater: '#2F6F68',
+};
