@@ -1,0 +1,43 @@
+import {useEffect, useState} from 'react';
+
+import styles from './ToastProvider.module.css';
+import {ToastContext} from './useShowToast';
+
+const MESSAGE_DURATION_MS = 4_000;
+const ACTION_DURATION_MS = 10_000;
+
+export default function ToastProvider({children}) {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    const durationMs = toast?.onAction
+      ? ACTION_DURATION_MS
+      : MESSAGE_DURATION_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  function runAction() {
+    setToast(null);
+    toast.onAction();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <div className={styles.region} role="status">
+        {toast && (
+          <div className={styles.toast}>
+            <span>{toast.message}</span>
+            {toast.onAction && (
+              // The control that caused the toast is gone, so the focus moves to its undo.
+              <button autoFocus className={styles.action} onClick={runAction}>
+                {toast.actionLabel}
+              </button>
+            )}
+          </div>
+        )}
+      </div>
+    </ToastContext>
+  );
+}

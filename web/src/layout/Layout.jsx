@@ -1,0 +1,54 @@
+import {
+  selectHasStorageError,
+  STORAGE_ERROR_MESSAGE,
+} from '@huelark/core/storage/slice';
+import {HardDrive} from 'lucide-react';
+import {useEffect, useRef} from 'react';
+import {useSelector} from 'react-redux';
+import {useLocation} from 'wouter';
+
+import Header from './Header';
+import styles from './Layout.module.css';
+import Notice from '../components/Notice';
+
+export default function Layout({children}) {
+  const mainRef = useRef(null);
+  const hasStorageError = useSelector(selectHasStorageError);
+  const [path] = useLocation();
+
+  // wouter emits `pushState` for a new entry. On Back and Forward the browser restores the scroll.
+  useEffect(() => {
+    const scrollToTop = () => window.scrollTo(0, 0);
+    window.addEventListener('pushState', scrollToTop);
+    return () => window.removeEventListener('pushState', scrollToTop);
+  }, []);
+
+  // A link that leaves with its page would drop the keyboard focus on the body.
+  const previousPathRef = useRef(path);
+  useEffect(() => {
+    if (
+      path !== previousPathRef.current &&
+      document.activeElement === document.body
+    ) {
+      mainRef.current.focus({preventScroll: true});
+    }
+    previousPathRef.current = path;
+  }, [path]);
+
+  return (
+    <>
+      <button
+        className={styles.skipButton}
+        onClick={() => mainRef.current.focus()}>
+        Skip to content
+      </button>
+      <Header />
+      <main className={styles.main} ref={mainRef} tabIndex={-1}>
+        {hasStorageError && (
+          <Notice icon={HardDrive}>{STORAGE_ERROR_MESSAGE}</Notice>
+        )}
+        {children}
+      </main>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  adjustmentRequested,
+  selectAnalysisJob,
+} from '@huelark/core/analysis/slice';
+import {SWATCH_OPTIONS} from '@huelark/core/analysis/swatchOptions';
+import {formatSeason, SEASONS, SWATCHES} from '@huelark/core/analysis/text';
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import styles from './AdjustDialog.module.css';
+import ShadeGrid from './ShadeGrid';
+import Dialog from '../../components/Dialog';
+import PaletteStrip from '../../components/PaletteStrip';
+import SegmentedControl from '../../components/SegmentedControl';
+
+const TABS = [
+  ...SWATCHES.map(({field, name}) => ({slug: field, name})),
+  {slug: 'season', name: 'Season'},
+];
+
+/** Corrects a swatch or chooses a season. The server recomputes the result at each choice. */
+export default function AdjustDialog({measuredResult, onClose}) {
+  const dispatch = useDispatch();
+  const {result, adjustmentStatus, adjustmentErrorCode} =
+    useSelector(selectAnalysisJob);
+  const [field, setField] = useState('skinHex');
+  const adjustField = value => dispatch(adjustmentRequested({[field]: value}));
+
+  return (
+    <Dialog onClose={onClose} title="Adjust">
+      <h3 aria-live="polite">
+        {adjustmentStatus === 'loading'
+          ? 'Updating…'
+          : formatSeason(result.subSeason)}
+      </h3>
+      <div className={styles.strip}>
+        <PaletteStrip colors={result.palette} />
+      </div>
+      {adjustmentStatus === 'failed' && (
+        <p className={styles.error} role="alert">
+          {getRequestErrorMessage(adjustmentErrorCode)}
+        </p>
+      )}
+      <SegmentedControl
+        label="What to adjust"
+        onChange={setField}
+        options={TABS}
+        value={field}
+      />
+      {field === 'season' ? (
+        <div className={styles.seasons}>
+          {SEASONS.map(({slug, name, summary}) => (
+            <button
+              aria-pressed={slug === result.season}
+              key={slug}
+              onClick={() => adjustField(slug)}>
+              <strong>{name}</strong> <span className="caption">{summary}</span>
+            </button>
+          ))}
+        </div>
+      ) : (
+        <ShadeGrid
+          onSelect={adjustField}
+          selectedHex={result[field]}
+          shades={[
+            {name: 'From photo', colorHex: measuredResult[field]},
+            ...SWATCH_OPTIONS[field],
+          ]}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,83 @@
+import {analysisReset} from '@huelark/core/analysis/slice';
+import {
+  saveAnalysis,
+  selectIsAnalysisSaved,
+  shopAnalysis,
+} from '@huelark/core/analysis/thunks';
+import {listWarningMessages} from '@huelark/core/analysis/warnings';
+import {getColorName} from '@huelark/core/color/names';
+import {PROFILE_LIMIT_MESSAGE} from '@huelark/core/profiles/thunks';
+import {Check, Info} from 'lucide-react';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+
+import AdjustDialog from './AdjustDialog';
+import styles from './AnalysisResult.module.css';
+import SeasonCard from './SeasonCard';
+import ShadeGrid from './ShadeGrid';
+import layout from './TwoColumns.module.css';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import useShowToast from '../../components/useShowToast';
+import useShowSearch from '../../navigation/useShowSearch';
+
+export default function AnalysisResult({result, person}) {
+  const dispatch = useDispatch();
+  const isSaved = useSelector(selectIsAnalysisSaved);
+  const showSearch = useShowSearch();
+  const showToast = useShowToast();
+  const [measuredResult] = useState(result);
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const owner = person.subject === 'self' ? 'Your' : 'Their';
+
+  function saveResult() {
+    const hasSaved = dispatch(saveAnalysis(person));
+    showToast({
+      message: hasSaved ? 'Saved to Profiles' : PROFILE_LIMIT_MESSAGE,
+    });
+  }
+
+  return (
+    <div className={layout.columns}>
+      <div>
+        <SeasonCard
+          caption={`${owner} season`}
+          onAdjust={() => setIsAdjusting(true)}
+          result={result}
+        />
+        {listWarningMessages(result.warnings).map(message => (
+          <Notice icon={Info} key={message}>
+            {message}
+          </Notice>
+        ))}
+        <Button onClick={() => dispatch(analysisReset())} variant="text">
+          Try another photo
+        </Button>
+      </div>
+      <div className={layout.column}>
+        <h2>{owner} palette</h2>
+        <ShadeGrid
+          shades={result.palette.map(colorHex => ({
+            colorHex,
+            name: getColorName(colorHex),
+          }))}
+        />
+        <div className={styles.actions}>
+          <Button disabled={isSaved} onClick={saveResult} variant="secondary">
+            {isSaved && <Check size={18} />}
+            {isSaved ? 'Saved' : 'Save'}
+          </Button>
+          <Button onClick={() => showSearch(shopAnalysis())}>
+            Shop these colors
+          </Button>
+        </div>
+      </div>
+      {isAdjusting && (
+        <AdjustDialog
+          measuredResult={measuredResult}
+          onClose={() => setIsAdjusting(false)}
+        />
+      )}
+    </div>
+  );
+}
