@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from huelark.analysis.router import router as analysis_router
 from huelark.catalog.router import router as catalog_router
@@ -43,7 +44,6 @@ def create_app() -> FastAPI:
         summary="Shop by color across many stores.",
         version=version("huelark"),
         lifespan=manage_engine,
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         responses=document_errors(
             NotFoundError, MethodNotAllowedError, BodyTooLargeError, InvalidRequestError, ApiError
@@ -51,6 +51,8 @@ def create_app() -> FastAPI:
     )
     register_error_handlers(app)
 
+    # Innermost first. FastAPI's own `max_body_size` would answer outside all of these.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     # Any origin may call: the API is anonymous and uses no cookies.

@@ -15,14 +15,17 @@ YELLOW_BLUE_SCALE = 0.83
 HUE_ROTATION = np.exp(1j * np.radians(26))
 
 
+def convert_lightness_to_din99o(lightness: FloatArray) -> FloatArray:
+    return LIGHTNESS_SCALE * np.log1p(LIGHTNESS_COMPRESSION * lightness)
+
+
 def convert_lab_to_din99o(lab: FloatArray) -> FloatArray:
     # The chromatic plane is a complex number, so that a rotation is a multiplication.
     rotated = (lab[..., 1] + 1j * lab[..., 2]) / HUE_ROTATION
     scaled = rotated.real + 1j * YELLOW_BLUE_SCALE * rotated.imag
     chroma = CHROMA_SCALE * np.log1p(CHROMA_COMPRESSION * np.abs(scaled))
     plane = chroma * np.exp(1j * np.angle(scaled)) * HUE_ROTATION
-    lightness = LIGHTNESS_SCALE * np.log1p(LIGHTNESS_COMPRESSION * lab[..., 0])
-    return np.stack([lightness, plane.real, plane.imag], axis=-1)
+    return np.stack([convert_lightness_to_din99o(lab[..., 0]), plane.real, plane.imag], axis=-1)
 
 
 def convert_din99o_to_lab(din99o: FloatArray) -> FloatArray:

@@ -9,7 +9,11 @@ import numpy as np
 
 from huelark.color.conversion import FloatArray
 from huelark.color.difference import compute_delta_e
-from huelark.color.din99o import convert_din99o_to_lab, convert_lab_to_din99o
+from huelark.color.din99o import (
+    convert_din99o_to_lab,
+    convert_lab_to_din99o,
+    convert_lightness_to_din99o,
+)
 
 # CIEDE2000 divides a lightness difference by at most 1 + slope × |mean lightness − 50|.
 LIGHTNESS_WEIGHT_SLOPE = 0.015
@@ -32,32 +36,34 @@ def create_disk_samples(count: int) -> FloatArray:
 SAMPLE_OFFSETS = SAMPLE_RADIUS * create_disk_samples(SAMPLE_COUNT)
 
 
-def compute_lightness_range(target_lab: FloatArray, cutoff: float) -> FloatArray:
-    """Return the lowest and highest DIN99o lightness within `cutoff`. This bound is proven."""
-    target_weight = 1 + LIGHTNESS_WEIGHT_SLOPE * abs(target_lab[0] - 50)
+def compute_lightness_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
+    """Return (target, 2) DIN99o lightnesses: the lowest and the highest. This bound is proven."""
+    target_weights = 1 + LIGHTNESS_WEIGHT_SLOPE * np.abs(target_labs[:, 0] - 50)
     # The mean lightness moves by half of the difference, which raises the weight further.
-    max_difference = cutoff * target_weight / (1 - LIGHTNESS_WEIGHT_SLOPE * cutoff / 2)
-    offset = np.array([max_difference, 0, 0])
-    return convert_lab_to_din99o(np.stack([target_lab - offset, target_lab + offset]))[:, 0]
+    max_differences = cutoffs * target_weights / (1 - LIGHTNESS_WEIGHT_SLOPE * cutoffs / 2)
+    return convert_lightness_to_din99o(target_labs[:, [0]] + np.outer(max_differences, [-1, 1]))
 
 
-def compute_chromatic_range(target_lab: FloatArray, cutoff: float) -> FloatArray:
-    """Return the lowest and highest DIN99o (a, b) within `cutoff`. This bound is measured.
+def compute_chromatic_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
+    """Return (target, 2, 2) DIN99o (a, b): the lowest and the highest. This bound is measured.
 
     It samples a whole disk and not only an outline because, around blues, the region grows thin
     curved arms and separate islands.
     """
-    center = convert_lab_to_din99o(target_lab)
-    offsets = cutoff * SAMPLE_OFFSETS
-    scales = cutoff / compute_delta_e(target_lab, convert_din99o_to_lab(center + offsets))
-    is_near = scales >= 1 / SAMPLE_TOLERANCE
-    edge_offsets = offsets[is_near, 1:] * np.minimum(scales[is_near, np.newaxis], SAMPLE_TOLERANCE)
-    extents = np.stack([edge_offsets.min(axis=0), edge_offsets.max(axis=0)])
-    return np.asarray(center[1:] + SAFETY_FACTOR * extents)
+    # The axes are (target, sample, channel).
+    labs, radii = target_labs[:, np.newaxis], cutoffs[:, np.newaxis, np.newaxis]
+    centers = convert_lab_to_din99o(labs)
+    offsets = radii * SAMPLE_OFFSETS
+    delta_es = compute_delta_e(labs, convert_din99o_to_lab(centers + offsets))
+
+    # Move the samples near the region's edge onto it, and collapse the distant ones.
+    scales = radii / delta_es[..., np.newaxis]
+    scales = np.where(scales < 1 / SAMPLE_TOLERANCE, 0, np.minimum(scales, SAMPLE_TOLERANCE))
+    edge_points = (centers + SAFETY_FACTOR * scales * offsets)[..., 1:]
+    return np.stack([edge_points.min(axis=1), edge_points.max(axis=1)], axis=1)
 
 
-def compute_bounding_box(target_lab: FloatArray, cutoff: float) -> FloatArray:
-    """Return the box's lower and upper corner as a (2, 3) array. `cutoff` must be positive."""
-    return np.column_stack(
-        [compute_lightness_range(target_lab, cutoff), compute_chromatic_range(target_lab, cutoff)]
-    )
+def compute_bounding_boxes(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
+    """Return (target, 2, 3) lower and upper corners. `cutoffs` must be positive."""
+    lightness_ranges = compute_lightness_ranges(target_labs, cutoffs)
+    return np.dstack([lightness_ranges, compute_chromatic_ranges(target_labs, cutoffs)])

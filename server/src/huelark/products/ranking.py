@@ -1,6 +1,5 @@
 """Computes a page from color groups and their product counts, without reading any product."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -24,7 +23,8 @@ class Candidates:
     group_ids: IntArray
     retailer_ids: IntArray
     product_counts: IntArray
-    color_hexes: Sequence[str]
+    color_hexes: str
+    """Concatenated `#RRGGBB` values."""
 
 
 class RankedProduct(NamedTuple):
@@ -33,12 +33,21 @@ class RankedProduct(NamedTuple):
     delta_e: float
 
 
-def estimate_cutoff(target_lab: FloatArray, candidates: Candidates, product_count: int) -> float:
+def compute_candidate_delta_es(
+    target_labs: FloatArray, candidates_by_color: list[Candidates]
+) -> list[FloatArray]:
+    """Compare each target with its candidates, in one call because its overhead dominates."""
+    group_counts = [len(candidates.group_ids) for candidates in candidates_by_color]
+    labs = convert_hexes_to_lab(candidates.color_hexes for candidates in candidates_by_color)
+    delta_es = compute_delta_e(np.repeat(target_labs, group_counts, axis=0), labs)
+    return np.split(delta_es, np.cumsum(group_counts)[:-1])
+
+
+def estimate_cutoff(candidates: Candidates, delta_es: FloatArray, product_count: int) -> float:
     """Return a difference that the best `product_count` matches cannot exceed.
 
     Any candidates give a valid cutoff, and nearer ones give a tighter one.
     """
-    delta_es = compute_delta_e(target_lab, convert_hexes_to_lab(candidates.color_hexes))
     order = delta_es.argsort()
     last_index = np.searchsorted(candidates.product_counts[order].cumsum(), product_count)
     if last_index == len(order):
@@ -51,19 +60,20 @@ def estimate_cutoff(target_lab: FloatArray, candidates: Candidates, product_coun
 def number_within_runs(*sorted_keys: FloatArray | IntArray) -> IntArray:
     """Number the elements of each run of equal keys from zero: a a a b b gives 0 1 2 0 1."""
     indices = np.arange(len(sorted_keys[0]))
-    is_run_start = np.any([key != np.roll(key, 1) for key in sorted_keys], axis=0)
+    is_run_start = np.zeros(len(indices), dtype=bool)
+    for key in sorted_keys:
+        is_run_start[1:] |= key[1:] != key[:-1]
     run_starts: IntArray = np.maximum.accumulate(np.where(is_run_start, indices, 0))
     return indices - run_starts
 
 
 def rank_products(
-    target_lab: FloatArray, candidates: Candidates, cutoff: float, ranks: slice
+    candidates: Candidates, exact_delta_es: FloatArray, cutoff: float, ranks: slice
 ) -> list[RankedProduct]:
     """Return a slice of the ranking of the candidates' products within `cutoff`.
 
     The order is the rounded difference, then round-robin across retailers, then group and index.
     """
-    exact_delta_es = compute_delta_e(target_lab, convert_hexes_to_lab(candidates.color_hexes))
     delta_es = exact_delta_es.round(DELTA_E_DECIMALS)
     retailer_ids, group_ids = candidates.retailer_ids, candidates.group_ids
 

@@ -31,11 +31,12 @@ BOX_COLUMNS = """
     cells integer[], min_l float8, min_a float8, min_b float8,
     max_l float8, max_a float8, max_b float8
 """
-# One row of arrays per color, which decodes several times faster than one row per group.
+# One row of packed columns per color, which NumPy reads without a Python object per group.
 CANDIDATE_COLUMNS = """
-    array_agg(first_product_id), array_agg(retailer_id), array_agg(product_count),
-    array_agg(color_hex)
+    string_agg(int8send(first_product_id), ''), string_agg(int8send(retailer_id), ''),
+    string_agg(int8send(product_count), ''), string_agg(color_hex, '')
 """
+NETWORK_ORDER_INT64 = np.dtype(">i8")
 
 SELECT_GROUPS_IN_BOXES = text(f"""
     SELECT candidates.*
@@ -89,9 +90,11 @@ class Filters:
 
 
 def create_candidates(row: Sequence[Any]) -> Candidates:
-    *integer_columns, color_hexes = (column or [] for column in row)
-    group_ids, retailer_ids, product_counts = np.array(integer_columns, dtype=np.int64)
-    return Candidates(group_ids, retailer_ids, product_counts, color_hexes)
+    *packed_columns, color_hexes = row
+    group_ids, retailer_ids, product_counts = (
+        np.frombuffer(column or b"", NETWORK_ORDER_INT64) for column in packed_columns
+    )
+    return Candidates(group_ids, retailer_ids, product_counts, color_hexes or "")
 
 
 def find_nearby_groups(

@@ -2,15 +2,21 @@
 
 from itertools import chain
 
+import numpy as np
 from sqlalchemy.orm import Session
 
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
 from huelark.products import repository
-from huelark.products.bounds import compute_bounding_box
+from huelark.products.bounds import compute_bounding_boxes
 from huelark.products.grid import locate_box
 from huelark.products.limits import MAX_PAGE_DEPTH
-from huelark.products.ranking import RankedProduct, estimate_cutoff, rank_products
+from huelark.products.ranking import (
+    RankedProduct,
+    compute_candidate_delta_es,
+    estimate_cutoff,
+    rank_products,
+)
 from huelark.products.repository import Filters
 from huelark.products.schemas import Product, ProductQuery, Section
 
@@ -51,28 +57,34 @@ def resolve_filters(session: Session, query: ProductQuery) -> Filters:
 
 def estimate_cutoffs(
     session: Session, target_labs: FloatArray, product_count: int, filters: Filters
-) -> list[float]:
+) -> FloatArray:
     """Per color, find a difference within which the best `product_count` products must lie."""
     box_sequences = [
         [locate_box(point - radius, point + radius) for radius in PROBE_RADII]
         for point in convert_lab_to_din99o(target_labs)
     ]
     nearby_by_color = repository.find_nearby_groups(session, box_sequences, product_count, filters)
-    return [
-        estimate_cutoff(target_lab, nearby, product_count)
-        for target_lab, nearby in zip(target_labs, nearby_by_color, strict=True)
-    ]
+    delta_es_by_color = compute_candidate_delta_es(target_labs, nearby_by_color)
+    return np.array(
+        [
+            estimate_cutoff(nearby, delta_es, product_count)
+            for nearby, delta_es in zip(nearby_by_color, delta_es_by_color, strict=True)
+        ]
+    )
 
 
 def rank_matches(
-    session: Session, target_labs: FloatArray, cutoffs: list[float], ranks: slice, filters: Filters
+    session: Session, target_labs: FloatArray, cutoffs: FloatArray, ranks: slice, filters: Filters
 ) -> list[list[RankedProduct]]:
     """Per color, fetch every group that can be within its cutoff and rank them exactly."""
-    boxes = [locate_box(*corners) for corners in map(compute_bounding_box, target_labs, cutoffs)]
+    boxes = [locate_box(*corners) for corners in compute_bounding_boxes(target_labs, cutoffs)]
     groups_by_color = repository.find_groups_in_boxes(session, boxes, filters)
+    delta_es_by_color = compute_candidate_delta_es(target_labs, groups_by_color)
     return [
-        rank_products(target_lab, groups, cutoff, ranks)
-        for target_lab, groups, cutoff in zip(target_labs, groups_by_color, cutoffs, strict=True)
+        rank_products(groups, delta_es, cutoff, ranks)
+        for groups, delta_es, cutoff in zip(
+            groups_by_color, delta_es_by_color, cutoffs, strict=True
+        )
     ]
 
 
