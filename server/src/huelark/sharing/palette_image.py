@@ -78,7 +78,7 @@ def _draw_footer(image: Image.Image, button_label: str) -> None:
     with Image.open(_ASSET_DIRECTORY / "logo.png") as logo:
         image.paste(logo, (_MARGIN, center_y - logo.height // 2))
         name_left = _MARGIN + logo.width + _GAP
-    draw.text((name_left, center_y), "Huelark", _TEXT_COLOR, _load_font(46), "lm")
+    draw.text((name_left, center_y), "huelark", _TEXT_COLOR, _load_font(46), "lm")
 
     font = _load_font(30)
     right = image.width - _MARGIN
