@@ -13,8 +13,11 @@ from huelark.catalog.sync.runner import run_sync_job
 from huelark.database import create_session
 from huelark.worker import celery_app
 
+# Half the interval between scheduled syncs. Measured colors are kept, so the next one resumes.
+SYNC_TIME_LIMIT_SECONDS = 12 * 60 * 60
 
-@celery_app.task
+
+@celery_app.task(time_limit=SYNC_TIME_LIMIT_SECONDS)
 def sync_retailer(job_id: str) -> None:
     run_sync_job(UUID(job_id))
 

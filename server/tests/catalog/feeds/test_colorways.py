@@ -79,6 +79,8 @@ def test_keeps_rows_that_have_no_id():
     ("values", "expected_reason"),
     [
         ({"availability": "https://schema.org/OutOfStock"}, SkipReason.UNAVAILABLE),
+        ({"availability": "0.0"}, SkipReason.UNAVAILABLE),
+        ({"price": "20.00", "currency": "dollars"}, SkipReason.INVALID_PRICE),
         ({"title": "&nbsp;"}, SkipReason.MISSING_TITLE),
         ({"price": "0.00 USD"}, SkipReason.MISSING_PRICE),
         ({"price": "free"}, SkipReason.INVALID_PRICE),
@@ -100,6 +102,7 @@ def test_skips_an_invalid_row_with_its_line_and_reason(values, expected_reason):
     ("title", "expected_title"),
     [
         ("Marilyn&#8217;s &amp;amp; co", "Marilyn’s & co"),
+        ("<b>Silk</b><br/>tie <Untitled>", "Silk tie <Untitled>"),
         ("Mix&notch", "Mix&notch"),
         ("Two\nlines\x00 here", "Two lines here"),
     ],

@@ -71,6 +71,11 @@ class TestGoogle:
 
         assert read_feed_bytes(create_feed(row)).listings[0].price_amount == expected_amount
 
+    def test_reads_the_text_around_markup_in_a_title(self):
+        feed = load_fixture("google_atom.xml").replace(b"Washed linen", b"Soft <b>new</b> linen")
+
+        assert read_feed_bytes(feed).listings[0].title == "Soft new linen"
+
     def test_refuses_xml_entity_declarations(self):
         feed = load_fixture("google_rss.xml").replace(
             b"<rss ", b'<!DOCTYPE rss [<!ENTITY brand "Acme">]><rss '

@@ -98,4 +98,4 @@ def _format_listing(listing: Listing) -> str:
         "department": listing.department,
         "colorName": listing.color_name or None,
     }
-    return json.dumps(product, ensure_ascii=False)
+    return json.dumps(product)

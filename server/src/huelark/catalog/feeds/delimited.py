@@ -9,7 +9,7 @@ from io import TextIOWrapper
 from typing import BinaryIO
 
 from huelark.catalog.errors import FeedError
-from huelark.catalog.feeds.files import read_prefix
+from huelark.catalog.feeds.files import seek_to_content
 from huelark.catalog.feeds.records import SkippedRow, SkipReason
 from huelark.catalog.limits import MAX_LINE_LENGTH
 
@@ -53,7 +53,7 @@ def read_delimited_rows(
 ) -> Iterator[tuple[str, dict[str, str]] | SkippedRow]:
     """Yield each row's location and its value for every field of `columns`."""
     for syntax, pattern in DOCUMENT_PATTERNS.items():
-        if pattern.match(read_prefix(file)):
+        if pattern.match(seek_to_content(file)):
             raise FeedError(f"The feed is {syntax}, but its format expects delimited text.")
 
     empty_row = dict.fromkeys(columns, "")

@@ -37,11 +37,11 @@ def open_feed_file(
         except OSError as error:
             raise FeedError(f"Cannot open the feed file {path}: {error.strerror}.") from None
 
-        if read_prefix(file).startswith((GZIP_SIGNATURE, ZIP_SIGNATURE)):
+        if seek_to_content(file).startswith((GZIP_SIGNATURE, ZIP_SIGNATURE)):
             archive, file = file, stack.enter_context(TemporaryFile())
             _decompress_archive(archive, file, max_decompressed_bytes)
 
-        prefix = read_prefix(file)
+        prefix = seek_to_content(file)
         if not prefix:
             raise FeedError("The feed is empty.")
         if HTML_PATTERN.match(prefix):
@@ -49,8 +49,8 @@ def open_feed_file(
         yield file
 
 
-def read_prefix(file: BinaryIO) -> bytes:
-    """Return the first significant bytes of `file`, and leave it positioned at them."""
+def seek_to_content(file: BinaryIO) -> bytes:
+    """Position `file` after any BOM and blank lines, and return the first bytes from there."""
     file.seek(0)
     head = file.read(PREFIX_BYTES)
     prefix = head.removeprefix(codecs.BOM_UTF8).lstrip(b" \r\n")
@@ -70,7 +70,7 @@ def _decompress_archive(archive: BinaryIO, output: BinaryIO, max_byte_count: int
 
 
 def _open_archive_content(archive: BinaryIO) -> IO[bytes] | BufferedIOBase:
-    if read_prefix(archive).startswith(GZIP_SIGNATURE):
+    if seek_to_content(archive).startswith(GZIP_SIGNATURE):
         return gzip.GzipFile(fileobj=archive)
 
     zip_file = zipfile.ZipFile(archive)

@@ -7,14 +7,14 @@ import ijson
 from pydantic import BaseModel, ConfigDict, ValidationError
 
 from huelark.catalog.errors import FeedError
-from huelark.catalog.feeds.files import read_prefix
+from huelark.catalog.feeds.files import seek_to_content
 from huelark.catalog.feeds.records import SkippedRow, SkipReason
 
 
 class FeedModel(BaseModel):
     """Stores write ids and prices both as numbers and as strings."""
 
-    model_config = ConfigDict(coerce_numbers_to_str=True)
+    model_config = ConfigDict(coerce_numbers_to_str=True, str_strip_whitespace=True)
 
 
 ModelT = TypeVar("ModelT", bound=FeedModel)
@@ -22,7 +22,7 @@ ModelT = TypeVar("ModelT", bound=FeedModel)
 
 def read_json_values(file: BinaryIO, json_path: str) -> Iterator[Any]:
     """Yield the values at `json_path`. The file may hold several documents, one per page."""
-    if not read_prefix(file).startswith((b"{", b"[")):
+    if not seek_to_content(file).startswith((b"{", b"[")):
         raise FeedError("The feed is not UTF-8 JSON, which its format expects.")
     try:
         yield from ijson.items(file, json_path, multiple_values=True)

@@ -39,7 +39,8 @@ CATEGORY_KEYWORDS = {
         earring, bracelet, ring, brooch, watch, sunglasses, eyewear, goggle, helmet, umbrella
     """,
     Category.NAIL_POLISH: """
-        nail, nail polish, polish, lacquer, nail varnish, topcoat, top coat, basecoat, base coat
+        nail, nail polish, polish, lacquer, nail varnish, topcoat, top coat, basecoat, base coat,
+        color coat, colour coat
     """,
     Category.MAKEUP: """
         makeup, make up, cosmetic, beauty, lip, lipstick, lip lacquer, lipgloss, eye, eyeshadow,

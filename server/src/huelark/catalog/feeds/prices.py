@@ -43,9 +43,13 @@ def select_price(price_text: str, sale_price_text: str, default_currency: str) -
 
     if price is None:
         raise InvalidItemError(SkipReason.MISSING_PRICE, "the price is empty or 0")
-    if not CURRENCY_CODE_PATTERN.fullmatch(price.currency):
+    if not price.currency:
         raise InvalidItemError(
             SkipReason.MISSING_CURRENCY, f"price {price_text!r} has no currency; pass --currency"
+        )
+    if not CURRENCY_CODE_PATTERN.fullmatch(price.currency):
+        raise InvalidItemError(
+            SkipReason.INVALID_PRICE, f"currency {price.currency[:40]!r} is not an ISO 4217 code"
         )
     return price
 

@@ -5,6 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from io import BytesIO
 from itertools import islice
+from threading import BoundedSemaphore
 
 from sqlalchemy.orm import Session
 
@@ -27,6 +28,8 @@ from huelark.images.decoding import ImageTooLargeError, InvalidImageError
 
 IMAGE_LIMITS = DownloadLimits(MAX_IMAGE_BYTES, timeout_seconds=60, max_rate_limited_attempt_count=5)
 THREAD_COUNT = 12
+# Fewer than the threads, because a decoded image can take hundreds of megabytes.
+DECODING_SEMAPHORE = BoundedSemaphore(2)
 # Colors are saved after each batch, so an interrupted sync repeats at most this many downloads.
 BATCH_SIZE = 250
 # Below this count, failed downloads are more likely dead links than an outage.
@@ -46,8 +49,10 @@ def measure_images(
     images = index.iterate_images()
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         while batch := list(islice(images, BATCH_SIZE)):
-            colors = repository.find_image_colors(session, retailer_id, [i.url for i in batch])
-            outcomes = [_create_outcome(i, colors[i.url]) for i in batch if i.url in colors]
+            urls = [image.url for image in batch]
+            colors = repository.find_image_colors(session, retailer_id, urls)
+            known_images = [image for image in batch if image.url in colors]
+            outcomes = [_create_outcome(image, colors[image.url]) for image in known_images]
             progress.record_images(len(outcomes))
 
             new_images = [image for image in batch if image.url not in colors]
@@ -96,12 +101,13 @@ def _measure_image(downloader: Downloader, image: ProductImage) -> ImageOutcome:
     data = BytesIO()
     try:
         downloader.download(image.url, data, IMAGE_LIMITS)
-        color_hex = extract_product_color(
-            data.getvalue(),
-            category=image.category,
-            color_name=_get_only_color_name(image),
-            title=image.title,
-        )
+        with DECODING_SEMAPHORE:
+            color_hex = extract_product_color(
+                data.getvalue(),
+                category=image.category,
+                color_name=_get_only_color_name(image),
+                title=image.title,
+            )
     except DownloadError as error:
         reason, detail = SkipReason.IMAGE_DOWNLOAD_FAILED, str(error)
     except (InvalidImageError, ImageTooLargeError) as error:

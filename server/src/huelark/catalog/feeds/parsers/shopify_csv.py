@@ -1,6 +1,5 @@
 """Shopify's product CSV export, with either the old or the new header names."""
 
-import re
 from collections.abc import Iterator, Mapping
 from typing import BinaryIO
 
@@ -31,7 +30,6 @@ COLUMNS = {
     **{f"option{number}_value": [f"Option{number} Value"] for number in OPTION_NUMBERS},
 }
 REQUIRED_FIELDS = ("handle", "title", "price")
-NON_POSITIVE_QUANTITY_PATTERN = re.compile(r"'?-.*|0+([.,]0*)?")
 
 
 def parse_shopify_csv_feed(file: BinaryIO) -> Iterator[ParsedRow]:
@@ -77,8 +75,11 @@ def _create_item(location: str, product: Mapping[str, str], variant: Mapping[str
 
 
 def _is_sold_out(variant: Mapping[str, str]) -> bool:
-    return bool(
-        variant["inventory_tracker"]
+    quantity = variant["inventory_quantity"]
+    # An oversold variant has a negative quantity.
+    has_no_stock = is_negative_value(quantity) or "-" in quantity
+    return (
+        has_no_stock
+        and bool(variant["inventory_tracker"])
         and is_negative_value(variant["inventory_policy"])
-        and NON_POSITIVE_QUANTITY_PATTERN.fullmatch(variant["inventory_quantity"])
     )

@@ -9,7 +9,7 @@ from urllib.parse import unquote, urlencode
 from pydantic import Field
 
 from huelark.catalog.errors import FeedError
-from huelark.catalog.feeds.files import read_prefix
+from huelark.catalog.feeds.files import seek_to_content
 from huelark.catalog.feeds.json_documents import FeedModel, read_json_products, read_json_values
 from huelark.catalog.feeds.records import FeedItem, ParsedRow, SkippedRow
 from huelark.catalog.feeds.variant_options import find_color_name, has_only_size_options
@@ -52,7 +52,7 @@ class WooProduct(FeedModel):
     id: str
     name: str
     type: str = "simple"
-    parent: str = "0"
+    parent: str | None = None
     # On a variation: "Color: Red, Size: M".
     variation: str = ""
     permalink: str
@@ -82,8 +82,9 @@ def parse_woocommerce_feed(file: BinaryIO) -> Iterator[ParsedRow]:
         parent_item = _create_item(location, product)
         if not product.variations:
             yield parent_item
-        for reference in product.variations:
+        for variation_number, reference in enumerate(product.variations, start=1):
             item = _create_variation_item(parent_item, product, reference)
+            item.location = f"{location}, variation {variation_number}"
             variation_item = variation_items.pop(reference.id, None)
             yield _merge_variation(item, variation_item) if variation_item else item
     yield from variation_items.values()
@@ -91,7 +92,7 @@ def parse_woocommerce_feed(file: BinaryIO) -> Iterator[ParsedRow]:
 
 def _read_products(file: BinaryIO) -> Iterator[tuple[str, WooProduct] | SkippedRow]:
     # The endpoint returns a list, or a single object when it is given an id.
-    if read_prefix(file).startswith(b"["):
+    if seek_to_content(file).startswith(b"["):
         return read_json_products(file, "item", WooProduct)
     if next(read_json_values(file, "prices"), None) is None:
         raise FeedError("The JSON is not a list of WooCommerce products. Check the feed's format.")
@@ -112,7 +113,7 @@ def _create_item(location: str, product: WooProduct) -> FeedItem:
     return FeedItem(
         location=location,
         item_id=product.id,
-        style_id=product.id if product.parent == "0" else product.parent,
+        style_id=product.parent if product.parent and product.parent != "0" else product.id,
         title=product.name,
         color_name=find_color_name(options),
         # Four decimals cannot be mistaken for a thousands group, as three can.
@@ -142,7 +143,6 @@ def _create_variation_item(
     separator = "&" if "?" in product.permalink else "?"
     return replace(
         parent_item,
-        location=f"{parent_item.location}, variation {reference.id}",
         item_id=reference.id,
         color_name=find_color_name(options) or parent_item.color_name,
         size=" ".join(options.values()) if has_only_size_options(options) else "",
