@@ -12,7 +12,7 @@ from huelark.analysis.errors import (
     PhotoTooLargeError,
 )
 from huelark.analysis.measurement.alignment import align_face
-from huelark.analysis.measurement.detection import detect_faces
+from huelark.analysis.measurement.detection import compute_face_size, detect_faces
 from huelark.analysis.measurement.face_models import FaceModels
 from huelark.analysis.measurement.swatches import measure_swatches
 from huelark.analysis.schemas import Analysis
@@ -23,8 +23,9 @@ MAX_PHOTO_SIDE = 1024
 # Admits an unscaled 12-megapixel camera photo, and bounds a decoded image at 64 MiB.
 MAX_PHOTO_PIXEL_COUNT = 4096 * 4096
 
-# The face models fail permanently if resizing rounds a side of their input to zero.
-_MIN_PHOTO_SIDE = 32
+# In pixels. A smaller face has irises of under 4 pixels. Photos with a shorter side skip the face
+# models, which raise an error if resizing rounds that side to zero.
+_MIN_FACE_SIZE = 48
 
 
 def limit_library_threads() -> None:
@@ -36,11 +37,16 @@ def limit_library_threads() -> None:
 def analyze_photo(photo_data: bytes, models: FaceModels) -> Analysis:
     """The caller must have exclusive use of `models`."""
     pixels = _decode_photo(photo_data)
-    faces = detect_faces(pixels, models) if min(pixels.shape[:2]) >= _MIN_PHOTO_SIDE else []
+    faces = detect_faces(pixels, models) if min(pixels.shape[:2]) >= _MIN_FACE_SIZE else []
     if not faces:
         raise NoFaceError
     if len(faces) > 1:
         raise MultipleFacesError
+    face_size = compute_face_size(faces[0])
+    if face_size < _MIN_FACE_SIZE:
+        raise NoFaceError(
+            f"The face spans {face_size:.0f} pixels; the minimum is {_MIN_FACE_SIZE}."
+        )
     swatches, warnings = measure_swatches(pixels, align_face(pixels, faces[0], models))
     return analyze_swatches(swatches, warnings=warnings)
 

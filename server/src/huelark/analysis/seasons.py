@@ -20,8 +20,9 @@ _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS = 0.14
 _HAIR_CHROMA_PER_WARMTH = 4.0
 _MAX_HAIR_WARMTH = 2.0
 # Black hair is a sign of cool coloring with fair skin, but the norm with deep skin of any
-# undertone. The least warmth of hair is interpolated between these (skin lightness, warmth) points.
-_MIN_HAIR_WARMTH_BY_SKIN_LIGHTNESS = {50.0: -0.2, 72.0: -0.9}
+# undertone. The least warmth of hair is interpolated between the two.
+_DEEP_AND_FAIR_SKIN_LIGHTNESSES = (50.0, 72.0)
+_MIN_HAIR_WARMTHS = (-0.2, -0.9)
 
 # Blue and gray irises have b* below this value; amber, hazel and green ones exceed it.
 _NEUTRAL_EYE_YELLOWNESS = 5.0
@@ -141,9 +142,7 @@ def _compute_warmth(skin: FloatArray, hair: FloatArray, eye: FloatArray) -> floa
     neutral_hair_chroma = _NEUTRAL_HAIR_CHROMA + _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS * hair[0]
     skin_warmth = (skin_hue - _NEUTRAL_SKIN_HUE) / _SKIN_HUE_PER_WARMTH
     hair_warmth = (hair_chroma - neutral_hair_chroma) / _HAIR_CHROMA_PER_WARMTH
-    min_hair_warmth = np.interp(
-        skin[0], *zip(*_MIN_HAIR_WARMTH_BY_SKIN_LIGHTNESS.items(), strict=True)
-    )
+    min_hair_warmth = np.interp(skin[0], _DEEP_AND_FAIR_SKIN_LIGHTNESSES, _MIN_HAIR_WARMTHS)
     eye_warmth = (eye[2] - _NEUTRAL_EYE_YELLOWNESS) / _EYE_YELLOWNESS_PER_WARMTH
     return float(
         np.clip(skin_warmth, *_SKIN_WARMTH_RANGE)

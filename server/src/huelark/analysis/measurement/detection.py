@@ -13,7 +13,7 @@ _CROP_SIDE = 384
 # Bounds the CPU time for a crowd. The detector returns its best candidates first.
 _MAX_CANDIDATE_COUNT = 4
 
-# A face below this fraction of the largest face's width is a passer-by or a picture on the wall.
+# A face below this fraction of the largest face's size is a passer-by or a picture on the wall.
 _MIN_RELATIVE_FACE_SIZE = 0.2
 
 
@@ -33,12 +33,13 @@ def detect_faces(pixels: NDArray[np.uint8], models: FaceModels) -> list[NDArray[
         height, width = pixels.shape[:2]
         frame = FaceBox(center=np.array([width / 2, height / 2]), side=min(width, height))
         faces = _detect_in_crop(pixels, frame, models)
-    sizes = [np.ptp(face, axis=0).max() for face in faces]
-    return [
-        face
-        for face, size in zip(faces, sizes, strict=True)
-        if size >= _MIN_RELATIVE_FACE_SIZE * max(sizes)
-    ]
+    min_size = _MIN_RELATIVE_FACE_SIZE * max(map(compute_face_size, faces), default=0)
+    return [face for face in faces if compute_face_size(face) >= min_size]
+
+
+def compute_face_size(landmarks: NDArray[np.float64]) -> float:
+    """Return the longer side of the bounding box of `landmarks`."""
+    return float(np.ptp(landmarks, axis=0).max())
 
 
 def _contains_point(landmarks: NDArray[np.float64], point: NDArray[np.float64]) -> bool:

@@ -40,7 +40,13 @@ _TEXTURE_FLOOR = 0.03
 # Baldness is judged above the forehead, because the sides have a fringe of hair and deep shade.
 _MIN_TOP_HAIR_FRACTION = 0.3
 _TOP_HALF_WIDTH = 0.6 * EYE_DISTANCE
-_MIN_HAIR_PIXEL_COUNT = EYE_DISTANCE**2 // 8
+# A photo cropped below this row cannot show baldness, so only unmistakable hair counts in it.
+_HAIRLINE_ROW = EYE_MIDPOINT[1] - round(1.5 * EYE_DISTANCE)
+_MIN_CROPPED_HAIR_SCORE = 1.6
+
+# Every third pixel of every third row, which leaves about 2,000 samples of a full head of hair.
+_SAMPLE_STEP = 3
+_MIN_HAIR_SAMPLE_COUNT = 100
 
 # Added before taking ratios, which are otherwise noise in black hair.
 _REFLECTANCE_FLOOR = 0.012
@@ -62,10 +68,10 @@ _TINT_RANGE_PER_TEMPERATURE = 0.12
 _DARK_HAIR_LUMINANCE_BAND = (0.15, 0.65)
 _LIGHT_HAIR_LUMINANCE_BAND = (0.35, 0.85)
 _DARK_TO_LIGHT_HAIR_REFLECTANCES = (0.06, 0.16)
-# Skin shows between the hairs of an eyebrow. Even in its darkest pixels, about half of the chroma
+# Skin shows between the hairs of an eyebrow. Even in its darkest pixels, a third of the chroma
 # is the skin's.
-_EYEBROW_LUMINANCE_BAND = (0.02, 0.25)
-_EYEBROW_CHROMA_FRACTION = 0.55
+_EYEBROW_LUMINANCE_BAND = (0.0, 0.1)
+_EYEBROW_CHROMA_FRACTION = 0.65
 
 
 def sample_hair(
@@ -73,15 +79,20 @@ def sample_hair(
 ) -> LinearRgb | None:
     """Return the color on the crown, or None if it is bald, cropped, or has fabric's texture."""
     crown = _create_crown_mask(face)
-    colors = decode_srgb(face.pixels[:_CROWN_ROW_COUNT])
-    texture = _compute_texture(colors, skin_color)[crown]
-    crown_colors = colors[crown]
-    smoothed_colors = np.asarray(cv2.blur(colors, (5, 5)), dtype=np.float32)
-    skin_distance = compute_skin_distance(smoothed_colors[crown], skin_color)
-    is_hair = np.hypot(skin_distance, texture / _STRAND_TEXTURE) > 1
-    if is_hair.sum() < _MIN_HAIR_PIXEL_COUNT or _is_bald(crown, is_hair):
+    pixels = face.pixels[:_CROWN_ROW_COUNT]
+    texture = _compute_texture(pixels, skin_color)[crown]
+    smoothed_pixels = np.asarray(cv2.blur(pixels, (5, 5)), dtype=np.uint8)
+    skin_distance = compute_skin_distance(decode_srgb(smoothed_pixels[crown]), skin_color)
+    hair_score = np.hypot(skin_distance, texture / _STRAND_TEXTURE)
+    if face.photo_mask[_HAIRLINE_ROW, EYE_MIDPOINT[0]]:
+        is_hair = hair_score > 1
+        if _is_bald(crown, is_hair):
+            return None
+    else:
+        is_hair = hair_score > _MIN_CROPPED_HAIR_SCORE
+    if is_hair.sum() < _MIN_HAIR_SAMPLE_COUNT:
         return None
-    hair_colors = crown_colors[is_hair]
+    hair_colors = decode_srgb(pixels[crown][is_hair])
     if np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE or _is_patterned(
         hair_colors / white_luminance
     ):
@@ -113,12 +124,14 @@ def estimate_eyebrow_pigment(corrected_color: LinearRgb) -> LinearRgb:
 def _create_crown_mask(face: AlignedFace) -> Mask:
     person = (face.person_probability > _MIN_PERSON_PROBABILITY) & face.photo_mask
     head = cv2.erode(person.view(np.uint8), _EDGE_KERNEL).astype(np.bool_)
-    return (head & ~create_polygon_mask(face, _FACE_OUTLINE))[:_CROWN_ROW_COUNT]
+    sample_grid = np.zeros_like(head)
+    sample_grid[::_SAMPLE_STEP, ::_SAMPLE_STEP] = True
+    return (head & sample_grid & ~create_polygon_mask(face, _FACE_OUTLINE))[:_CROWN_ROW_COUNT]
 
 
-def _compute_texture(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[np.float32]:
+def _compute_texture(pixels: NDArray[np.uint8], skin_color: LinearRgb) -> NDArray[np.float32]:
     floor = _TEXTURE_FLOOR * compute_luminance(skin_color) + NOISE_FLOOR
-    log_luminance = np.log(compute_luminance(colors) + floor)
+    log_luminance = np.log(compute_luminance(decode_srgb(pixels)) + floor)
     fine, coarse = (cv2.GaussianBlur(log_luminance, (0, 0), sigma) for sigma in (0.7, 2.0))
     return np.asarray(cv2.blur(cv2.absdiff(fine, coarse), (9, 9)), dtype=np.float32)
 

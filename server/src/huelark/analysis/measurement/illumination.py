@@ -18,7 +18,7 @@ from huelark.analysis.measurement.linear_rgb import (
     decode_srgb,
 )
 
-_THUMBNAIL_SIDE = 96
+_THUMBNAIL_SIDE = 80
 # About sRGB level 250. JPEG spreads clipped values over the levels above it.
 _MAX_UNCLIPPED_VALUE = 0.96
 
@@ -103,10 +103,11 @@ def _estimate_chromaticity_from_face(
     skin_color: LinearRgb, sclera_color: LinearRgb | None
 ) -> NDArray[np.float32]:
     skin_shift = compute_chromaticity(skin_color) - _TYPICAL_SKIN_CHROMATICITY
-    if sclera_color is None:
-        return _SKIN_BALANCE_WEIGHT * skin_shift
-    sclera_shift = compute_chromaticity(sclera_color) - _TYPICAL_SCLERA_CHROMATICITY
-    return _SKIN_BALANCE_WEIGHT * skin_shift + _SCLERA_BALANCE_WEIGHT * sclera_shift
+    estimate = _SKIN_BALANCE_WEIGHT * skin_shift
+    if sclera_color is not None:
+        sclera_shift = compute_chromaticity(sclera_color) - _TYPICAL_SCLERA_CHROMATICITY
+        estimate += _SCLERA_BALANCE_WEIGHT * sclera_shift
+    return np.asarray(estimate, dtype=np.float32)
 
 
 def _refine_chromaticity(

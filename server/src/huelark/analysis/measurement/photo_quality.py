@@ -8,9 +8,9 @@ from huelark.analysis.measurement.linear_rgb import compute_chromaticity
 from huelark.analysis.measurement.skin import SkinSample
 from huelark.analysis.schemas import AnalysisWarning
 
-# About two stops below the standard exposure. It applies to white and never to the skin, because
+# About 1.5 stops below the standard exposure. It applies to white and never to the skin, because
 # deep skin in good light is not a dim photo.
-_MIN_WHITE_LUMINANCE = 0.2
+_MIN_WHITE_LUMINANCE = 0.32
 
 # With more than this fraction of the skin clipped, the sampled luminance band is affected.
 _MAX_CLIPPED_SKIN_FRACTION = 0.3
@@ -22,9 +22,10 @@ _MAX_CAST = np.array([0.6, 0.22])
 _MIN_SKIN_CHROMATICITY = np.array([0.15, -0.55])
 _MAX_SKIN_CHROMATICITY = np.array([3.0, 0.35])
 
-# The difference between a pixel's largest and smallest channel that JPEG adds to gray.
-_MAX_GRAY_CHANNEL_RANGE = 4
-_GRAY_PIXEL_QUANTILE = 0.95
+# The root mean square error, in sRGB levels, that JPEG adds to a monochrome photo.
+_MAX_MONOCHROME_ERROR = 2.5
+# High enough to follow a sepia filter, which tints shadows and highlights differently.
+_TONING_CURVE_DEGREE = 6
 
 
 def detect_lighting_warnings(
@@ -43,8 +44,12 @@ def detect_lighting_warnings(
 
 
 def _is_black_and_white(face: AlignedFace) -> bool:
-    channel_ranges = np.ptp(face.pixels[::8, ::8], axis=2)
-    return bool(np.quantile(channel_ranges, _GRAY_PIXEL_QUANTILE) <= _MAX_GRAY_CHANNEL_RANGE)
+    """Return whether green predicts red and blue, as it does in a gray or a sepia photo."""
+    pixels = face.pixels[::8, ::8].reshape(-1, 3)
+    powers_of_green = np.vander(pixels[:, 1] / 255, _TONING_CURVE_DEGREE + 1)
+    coefficients, *_ = np.linalg.lstsq(powers_of_green, pixels[:, ::2], rcond=None)
+    errors = powers_of_green @ coefficients - pixels[:, ::2]
+    return bool(np.sqrt(np.mean(errors**2)) <= _MAX_MONOCHROME_ERROR)
 
 
 def _has_color_cast(skin: SkinSample, illuminant: Illuminant) -> bool:

@@ -20,4 +20,4 @@ def correct_saturation(labs: FloatArray, skin_lab: FloatArray) -> FloatArray:
     typical_chroma = min(_TYPICAL_SKIN_CHROMA, _TYPICAL_CHROMA_PER_LIGHTNESS * lightness)
     chroma = max(float(np.linalg.norm(opponent_axes)), 1.0)
     gain = min((typical_chroma / chroma) ** _CORRECTION_STRENGTH, _MAX_CHROMA_GAIN)
-    return labs * np.array([1, gain, gain])
+    return np.asarray(labs * [1, gain, gain])

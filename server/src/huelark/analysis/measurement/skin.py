@@ -25,14 +25,19 @@ _PATCHES = (
 # The skin between the eyes is the reference, because neither bangs nor a face mask covers it.
 _REFERENCE_PATCH = (9, 55, 193, 122, 6, 351, 417, 285)
 
-# Excludes the bridge of a pair of glasses, which can cover half of the reference patch.
-_REFERENCE_LUMINANCE_BAND = (0.5, 0.85)
+# For comparing patches. It excludes the bridge of glasses, which can cover half of the reference.
+_COMPARISON_LUMINANCE_BAND = (0.5, 0.85)
 # Excludes shadows below and specular highlights above.
 _LUMINANCE_BAND = (0.2, 0.7)
 
 # How far one person's skin varies with shading and flushing, as log luminance, temperature and
 # tint. Shading alone gives a factor of 4 in luminance.
 _SKIN_VARIATION = np.array([1.45, 0.6, 0.2], dtype=np.float32)
+
+# The reference is the glossiest skin, so bare patches can be slightly beyond that variation.
+_MAX_PATCH_DISTANCE = 1.2
+# For the same reason, a patch that is much grayer than the reference is a white mask or beard.
+_MAX_TEMPERATURE_DROP = 0.35
 
 # Bangs cover one patch and leave enough skin to measure.
 _MIN_BARE_PATCH_COUNT = 3
@@ -52,7 +57,7 @@ def sample_skin(face: AlignedFace) -> SkinSample | None:
     reference_colors = sample_colors(face, create_polygon_mask(face, _REFERENCE_PATCH))
     if len(reference_colors) == 0:
         return None
-    reference = average_luminance_band(reference_colors, _REFERENCE_LUMINANCE_BAND)
+    reference = average_luminance_band(reference_colors, _COMPARISON_LUMINANCE_BAND)
     patches = [sample_colors(face, create_polygon_mask(face, patch)) for patch in _PATCHES]
     bare_patches = [patch for patch in patches if _is_bare(patch, reference)]
     colors = np.concatenate([reference_colors, *bare_patches])
@@ -76,5 +81,7 @@ def compute_skin_distance(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[n
 def _is_bare(patch: LinearRgb, reference: LinearRgb) -> bool:
     if len(patch) == 0:
         return False
-    color = average_luminance_band(patch, _LUMINANCE_BAND)
-    return bool(compute_skin_distance(color[np.newaxis], reference)[0] < 1)
+    color = average_luminance_band(patch, _COMPARISON_LUMINANCE_BAND)
+    distance = compute_skin_distance(color[np.newaxis], reference)[0]
+    temperature_drop = compute_chromaticity(reference)[0] - compute_chromaticity(color)[0]
+    return bool(distance < _MAX_PATCH_DISTANCE and temperature_drop < _MAX_TEMPERATURE_DROP)

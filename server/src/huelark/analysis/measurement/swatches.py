@@ -13,12 +13,15 @@ from huelark.analysis.measurement.hair import (
     sample_hair,
 )
 from huelark.analysis.measurement.illumination import estimate_illuminant
-from huelark.analysis.measurement.linear_rgb import encode_srgb
+from huelark.analysis.measurement.linear_rgb import decode_srgb, encode_srgb
 from huelark.analysis.measurement.photo_quality import detect_lighting_warnings
 from huelark.analysis.measurement.saturation import correct_saturation
 from huelark.analysis.measurement.skin import sample_skin
 from huelark.analysis.schemas import AnalysisWarning, Swatches
 from huelark.color.conversion import convert_lab_to_hex, convert_rgb_to_lab
+
+# For hidden eyes: the most common eye color, muted so that it adds almost no warmth.
+_DEFAULT_EYE_COLOR = decode_srgb(np.array([0x4A, 0x3B, 0x31], dtype=np.uint8))
 
 
 def measure_swatches(
@@ -33,15 +36,13 @@ def measure_swatches(
     illuminant = estimate_illuminant(pixels, skin.color, eyes.sclera_color if eyes else None)
     warnings = detect_lighting_warnings(face, skin, illuminant)
 
-    # Eyebrows follow the pigmentation of both hair and irises, so they substitute for either.
-    fallback_color = estimate_eyebrow_pigment(illuminant.correct_color(eyebrow_color))
     crown_color = sample_hair(face, skin.color, illuminant.luminance)
     hair_color = None if crown_color is None else illuminant.correct_color(crown_color)
     if hair_color is None or not is_natural_hair_color(hair_color):
-        hair_color = fallback_color
+        hair_color = estimate_eyebrow_pigment(illuminant.correct_color(eyebrow_color))
         warnings.append(AnalysisWarning.HAIR_FROM_EYEBROWS)
     if eyes is None:
-        eye_color = fallback_color
+        eye_color = _DEFAULT_EYE_COLOR
         warnings.append(AnalysisWarning.EYES_NOT_VISIBLE)
     else:
         eye_color = illuminant.correct_color(eyes.iris_color)

@@ -1,0 +1,80 @@
+import os
+import signal
+from concurrent.futures import ThreadPoolExecutor
+
+import anyio
+import pytest
+
+from huelark.analysis import workers
+from huelark.analysis.errors import AnalysisUnavailableError
+from tests.analysis.photos import apply_gains, encode_image, upload_photo
+
+# The client's event loop keeps its worker processes between tests. A stand-in for the analysis has
+# to be importable there, so these are library functions that receive the "photo".
+BLOCK_WORKER = signal.sigwait
+BLOCK_WORKER_ARGUMENT = {signal.SIGUSR1}
+
+
+@pytest.fixture
+def run_analysis(client):
+    """Start an analysis on the application's event loop and return its future."""
+    analysis_workers = client.app.state.analysis_workers
+    return lambda data: client.portal.start_task_soon(analysis_workers.analyze_photo, data)
+
+
+@pytest.fixture
+def occupy_workers(client, run_analysis, monkeypatch):
+    """Start a given number of analyses that never finish."""
+    monkeypatch.setattr(workers, "_analyze_in_worker", BLOCK_WORKER)
+    futures = []
+
+    def start_analyses(count):
+        futures.extend(run_analysis(BLOCK_WORKER_ARGUMENT) for _ in range(count))
+        client.portal.call(anyio.wait_all_tasks_blocked)
+        return futures
+
+    yield start_analyses
+    for future in futures:
+        future.cancel()
+
+
+def test_concurrent_analyses_each_get_their_own_result(client, portrait, analyze_image):
+    images = [apply_gains(portrait, gain) for gain in (0.2, 0.4, 0.6, 0.8, 1.0, 1.4)]
+
+    with ThreadPoolExecutor(len(images)) as executor:
+        responses = executor.map(lambda image: upload_photo(client, encode_image(image)), images)
+
+    expected_results = [analyze_image(image).model_dump(mode="json") for image in images]
+    assert [response.json() for response in responses] == expected_results
+
+
+def test_search_is_served_while_every_worker_is_busy(client, occupy_workers):
+    futures = occupy_workers(workers.WORKER_COUNT + workers.MAX_WAITING_COUNT)
+
+    assert client.get("/products", params={"colors": "3366CC"}).status_code == 200
+    assert not any(future.done() for future in futures)
+
+
+def test_analysis_is_refused_when_too_many_are_waiting(client, occupy_workers):
+    occupy_workers(workers.WORKER_COUNT + workers.MAX_WAITING_COUNT)
+
+    response = upload_photo(client, b"photo")
+
+    assert response.status_code == 503
+    assert "already waiting" in response.json()["message"]
+
+
+def test_analysis_that_hangs_times_out(occupy_workers, monkeypatch):
+    monkeypatch.setattr(workers, "TIMEOUT_SECONDS", 0.05)
+
+    [future] = occupy_workers(1)
+
+    assert isinstance(future.exception(), AnalysisUnavailableError)
+
+
+def test_crashed_worker_is_replaced(client, run_analysis, portrait, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(workers, "_analyze_in_worker", os._exit)
+        assert isinstance(run_analysis(1).exception(), AnalysisUnavailableError)
+
+    assert upload_photo(client, encode_image(portrait)).status_code == 200
