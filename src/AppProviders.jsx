@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
@@ -8,15 +7,13 @@ import {
 } from 'react-native-safe-area-context';
 
 import ErrorBoundary from './components/ErrorBoundary';
-import {ToastContainerContext} from './components/useShowToast';
+import ToastProvider from './components/ToastProvider';
 import {ConfigContext} from './services/ConfigContext';
 import {ServicesContext} from './services/ServicesContext';
 import StoreProvider from './store/StoreProvider';
 import {colors} from './theme/theme';
 
 export default function AppProviders({services, config, children}) {
-  const toastContainerRef = useRef(null);
-
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="dark-content" />
@@ -24,11 +21,11 @@ export default function AppProviders({services, config, children}) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <ConfigContext value={config}>
-              <ToastContainerContext value={toastContainerRef}>
+              <ToastProvider>
                 <StoreProvider>
                   <ErrorBoundary>{children}</ErrorBoundary>
                 </StoreProvider>
-              </ToastContainerContext>
+              </ToastProvider>
             </ConfigContext>
           </ServicesContext>
         </KeyboardProvider>

@@ -20,6 +20,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
+    marginTop: spacing.sm,
     minHeight: sizes.touchTarget,
   },
   title: {flex: 1},

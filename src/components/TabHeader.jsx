@@ -37,7 +37,11 @@ export default function TabHeader({
 }
 
 const styles = StyleSheet.create({
-  header: {backgroundColor: colors.surface},
+  header: {
+    backgroundColor: colors.surface,
+    borderBottomColor: colors.divider,
+    borderBottomWidth: 1,
+  },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import {useBottomSheetModal} from '@gorhom/bottom-sheet';
 import {openSharedColors} from '@huelark/core/history/thunks';
 import {
   INVALID_LINK_MESSAGE,
@@ -13,6 +14,7 @@ import {useServices} from '../services/ServicesContext';
 /** Runs the search of the link that launched the app, and of each later one. */
 export default function useSharedLinks() {
   const {links, crashReporter} = useServices();
+  const {dismissAll: closeSheets} = useBottomSheetModal();
   const dispatch = useDispatch();
   const showResults = useShowResults();
   const showToast = useShowToast();
@@ -21,6 +23,7 @@ export default function useSharedLinks() {
     const colors = parseShareUrl(url);
     if (colors) {
       dispatch(openSharedColors(colors));
+      closeSheets();
       showResults();
     } else {
       showToast(INVALID_LINK_MESSAGE);

@@ -40,6 +40,10 @@ export function BottomSheetModalProvider({children}) {
   return children;
 }
 
+export function useBottomSheetModal() {
+  return {dismissAll() {}};
+}
+
 export const BottomSheetBackdrop = View;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;

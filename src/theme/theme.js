@@ -44,7 +44,7 @@ function createTextStyle({fontWeight, ...metrics}, overrides) {
 const {title, heading, price, body, cardTitle, caption} = TEXT_STYLES;
 
 export const textStyles = {
-  logo: createTextStyle(title, {letterSpacing: -1.2}),
+  logo: createTextStyle(title, {fontSize: 24, letterSpacing: -1.1}),
   title: createTextStyle(title, {letterSpacing: -0.6}),
   heading: createTextStyle(heading, {letterSpacing: -0.3}),
   button: createTextStyle(price, {letterSpacing: -0.1}),
@@ -55,10 +55,17 @@ export const textStyles = {
   cardTitle: createTextStyle(cardTitle, {letterSpacing: -0.2}),
   label: createTextStyle(cardTitle),
   chip: createTextStyle({fontSize: 13, lineHeight: 18, fontWeight: 500}),
-  caption: createTextStyle(caption, {color: colors.caption}),
+  caption: createTextStyle(caption, {
+    color: colors.caption,
+    letterSpacing: -0.15,
+  }),
   footnote: createTextStyle(
     {fontSize: 13, lineHeight: 18, fontWeight: 400},
     {color: colors.caption},
+  ),
+  swatchLabel: createTextStyle(
+    {fontSize: 11, lineHeight: 14, fontWeight: 400},
+    {letterSpacing: -0.1},
   ),
   overline: createTextStyle(
     {fontSize: 11, lineHeight: 16, fontWeight: 600},

@@ -1,4 +1,6 @@
+import {applyOpacity} from '@huelark/core/color/contrast';
 import {getColorName} from '@huelark/core/color/names';
+import {LinearGradient} from 'expo-linear-gradient';
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -8,6 +10,7 @@ import Touchable from '../../components/Touchable';
 import {colors, radii, sizes, spacing} from '../../theme/theme';
 
 const DOTS_BEFORE_ACTIVE = 2;
+const FADE_COLORS = [applyOpacity(colors.surface, 0), colors.surface];
 
 /** One dot per section. The ring marks `activeIndex`, which is kept in view. */
 export default function ColorDots({colorHexes, activeIndex, onSelect}) {
@@ -22,32 +25,49 @@ export default function ColorDots({colorHexes, activeIndex, onSelect}) {
   }, [activeIndex, isMotionReduced]);
 
   return (
-    <ScrollView
-      contentContainerStyle={styles.content}
-      horizontal
-      ref={scrollViewRef}
-      role="tablist"
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}>
-      {colorHexes.map((colorHex, index) => (
-        <Touchable
-          aria-label={`Jump to ${getColorName(colorHex)}`}
-          aria-selected={index === activeIndex}
-          key={colorHex}
-          onPress={() => onSelect(index)}
-          role="tab"
-          style={styles.target}>
-          <View style={[styles.ring, index === activeIndex && styles.active]}>
-            <Swatch colorHex={colorHex} size={28} />
-          </View>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <View style={styles.dots}>
+      <ScrollView
+        contentContainerStyle={styles.content}
+        horizontal
+        ref={scrollViewRef}
+        role="tablist"
+        scrollsToTop={false}
+        showsHorizontalScrollIndicator={false}>
+        {colorHexes.map((colorHex, index) => (
+          <Touchable
+            aria-label={`Jump to ${getColorName(colorHex)}`}
+            aria-selected={index === activeIndex}
+            key={colorHex}
+            onPress={() => onSelect(index)}
+            role="tab"
+            style={styles.target}>
+            <View style={[styles.ring, index === activeIndex && styles.active]}>
+              <Swatch colorHex={colorHex} size={28} />
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+      <LinearGradient
+        colors={FADE_COLORS}
+        end={{x: 1, y: 0}}
+        start={{x: 0, y: 0}}
+        style={styles.fade}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {paddingLeft: spacing.sm},
+  dots: {flex: 1},
+  content: {paddingLeft: spacing.sm, paddingRight: spacing.lg},
+  fade: {
+    bottom: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: 0,
+    top: 0,
+    width: spacing.xl,
+  },
   target: {
     alignItems: 'center',
     height: sizes.touchTarget,

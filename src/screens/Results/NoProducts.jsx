@@ -49,6 +49,6 @@ export default function NoProducts({colorHex, isCompact, onShopColors}) {
 }
 
 const styles = StyleSheet.create({
-  links: {marginTop: spacing.lg},
+  links: {justifyContent: 'center', marginTop: spacing.lg},
   allCategories: {marginTop: spacing.sm},
 });

@@ -9,7 +9,9 @@ import Swatch from '../../components/Swatch';
 import Touchable from '../../components/Touchable';
 import {spacing} from '../../theme/theme';
 
-const LONG_PRESS_DELAY_MS = 400;
+const LONG_PRESS_DELAY_MS = 350;
+// Keeps a card from dimming under a finger that is about to scroll.
+const PRESS_DELAY_MS = 60;
 // Each name is a method of the `actions` prop.
 const ACCESSIBILITY_ACTIONS = [
   {name: 'shareProduct', label: 'Share link'},
@@ -39,7 +41,8 @@ function ProductCard({product, isNarrow, actions}) {
       onLongPress={() => actions.showProductMenu(product)}
       onPress={() => actions.openProduct(product)}
       role="link"
-      style={styles.card}>
+      style={styles.card}
+      unstable_pressDelay={PRESS_DELAY_MS}>
       <ProductImage product={product} />
       <AppText numberOfLines={2} style={styles.title} variant="cardTitle">
         {product.title}

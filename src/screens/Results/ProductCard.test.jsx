@@ -3,7 +3,7 @@ import {
   createJsonResponse,
 } from '@huelark/core/testing/createFakeApi';
 import {createProduct} from '@huelark/core/testing/factories';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime} from '../../testing/advanceTime';
 import {renderSearch} from '../../testing/renderSearch';
@@ -87,6 +87,16 @@ test('shares through an accessibility action', async () => {
     url: productUrl,
     title: 'Silk tie',
   });
+});
+
+test('requests a failed picture again when the network returns', async () => {
+  const {services} = await renderProduct();
+  act(() => services.network.setIsOnline(false));
+  fireEvent(screen.getByTestId('product-image'), 'error', {nativeEvent: {}});
+
+  act(() => services.network.setIsOnline(true));
+
+  expect(screen.getByTestId('product-image')).toBeOnTheScreen();
 });
 
 test('replaces a picture that fails to load', async () => {

@@ -15,8 +15,6 @@ import useListPosition from './useListPosition';
 // The next page is requested this many screen heights before the end.
 const NEXT_PAGE_THRESHOLD = 2;
 const VIEWABILITY_CONFIG = {minimumViewTime: 0};
-// New rows take the place of the skeleton or button above them, and must not push it along.
-const CONTENT_POSITION = {disabled: true};
 
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
@@ -59,7 +57,6 @@ export default function ResultsList({
       getItemType={getRowType}
       keyExtractor={getRowKey}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={CONTENT_POSITION}
       onEndReached={requestNextPage}
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       onRefresh={() => dispatch(refreshRequested())}

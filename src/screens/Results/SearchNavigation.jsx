@@ -10,7 +10,6 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import ColorDots from './ColorDots';
 import IconButton from '../../components/IconButton';
-import {colors} from '../../theme/theme';
 
 /** The row under the logo: the search's color dots, then back and forward. */
 export default function SearchNavigation({
@@ -48,8 +47,6 @@ export default function SearchNavigation({
 const styles = StyleSheet.create({
   // The right padding puts the arrows under the last two toolbar icons.
   bar: {
-    borderBottomColor: colors.divider,
-    borderBottomWidth: 1,
     flexDirection: 'row',
     paddingBottom: 2,
     paddingRight: 6,

@@ -8,18 +8,22 @@ import Swatch from '../../components/Swatch';
 import Touchable from '../../components/Touchable';
 import {radii, spacing} from '../../theme/theme';
 
+// `bleed` is how far, in points, a picture's empty margin may extend past its tile.
 const PICTURES = [
   {
     colorHex: '#B5532A',
     source: require('../../../assets/images/start-dress.png'),
+    bleed: 22,
   },
   {
     colorHex: '#DC3F78',
     source: require('../../../assets/images/start-polish.png'),
+    bleed: 18,
   },
   {
     colorHex: '#2F6B62',
     source: require('../../../assets/images/start-sweater.png'),
+    bleed: 4,
   },
 ];
 
@@ -27,7 +31,7 @@ const PICTURES = [
 export default function StartPictures({onShopColors}) {
   return (
     <View style={styles.row}>
-      {PICTURES.map(({colorHex, source}) => (
+      {PICTURES.map(({colorHex, source, bleed}) => (
         <Touchable
           aria-label={`Shop ${getColorName(colorHex)}`}
           key={colorHex}
@@ -37,7 +41,7 @@ export default function StartPictures({onShopColors}) {
             accessibilityLabel=""
             contentFit="contain"
             source={source}
-            style={styles.picture}
+            style={[styles.picture, {marginHorizontal: -bleed}]}
           />
           <View style={styles.caption}>
             <Swatch colorHex={colorHex} size={10} />

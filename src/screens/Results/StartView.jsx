@@ -58,7 +58,7 @@ export default function StartView({ref, tools, onShopColors}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, padding: spacing.md, paddingTop: spacing.xs},
+  content: {flexGrow: 1, padding: spacing.md},
   title: {marginTop: spacing.lg},
   subtitle: {marginTop: spacing.xxs},
   tools: {gap: spacing.xs, marginVertical: spacing.md},

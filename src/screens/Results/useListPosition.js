@@ -9,7 +9,7 @@ const ACTIVE_SECTION_MARGIN = 120;
  *
  * A position is `{index, viewOffset, sectionIndex}`: the first visible row, the
  * distance scrolled into it, and the active section. Row heights are measured
- * again on each mount, so a row restores more exactly than an offset.
+ * again on each mount, so a row restores more exactly than an offset. Null is the top.
  */
 export default function useListPosition({
   rows,
@@ -32,8 +32,9 @@ export default function useListPosition({
     if (shownQueryKeyRef.current !== queryKey) {
       shownQueryKeyRef.current = queryKey;
       listRef.current.scrollToTop({animated: false});
+      onPositionChange(null);
     }
-  }, [queryKey]);
+  }, [onPositionChange, queryKey]);
 
   function handleScroll({nativeEvent}) {
     const {contentOffset, contentSize, layoutMeasurement} = nativeEvent;

@@ -1,0 +1,105 @@
+import {
+  getButton,
+  getHeading,
+  getList,
+  getProducts,
+  getScrollTop,
+  openResults,
+  setScrollTop,
+} from './support/shop.js';
+import {drag} from './support/touch.js';
+import {expect, getPreviewUrl, test} from '../support/fixtures.js';
+
+const PALETTE = '3366CC-CC9933-1A2B3C';
+
+const waitForProducts = (page, query) =>
+  page.waitForResponse(response => response.url().includes(query));
+
+test('shops a random color from the start screen', async ({page}) => {
+  await page.goto(getPreviewUrl());
+
+  await getButton(page, 'Surprise me').tap();
+
+  await expect(page.getByRole('heading', {name: /#[0-9A-F]{6}/})).toBeVisible();
+});
+
+test('loads the next page before the end is on screen', async ({page}) => {
+  await openResults(page, '3366CC');
+  const secondPage = waitForProducts(page, 'page=2');
+
+  // Leaves one and a half screens below the fold.
+  await getList(page).evaluate(list => {
+    list.scrollTop = list.scrollHeight - 2.5 * list.clientHeight;
+  });
+
+  expect((await secondPage).ok()).toBe(true);
+});
+
+test('shows the products of the next page', async ({page}) => {
+  await openResults(page, '3366CC');
+  const secondPage = waitForProducts(page, 'page=2');
+
+  await setScrollTop(page, 100_000);
+
+  const [product] = (await (await secondPage).json()).sections[0].products;
+  await expect(
+    getProducts(page).filter({hasText: product.title}),
+  ).not.toHaveCount(0);
+});
+
+test('scrolls to the top when the logo is tapped', async ({page}) => {
+  await openResults(page, '3366CC');
+  await drag(page, {x: 200, y: 650}, {y: -350});
+  await expect.poll(() => getScrollTop(page)).toBeGreaterThan(200);
+
+  await expect(async () => {
+    await getButton(page, 'Huelark, scroll to top').tap();
+    await expect.poll(() => getScrollTop(page), {timeout: 2000}).toBe(0);
+  }).toPass();
+});
+
+test('jumps to the section of a color dot', async ({page}) => {
+  await openResults(page, PALETTE);
+  const lastDot = page.getByRole('tab', {name: /^Jump to/}).last();
+
+  await lastDot.tap();
+
+  await expect(getHeading(page, '#1A2B3C')).toBeInViewport();
+  await expect(lastDot).toHaveAttribute('aria-selected', 'true');
+});
+
+test('pages one color of a palette', async ({page}) => {
+  await openResults(page, PALETTE);
+  await page
+    .getByRole('tab', {name: /^Jump to/})
+    .nth(1)
+    .tap();
+  await expect(getHeading(page, '#CC9933')).toBeInViewport();
+  const secondPage = waitForProducts(page, 'colors=3366CC&page=2');
+
+  await getButton(page, 'More in this color').tap();
+
+  expect((await secondPage).ok()).toBe(true);
+  await expect(getHeading(page, '#CC9933')).not.toBeInViewport();
+});
+
+test('narrows the products to a category', async ({page}) => {
+  await openResults(page, '3366CC');
+  const response = waitForProducts(page, 'categories=clothing');
+
+  await getButton(page, 'Clothing').tap();
+
+  const [product] = (await (await response).json()).sections[0].products;
+  expect(product.category).toBe('clothing');
+  await expect(getList(page).getByText(product.title).first()).toBeInViewport();
+});
+
+test('shops a complement from the Harmonies sheet', async ({page}) => {
+  await openResults(page, '3366CC');
+  await getButton(page, 'Harmonies').tap();
+
+  await page.getByRole('button', {name: '#CC9933'}).tap();
+
+  await expect(getHeading(page, '#CC9933')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
