@@ -54,6 +54,9 @@ h3 {
   font: var(--font-body);
   font-weight: 600;
 }
+p {
+  text-wrap: pretty;
+}
 ul {
   padding: 0;
   list-style: none;

@@ -18,7 +18,7 @@ function ProductCard({product}) {
       : applyOpacity(product.colorHex, PLACEHOLDER_OPACITY);
 
   return (
-    <li>
+    <li className={styles.item}>
       <a
         className={styles.card}
         href={isWebUrl(product.productUrl) ? product.productUrl : undefined}
@@ -38,8 +38,8 @@ function ProductCard({product}) {
           )}
         </span>
         <span className={styles.title}>{product.title}</span>
-        <span className={styles.line}>
-          <span className={styles.retailer}>{product.retailer}</span>
+        <span className={styles.retailer}>{product.retailer}</span>
+        <span className={styles.match}>
           <Swatch colorHex={product.colorHex} size={10} />
           {getMatchLabel(product.deltaE)}
         </span>

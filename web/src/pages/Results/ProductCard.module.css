@@ -1,13 +1,22 @@
+.item {
+  container-type: inline-size;
+}
+
 .card {
-  display: flex;
-  flex-direction: column;
-  gap: 2px;
+  display: grid;
+  grid-template: 'tile tile' auto 'title title' auto 'retailer match' 1fr 'price price' auto / minmax(
+      0,
+      1fr
+    ) auto;
+  gap: 2px var(--space-xxs);
+  align-items: start;
   height: 100%;
   border-radius: var(--radius-control);
   outline-offset: 4px;
 }
 
 .tile {
+  grid-area: tile;
   position: relative;
   display: grid;
   place-items: center;
@@ -33,6 +42,7 @@
 }
 
 .title {
+  grid-area: title;
   display: -webkit-box;
   overflow: hidden;
   font: var(--font-card-title);
@@ -42,20 +52,35 @@
   -webkit-line-clamp: 2;
 }
 
-.line {
-  composes: caption from global;
-  display: flex;
-  gap: var(--space-xxs);
-  align-items: center;
-  white-space: nowrap;
-}
 .retailer {
-  flex: 1;
+  composes: caption from global;
+  grid-area: retailer;
   overflow: hidden;
   text-overflow: ellipsis;
+  white-space: nowrap;
 }
+
+.match {
+  composes: caption from global;
+  display: flex;
+  grid-area: match;
+  gap: var(--space-xxs);
+  align-items: center;
+}
+
 .price {
-  margin-top: auto;
+  grid-area: price;
   font: var(--font-price);
   letter-spacing: -0.012em;
+  overflow-wrap: anywhere;
+}
+
+/* On a narrow card the match moves beside the price, leaving the retailer a whole line. */
+@container (max-width: 180px) {
+  .card {
+    grid-template-areas: 'tile tile' 'title title' 'retailer retailer' 'price match';
+  }
+  .match {
+    align-self: center;
+  }
 }

@@ -15,10 +15,11 @@ export default function SettingsPage() {
         <FeedbackForm />
       </Section>
       <Section title="Privacy">
-        {PRIVACY_NOTES.map(note => (
-          <p className="secondary" key={note}>
-            {note}
-          </p>
+        {Object.values(PRIVACY_NOTES).map(({title, text}) => (
+          <div key={title}>
+            <h3>{title}</h3>
+            <p className="secondary">{text}</p>
+          </div>
         ))}
         <p className="caption">Huelark {version}</p>
       </Section>
