@@ -5,7 +5,7 @@ from starlette.websockets import WebSocketDisconnect
 
 from huelark.catalog.models import JobStatus
 from huelark.catalog.sync.runner import run_sync_job
-from tests.catalog.feed_files import create_feed, create_row
+from tests.catalog.feed_files import create_feed, create_product_image, create_row
 
 
 def receive_until_closed(websocket):
@@ -38,6 +38,23 @@ def test_pushes_progress_until_the_job_finishes(committing_client, create_job, s
         "removedCount": 0,
         "skippedCounts": {"missing_price": 1},
     }
+
+
+def test_reports_the_phase_and_counts_of_a_running_job(committing_client, create_job, store):
+    job, messages = create_job(), []
+
+    def respond_after_watching(_):
+        with committing_client.websocket_connect(f"/jobs/{job.id}") as websocket:
+            messages.append(websocket.receive_json())
+        return create_product_image("#AA0000")
+
+    store.routes["/feed.tsv"] = create_feed(create_row("a", color="Red"))
+    store.routes["/a.png"] = respond_after_watching
+
+    run_sync_job(job.id)
+
+    names = ("status", "phase", "imageCount", "processedImageCount")
+    assert [messages[0][name] for name in names] == ["running", "measuring", 1, 0]
 
 
 def test_does_not_push_the_error_of_a_failed_job(committing_client, create_job):

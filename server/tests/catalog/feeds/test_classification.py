@@ -25,6 +25,8 @@ def create_item(product_type="", title="Aria", product_url="", **values):
         ("Apparel &amp; Accessories &gt; Clothing Accessories", Category.ACCESSORIES),
         ("Apparel & Accessories", Category.OTHER),
         ("Home > Women > Tops", Category.CLOTHING),
+        ("Home > Women > New in", Category.OTHER),
+        ("Home > Lighting", Category.HOME),
         ("Dress Shoes", Category.SHOES),
         ("Shoes > Dress", Category.SHOES),
         ("Boot Socks", Category.CLOTHING),

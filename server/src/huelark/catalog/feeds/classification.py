@@ -115,6 +115,9 @@ def _classify_path(path: str) -> Category | None:
     if path in CATEGORIES_BY_GOOGLE_ID:
         return CATEGORIES_BY_GOOGLE_ID[path]
     segments = PATH_SEPARATOR_PATTERN.split(html.unescape(path))
+    if segments[0].strip().lower() == "home" and _find_audiences(path):
+        # In "Home > Women > New in", "Home" is the start of a breadcrumb trail.
+        del segments[0]
     categories = list(filter(None, map(_classify_phrase, segments)))
     dominant_categories = [category for category in categories if category in DOMINANT_CATEGORIES]
     return (dominant_categories or categories)[-1] if categories else None

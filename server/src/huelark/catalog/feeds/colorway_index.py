@@ -46,7 +46,19 @@ CREATE_TABLES = """
         url TEXT PRIMARY KEY, color_hex TEXT, color_name TEXT, skip_reason TEXT, skip_detail TEXT
     );
 """
-INSERT_VARIANT = f"INSERT OR IGNORE INTO variants VALUES (NULL{', ?' * 15})"
+GROUPING_COLUMNS = """
+    item_id, group_key, has_stable_group_key, image_url, has_variant_image, color_key,
+    feed_color_hex
+"""
+INSERT_UNLISTED_VARIANT = f"""
+    INSERT OR IGNORE INTO variants ({GROUPING_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?)
+"""
+INSERT_VARIANT = f"""
+    INSERT OR IGNORE INTO variants (
+        {GROUPING_COLUMNS},
+        location, title, price_amount, currency, product_url, category, department, color_name
+    ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+"""
 GROUP_VARIANTS = """
     CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, colorway_key TEXT);
     INSERT INTO colorways
@@ -116,6 +128,7 @@ class ColorwayIndex:
         )
         if self._connection.execute(INSERT_VARIANT, row).rowcount:
             return True
+        # The id is taken. A skipped row gives it up; a listed one does not.
         self._connection.execute(
             "DELETE FROM variants WHERE item_id = ? AND title IS NULL", (row[0],)
         )
@@ -126,7 +139,7 @@ class ColorwayIndex:
         values = _create_grouping_values(
             item, normalize_title(item), clean_text(item.color_name), image_url
         )
-        self._connection.execute(INSERT_VARIANT, (*values, *[None] * 8))
+        self._connection.execute(INSERT_UNLISTED_VARIANT, values)
 
     def group_variants(self) -> None:
         """Represent each colorway by its cheapest variant, preferring one with its own image."""
@@ -170,6 +183,7 @@ class ColorwayIndex:
 def _create_grouping_values(
     item: FeedItem, title: str, color_name: str, image_url: str
 ) -> tuple[str | None, str, bool, str, bool, str, str | None]:
+    """Return the values of GROUPING_COLUMNS."""
     color_key = color_name.lower()
     # Without a style id or a color name, the title or the image identifies the colorway. Those
     # change over time, so such a colorway takes its external id from its items' ids.
