@@ -9,7 +9,7 @@ export const INTRO_TITLES = {
 };
 
 export const INTRO_MESSAGE =
-  'One photo gives a season and 12 colors that suit the skin, hair and eyes.';
+  'One photo shows the season and the 12 colors that suit best.';
 
 export const LIGHTING_TIPS = [
   'Face a window, in soft daylight',

@@ -1,7 +1,6 @@
 import {MAX_FEEDBACK_LENGTH} from './slice.js';
 
-export const FEEDBACK_PROMPT =
-  'Missing a store? Found a color that’s off? Tell us.';
+export const FEEDBACK_PROMPT = 'Missing a store, or a color looks off?';
 
 export function describeQueue(queuedCount, isOnline) {
   if (queuedCount === 0) {
