@@ -24,6 +24,7 @@ export function postFormData({url, formData, headers, signal, onProgress}) {
         retryAfter: request.getResponseHeader('Retry-After'),
       });
     request.onerror = () => reject(new Error('Upload failed: network error'));
+    request.ontimeout = () => reject(new Error('Upload failed: timeout'));
     request.onabort = () => reject(new Error('Upload aborted'));
     signal.addEventListener('abort', () => request.abort());
 
