@@ -15,7 +15,7 @@ export default function AnalysisFailure({
   onRetry,
   onReset,
 }) {
-  const {message, canRetry} = describeAnalysisError(errorCode);
+  const {title, message, canRetry} = describeAnalysisError(errorCode);
   useAnnouncement(message);
 
   return (
@@ -25,9 +25,7 @@ export default function AnalysisFailure({
           colorHexes={drawingColors.muted}
           icon={canRetry ? CloudOff : ScanFace}
           message={message}
-          title={
-            canRetry ? 'The analysis didn’t finish' : 'That photo won’t work'
-          }
+          title={title}
         />
       </ScrollView>
       <ModalFooter>

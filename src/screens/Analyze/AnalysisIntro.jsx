@@ -1,20 +1,19 @@
+import {INTRO_MESSAGE, INTRO_TITLES} from '@huelark/core/analysis/text';
 import {StyleSheet, View} from 'react-native';
 
 import FaceRing from './FaceRing';
 import AppText from '../../components/AppText';
 import {colors, radii, spacing} from '../../theme/theme';
 
-const TITLES = {self: 'Find your colors', friend: 'Find their colors'};
-
 export default function AnalysisIntro({subject}) {
   return (
     <View style={styles.card}>
       <FaceRing size={104} />
       <AppText role="heading" style={styles.title} variant="title">
-        {TITLES[subject]}
+        {INTRO_TITLES[subject]}
       </AppText>
       <AppText color={colors.textSecondary} style={styles.message}>
-        One photo shows the season and the 12 colors that suit best.
+        {INTRO_MESSAGE}
       </AppText>
     </View>
   );

@@ -1,3 +1,4 @@
+import {describeProgress} from '@huelark/core/analysis/text';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import FaceRing from './FaceRing';
@@ -8,9 +9,7 @@ import useAnnouncement from '../../components/useAnnouncement';
 import {colors, radii, spacing} from '../../theme/theme';
 
 export default function AnalysisProgress({job, onCancel}) {
-  const isUploading = job.status === 'uploading';
-  const percent = Math.floor(job.uploadProgress * 100);
-  const title = isUploading ? 'Sending the photo' : 'Reading the colors';
+  const {percent, title, message} = describeProgress(job);
   useAnnouncement(title);
 
   return (
@@ -25,7 +24,7 @@ export default function AnalysisProgress({job, onCancel}) {
           {title}
         </AppText>
         <AppText color={colors.textSecondary} style={styles.message}>
-          {isUploading ? `${percent}% sent` : 'Skin, hair and eyes'}
+          {message}
         </AppText>
         <View
           accessible

@@ -1,3 +1,4 @@
+import {preparePhoto} from '@huelark/core/analysis/preparePhoto';
 import {sampleColor} from '@huelark/core/picker/sampling';
 import {useCallback, useState} from 'react';
 
@@ -26,7 +27,7 @@ export default function useSampledPhoto(onSample) {
   async function openPhoto(file) {
     setIsLoading(true);
     try {
-      const decodedPhoto = await decodePhoto(services, file);
+      const decodedPhoto = await preparePhoto(services, file, decodePhoto);
       const {bitmap} = decodedPhoto;
       setPhoto(decodedPhoto);
       samplePixel(bitmap, {

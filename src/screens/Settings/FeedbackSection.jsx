@@ -4,6 +4,11 @@ import {
   normalizeFeedback,
   selectFeedbackQueue,
 } from '@huelark/core/feedback/slice';
+import {
+  describeQueue,
+  FEEDBACK_PROMPT,
+  formatCharacterCount,
+} from '@huelark/core/feedback/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import {useState} from 'react';
@@ -17,16 +22,6 @@ import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
 import useAnnouncement from '../../components/useAnnouncement';
 import {colors, spacing} from '../../theme/theme';
-
-function describeQueue(queuedCount, isOnline) {
-  if (queuedCount === 0) {
-    return 'Sent. Thank you!';
-  }
-  const count = queuedCount === 1 ? '1 message' : `${queuedCount} messages`;
-  return isOnline
-    ? `Sending ${count}. We’ll keep trying until it arrives.`
-    : `${count} saved, to send when you’re back online.`;
-}
 
 export default function FeedbackSection({isOnline}) {
   const dispatch = useDispatch();
@@ -51,9 +46,7 @@ export default function FeedbackSection({isOnline}) {
   }
 
   return (
-    <Section
-      description="Missing a store, or a color looks off?"
-      title="Feedback">
+    <Section description={FEEDBACK_PROMPT} title="Feedback">
       <TextField
         label="Your feedback"
         maxLength={MAX_FEEDBACK_LENGTH}
@@ -82,7 +75,7 @@ export default function FeedbackSection({isOnline}) {
           )}
         </View>
         <AppText style={styles.counter} variant="caption">
-          {`${text.length.toLocaleString()} / ${MAX_FEEDBACK_LENGTH.toLocaleString()}`}
+          {formatCharacterCount(text)}
         </AppText>
       </View>
       <Button

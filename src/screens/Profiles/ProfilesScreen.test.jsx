@@ -1,0 +1,96 @@
+import {profileSaved} from '@huelark/core/profiles/slice';
+import {
+  MAX_PROFILE_COUNT,
+  PROFILE_LIMIT_MESSAGE,
+} from '@huelark/core/profiles/thunks';
+import {createProfile} from '@huelark/core/testing/factories';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {flushUpdates} from '../../testing/advanceTime';
+import {renderRoute} from '../../testing/renderRoute';
+
+const getNameField = () => screen.getByLabelText('Palette name');
+
+async function openProfiles(profiles = [createProfile({label: 'Mom'})]) {
+  const app = await renderRoute('Profiles');
+  act(() => {
+    profiles.forEach(profile => app.store.dispatch(profileSaved(profile)));
+  });
+  await flushUpdates();
+  return app;
+}
+
+async function deleteProfile(label) {
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+    nativeEvent: {actionName: 'delete'},
+  });
+  await flushUpdates();
+}
+
+test('links to Analyze from the empty state', async () => {
+  const {press} = await openProfiles([]);
+
+  await press('Analyze a photo');
+
+  expect(screen.getByText('Who is it for?')).toBeOnTheScreen();
+});
+
+test('shows the season and the date of a profile', async () => {
+  jest.setSystemTime(new Date(2027, 5, 1));
+
+  await openProfiles([
+    createProfile({createdAt: new Date(2027, 0, 10).toISOString()}),
+  ]);
+
+  expect(screen.getByText('Deep Autumn · Jan 10')).toBeOnTheScreen();
+});
+
+test('shops the palette of a tapped profile', async () => {
+  const {press} = await openProfiles();
+
+  await press(/^Mom,/);
+
+  expect(screen.getByText('Item 1 in B04E22')).toBeOnTheScreen();
+});
+
+test.each(['submitEditing', 'blur'])(
+  'renames a profile on %s',
+  async eventName => {
+    const {press} = await openProfiles();
+    await press('Rename Mom');
+
+    fireEvent.changeText(getNameField(), '  Mother ');
+    fireEvent(getNameField(), eventName);
+
+    expect(screen.getByRole('button', {name: /^Mother,/})).toBeOnTheScreen();
+  },
+);
+
+test('keeps the name when the new one is blank', async () => {
+  const {press} = await openProfiles();
+  await press('Rename Mom');
+
+  fireEvent.changeText(getNameField(), '   ');
+  await press('Save name');
+
+  expect(screen.getByText('Mom')).toBeOnTheScreen();
+});
+
+test('restores a deleted profile on Undo', async () => {
+  const {press} = await openProfiles();
+  await deleteProfile(/^Mom,/);
+
+  await press('Undo');
+
+  expect(screen.getByRole('button', {name: /^Mom,/})).toBeOnTheScreen();
+});
+
+test('says when the limit is reached', async () => {
+  await openProfiles(
+    Array.from({length: MAX_PROFILE_COUNT}, (_, index) =>
+      createProfile({id: `profile-${index}`}),
+    ),
+  );
+
+  expect(screen.getByText(PROFILE_LIMIT_MESSAGE)).toBeOnTheScreen();
+});
