@@ -1,4 +1,4 @@
-import {ApiError, createValidationError} from './errors.js';
+import {ApiError, assertOneOf} from './errors.js';
 import {parseHexColor} from './products.js';
 
 const FEATURE_COLORS = {
@@ -101,13 +101,7 @@ export function getAnalysis({mode, warnings}) {
 /** Answers `POST /palettes` with the fixed result of the chosen season. */
 export function getPalette({skinHex, hairHex, eyeHex, season} = {}) {
   const resultSeason = season ?? 'autumn';
-  if (!Object.hasOwn(SEASON_RESULTS, resultSeason)) {
-    throw createValidationError(
-      'season',
-      season,
-      `one of ${Object.keys(SEASON_RESULTS).join(', ')}`,
-    );
-  }
+  assertOneOf('season', resultSeason, Object.keys(SEASON_RESULTS));
   return {
     skinHex: parseHexColor('skinHex', skinHex),
     hairHex: parseHexColor('hairHex', hairHex),

@@ -14,6 +14,16 @@ export function createValidationError(parameter, value, expectation) {
   );
 }
 
+export function assertOneOf(parameter, value, allowedValues) {
+  if (!allowedValues.includes(value)) {
+    throw createValidationError(
+      parameter,
+      value,
+      `one of ${allowedValues.join(', ')}`,
+    );
+  }
+}
+
 /** Express error handler that replies in the API's error shape. */
 export function sendError(error, request, response, _next) {
   if (error instanceof ApiError) {

@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {ApiError, createValidationError} from './errors.js';
+import {ApiError, assertOneOf, createValidationError} from './errors.js';
 
 const MODES = [
   'normal',
@@ -18,9 +18,7 @@ const RETRY_AFTER_SECONDS = 30;
 
 /** Validates the body of `PUT /stub/mode` and fills in its defaults. */
 export function parseBehavior({mode, delayMs, warnings = []} = {}) {
-  if (!MODES.includes(mode)) {
-    throw createValidationError('mode', mode, `one of ${MODES.join(', ')}`);
-  }
+  assertOneOf('mode', mode, MODES);
   if (delayMs !== undefined && !(Number.isInteger(delayMs) && delayMs >= 0)) {
     throw createValidationError('delayMs', delayMs, 'a non-negative integer');
   }
@@ -34,7 +32,7 @@ export function parseBehavior({mode, delayMs, warnings = []} = {}) {
   };
 }
 
-/** Middleware for the modes that affect every endpoint. */
+/** Middleware for the modes that delay or fail a request before its handler runs. */
 export async function applyBehavior(request, response, next) {
   const {behavior} = request.app.locals;
   // A delayed request keeps the behavior that it arrived under.

@@ -1,8 +1,7 @@
-import {createValidationError} from './errors.js';
+import {assertOneOf, createValidationError} from './errors.js';
 import {getImagePath, getProductPath} from '../demo-stores/catalog/products.js';
-import {rankByColor} from '../demo-stores/catalog/similarity.js';
+import {MAX_DELTA_E, rankByColor} from '../demo-stores/catalog/similarity.js';
 
-const MAX_DELTA_E = 12;
 const MAX_COLOR_COUNT = 12;
 const DEPARTMENTS = ['women', 'men', 'kids'];
 
@@ -71,13 +70,16 @@ function parseInteger(parameter, value, max) {
 function createFilter(query) {
   const retailers = splitList(query.retailers);
   const categories = splitList(query.categories);
-  const {department} = query;
-  if (department && !DEPARTMENTS.includes(department)) {
-    throw createValidationError(
-      'department',
-      department,
-      `one of ${DEPARTMENTS.join(', ')}`,
+  for (const category of categories) {
+    assertOneOf(
+      'categories',
+      category,
+      CATEGORIES.map(({slug}) => slug),
     );
+  }
+  const {department} = query;
+  if (department) {
+    assertOneOf('department', department, DEPARTMENTS);
   }
   return product =>
     (retailers.length === 0 || retailers.includes(product.store.slug)) &&

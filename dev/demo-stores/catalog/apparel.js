@@ -11,7 +11,17 @@ export const APPAREL_ITEMS = [
       ['fennel-finch', 'women', 'Fit-and-flare midi dress', 128],
       ['fennel-finch', 'women', 'Belted crepe dress', 148],
       ['daybreak', 'women', 'Sleeveless poplin dress', 59.5],
+    ],
+  },
+  {
+    image: 'kids-dress',
+    productType: `${CLOTHING} > Dresses`,
+    productCount: 150,
+    description:
+      'Puffed sleeves, a round collar and a gathered skirt made for twirling.',
+    styles: [
       ['little-tern', 'kids', 'Kids’ twirl dress', 36],
+      ['little-tern', 'kids', 'Kids’ collared party dress', 48],
     ],
   },
   {
@@ -86,6 +96,7 @@ export const APPAREL_ITEMS = [
   },
   {
     image: 'blazer',
+    shades: 'muted',
     productType: `${CLOTHING} > Outerwear > Coats & Jackets`,
     description:
       'Softly tailored, with notch lapels, two buttons and flap pockets. Fully lined.',
@@ -97,6 +108,7 @@ export const APPAREL_ITEMS = [
   },
   {
     image: 'coat',
+    shades: 'muted',
     productType: `${CLOTHING} > Outerwear > Coats & Jackets`,
     description:
       'Double-breasted and belted, in a tight weave that sheds light rain.',
@@ -130,6 +142,7 @@ export const APPAREL_ITEMS = [
   },
   {
     image: 'pants',
+    shades: 'muted',
     productType: `${CLOTHING} > Pants`,
     description:
       'Cotton twill with a little stretch, slant pockets and a pressed, straight leg.',

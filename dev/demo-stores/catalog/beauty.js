@@ -20,7 +20,7 @@ export const NAIL_POLISH_ITEMS = [
     styles: [
       ['lacquer-room', null, 'Crème nail lacquer', 16],
       ['lacquer-room', null, 'Quick-dry nail lacquer', 14],
-      ['daybreak', null, 'Everyday nail polish', 7.5],
+      ['lacquer-room', null, 'High-gloss nail lacquer', 15],
     ],
   },
 ];

@@ -1,5 +1,7 @@
 import {converter, differenceCiede2000} from 'culori';
 
+export const MAX_DELTA_E = 12;
+
 export const convertToLab = converter('lab65');
 const getDeltaE = differenceCiede2000();
 

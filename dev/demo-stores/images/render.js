@@ -4,6 +4,9 @@ import {getLayerPath, IMAGE_SIZE, MAX_SHADING} from './layers.js';
 import {decodeSrgb, encodeSrgb, parseLinearRgb} from './srgb.js';
 
 const BACKDROP_LEVEL = 0xf7;
+// Like a photographer, leave room for shadows below black and for highlights above white.
+const MIN_ALBEDO = 0.005;
+const MAX_ALBEDO = 0.88;
 const LINEAR_LEVELS = Float32Array.from({length: 256}, (_, byte) =>
   decodeSrgb(byte),
 );
@@ -58,8 +61,10 @@ function measureSheen(fixedLight, shading) {
 
 function tintLayers({fixedLight, shading, sheen}, colorHex) {
   const pixels = Buffer.from(fixedLight);
-  const albedos = parseLinearRgb(colorHex).map(light =>
-    Math.max(light - sheen, 0),
+  const rgb = parseLinearRgb(colorHex);
+  const exposure = Math.min(MAX_ALBEDO / Math.max(...rgb), 1);
+  const albedos = rgb.map(light =>
+    Math.max(light * exposure - sheen, MIN_ALBEDO),
   );
   albedos.forEach((albedo, channel) => {
     const toneCurve = createToneCurve(albedo);
@@ -77,7 +82,7 @@ function tintLayers({fixedLight, shading, sheen}, colorHex) {
 function createToneCurve(albedo) {
   // Light bounces inside the folds of a pale surface, which softens and saturates its shadows.
   const contrast = 1.18 - 0.46 * albedo;
-  const headroom = Math.max(1 - albedo, 0.01);
+  const headroom = 1 - albedo;
   return LINEAR_LEVELS.map(level => {
     const light = albedo * (level * MAX_SHADING) ** contrast;
     // Highlights roll off instead of clipping, so that white keeps its form.

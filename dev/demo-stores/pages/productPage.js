@@ -22,10 +22,7 @@ const SIZES = {
 
 export function renderProductPage(product, storeProducts) {
   const title = `${product.title} in ${getColorName(product.colorHex)}`;
-  const otherStyles = storeProducts.filter(({item}) => item !== product.item);
-  const relatedProducts = rankByColor(otherStyles, product.colorHex)
-    .slice(0, RELATED_PRODUCT_COUNT)
-    .map(match => match.product);
+  const relatedProducts = listRelatedProducts(product, storeProducts);
 
   return renderPage({
     store: product.store,
@@ -52,6 +49,18 @@ export function renderProductPage(product, storeProducts) {
         ${renderProductGrid(relatedProducts)}
       </section>`,
   });
+}
+
+/** The store's other styles, each in its color closest to that of `product`. */
+function listRelatedProducts(product, storeProducts) {
+  const productsByStyle = new Map();
+  for (const match of rankByColor(storeProducts, product.colorHex)) {
+    const {styleId} = match.product;
+    if (styleId !== product.styleId && !productsByStyle.has(styleId)) {
+      productsByStyle.set(styleId, match.product);
+    }
+  }
+  return [...productsByStyle.values()].slice(0, RELATED_PRODUCT_COUNT);
 }
 
 function renderColorways(product, storeProducts) {

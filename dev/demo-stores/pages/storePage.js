@@ -1,14 +1,17 @@
+import seedrandom from 'seedrandom';
+
 import {html} from './html.js';
 import {renderPage, renderProductGrid} from './layout.js';
 
 const FEATURED_PRODUCT_COUNT = 24;
 
 export function renderStorePage(store, products) {
-  const stride = Math.floor(products.length / FEATURED_PRODUCT_COUNT);
-  const featuredProducts = Array.from(
-    {length: FEATURED_PRODUCT_COUNT},
-    (_, index) => products[index * stride],
-  );
+  const random = seedrandom(store.slug);
+  const featuredProducts = products
+    .map(product => ({product, rank: random()}))
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, FEATURED_PRODUCT_COUNT)
+    .map(({product}) => product);
   return renderPage({
     store,
     title: store.tagline,

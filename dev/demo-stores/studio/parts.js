@@ -1,6 +1,6 @@
 import {emboss, shade, stroke} from './engine/details.js';
 import {INK, WHITE_COTTON, WOOL} from './engine/materials.js';
-import {gaussian, noise, TAU} from './engine/math.js';
+import {gaussian, lerp, noise, TAU} from './engine/math.js';
 import {addPanel} from './engine/panel.js';
 import {createEllipse, mirrorPath, toPoints} from './engine/paths.js';
 import {addSurface, addTube} from './engine/surface.js';
@@ -17,7 +17,7 @@ export function loosenOutlines(scene, amount = 1) {
   ];
 }
 
-/** Calls `drawSide(place, sign)` for the left side (sign 1), then with `place` mirroring paths (sign -1). */
+/** Calls `drawSide(orientPath, sign)` for the left side (sign 1), then with `orientPath` mirroring paths (sign -1). */
 export function drawBothSides(drawSide) {
   drawSide(toPoints, 1);
   drawSide(mirrorPath, -1);
@@ -90,5 +90,33 @@ export function addYarn(scene, {radius, length, ...options}) {
         0.3 *
           Math.abs(Math.sin(1.5 * (angle + TAU * twistCount * ratio) + phase))),
     ...options,
+  });
+}
+
+/** A full skirt, seen a little from above. `waist` and `hem` are [radius, y]. */
+export function addGatheredSkirt(scene, {material, waist, hem}) {
+  addSurface(scene, {
+    material,
+    steps: [900, 160],
+    textureSize: [700, 360],
+    getPoint: (u, v) => {
+      const turn = (u - 0.5) * TAU;
+      const phase = turn * 15 + 1.7 * noise(turn * 1.5, v * 0.5 + 3);
+      const wave = Math.sin(phase) + 0.1 * Math.cos(2 * phase);
+      const gathers =
+        2.2 * noise(turn * 9, v * 1.2) * Math.min(v * 14, 1) * (1 - v) ** 2;
+      const foldDepth = 15 * v ** 0.95 * (1 + 0.35 * noise(turn * 2, 8));
+      const radius =
+        lerp(waist[0], hem[0], v ** 0.8) + wave * foldDepth + gathers;
+      const angle =
+        turn - 0.055 * v * Math.cos(phase) + 0.02 * v * Math.sin(2 * phase);
+      const z = radius * Math.cos(angle) * 0.72;
+      return [
+        300 + radius * Math.sin(angle) + 5 * v * v,
+        lerp(waist[1], hem[1], v) + z * lerp(0.12, 0.32, v),
+        z,
+      ];
+    },
+    getAlbedo: (u, v) => 1 - 0.2 * gaussian((v - 0.978) / 0.002),
   });
 }

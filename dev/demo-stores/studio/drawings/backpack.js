@@ -43,9 +43,9 @@ export default function drawBackpack(scene) {
     base: 0,
     details: [stitches(handle)],
   });
-  drawBothSides(place =>
+  drawBothSides(orientPath =>
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M190 160 C130 190 108 300 112 400 Q116 450 146 490 L156 476 Q136 440 136 396 C136 320 150 250 190 210 Z',
       ),
       material: CANVAS,

@@ -37,16 +37,16 @@ export default function drawBlazer(scene) {
     lift: 3,
   });
   addNeckLabel(scene, 90);
-  drawBothSides((place, sign) => {
-    addSleeve(scene, place, sign);
-    addFront(scene, place, sign);
+  drawBothSides((orientPath, sign) => {
+    addSleeve(scene, orientPath, sign);
+    addFront(scene, orientPath, sign);
   });
   addPanel(scene, {
     outline: 'M356 200 L404 194 L405 207 L357 213 Z',
     material: TWILL,
     bevel: 2,
   });
-  drawBothSides((place, sign) => addLapel(scene, place, sign));
+  drawBothSides((orientPath, sign) => addLapel(scene, orientPath, sign));
   for (const y of [334, 392]) {
     addButtonhole(scene, y);
     addButton(scene, {x: 300, y, radius: 7.5, material: HORN});
@@ -62,9 +62,9 @@ function addButtonhole(scene, y) {
   });
 }
 
-function addSleeve(scene, place, sign) {
+function addSleeve(scene, orientPath, sign) {
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M170 104 C150 108 144 136 141 170 C136 230 126 290 126 340 C126 400 132 460 138 508 Q162 516 188 508 C188 450 190 400 192 350 L200 200 Z',
     ),
     material: TWILL,
@@ -73,9 +73,9 @@ function addSleeve(scene, place, sign) {
     inflation: 0.75,
     details: [
       ripple({size: 40, height: 1.1}),
-      fold(place('M176 150 Q156 220 150 310'), 7, 4),
-      fold(place('M190 290 Q160 316 130 360'), 5, 3),
-      fold(place('M128 350 Q156 376 190 384'), 5, 2),
+      fold(orientPath('M176 150 Q156 220 150 310'), 7, 4),
+      fold(orientPath('M190 290 Q160 316 130 360'), 5, 3),
+      fold(orientPath('M128 350 Q156 376 190 384'), 5, 2),
     ],
   });
   for (const y of [468, 479, 490]) {
@@ -88,9 +88,9 @@ function addSleeve(scene, place, sign) {
   }
 }
 
-function addFront(scene, place, sign) {
+function addFront(scene, orientPath, sign) {
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M260 72 C234 88 196 96 168 104 C178 140 182 180 182 220 C186 270 196 310 194 350 C190 410 180 470 178 528 Q220 542 256 540 C290 538 300 470 312 400 V326 C280 240 262 150 260 72 Z',
     ),
     material: TWILL,
@@ -103,44 +103,47 @@ function addFront(scene, place, sign) {
           22 * gaussian(((x - 300) / 112) ** 2) + 6 * gaussian((y - 200) / 80),
       ),
       ripple({size: 60, height: 1}),
-      seam(place('M232 250 Q234 330 228 410'), {depth: 0.5, puckering: 0.1}),
-      seam(place('M184 210 C206 270 208 360 196 532'), {
+      seam(orientPath('M232 250 Q234 330 228 410'), {
+        depth: 0.5,
+        puckering: 0.1,
+      }),
+      seam(orientPath('M184 210 C206 270 208 360 196 532'), {
         depth: 0.6,
         puckering: 0.1,
       }),
-      fold(place('M304 336 Q250 330 200 290'), 6, 2),
-      drape(place('M280 380 Q250 460 236 546'), 12, 3),
+      fold(orientPath('M304 336 Q250 330 200 290'), 6, 2),
+      drape(orientPath('M280 380 Q250 460 236 546'), 12, 3),
     ],
   });
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M194 408 L258 414 L257 434 Q256 440 250 439 L197 434 Q191 433 192 427 Z',
     ),
     material: TWILL,
     bevel: 2,
     lift: 2,
-    details: [seam(place('M193 411 L258 417'), {depth: 0.6})],
+    details: [seam(orientPath('M193 411 L258 417'), {depth: 0.6})],
   });
 }
 
-function addLapel(scene, place, sign) {
+function addLapel(scene, orientPath, sign) {
   const roll = emboss(
     (x, y) =>
       9 * gaussian(((x - 300) / 100) ** 2) + 8 * gaussian((y - 210) / 120),
   );
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M264 54 C262 80 264 104 269 128 L244 142 L222 132 Q236 88 264 54 Z',
     ),
     material: TWILL,
     base: 32,
     details: [
       roll,
-      stitches(place('M243 138 L226 130 Q238 92 262 62'), {pitch: 5}),
+      stitches(orientPath('M243 138 L226 130 Q238 92 262 62'), {pitch: 5}),
     ],
   });
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M268 124 C276 190 292 260 312 326 C268 280 230 214 216 156 L242 141 Z',
     ),
     material: TWILL,
@@ -148,7 +151,7 @@ function addLapel(scene, place, sign) {
     bevel: 6,
     details: [
       roll,
-      stitches(place('M243 144.5 L220 158 C233 212 268 274 304 314'), {
+      stitches(orientPath('M243 144.5 L220 158 C233 212 268 274 304 314'), {
         pitch: 5,
       }),
     ],

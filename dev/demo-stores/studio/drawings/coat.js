@@ -35,7 +35,7 @@ export default function drawCoat(scene) {
     lift: 3,
   });
   addNeckLabel(scene, 66);
-  drawBothSides((place, sign) => addSleeve(scene, place, sign));
+  drawBothSides((orientPath, sign) => addSleeve(scene, orientPath, sign));
   addPanel(scene, {
     outline: completePath(
       'M300 148 C284 116 272 84 270 52 C250 64 226 70 204 78 C212 110 218 140 218 170 C220 204 232 232 234 256 C216 300 196 440 178 548 Q206 562 236 558 Q268 568 300 564',
@@ -64,14 +64,14 @@ export default function drawCoat(scene) {
       stitches(completePath('M180 538 Q206 552 236 548 Q268 558 300 554')),
     ],
   });
-  drawBothSides((place, sign) => {
+  drawBothSides((orientPath, sign) => {
     addPanel(scene, {
-      outline: place('M206 76 L250 62 L256 67 L252 73 L208 86 Z'),
+      outline: orientPath('M206 76 L250 62 L256 67 L252 73 L208 86 Z'),
       material: TWILL,
       bevel: 2,
       lift: 3,
     });
-    addLapel(scene, place, sign);
+    addLapel(scene, orientPath, sign);
     for (const y of [186, 224, 304, 350]) {
       addButton(scene, {x: 300 - 24 * sign, y, radius: 5.6, material: HORN});
     }
@@ -79,9 +79,9 @@ export default function drawCoat(scene) {
   addBelt(scene);
 }
 
-function addSleeve(scene, place, sign) {
+function addSleeve(scene, orientPath, sign) {
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M206 77 C188 82 182 108 178 136 C172 180 160 220 158 258 C156 300 158 340 160 374 Q182 382 204 376 C206 330 210 296 214 262 L230 170 Z',
     ),
     material: TWILL,
@@ -90,8 +90,8 @@ function addSleeve(scene, place, sign) {
     inflation: 0.7,
     details: [
       ripple({size: 30, height: 1.1}),
-      fold(place('M212 120 Q192 180 184 246'), 6, 4),
-      fold(place('M216 220 Q188 240 160 280'), 4, 3),
+      fold(orientPath('M212 120 Q192 180 184 246'), 6, 4),
+      fold(orientPath('M216 220 Q188 240 160 280'), 4, 3),
       wrinkles({
         area: [300 - 118 * sign, 346, 16, 2],
         angle: 90,
@@ -103,31 +103,35 @@ function addSleeve(scene, place, sign) {
     ],
   });
   addPanel(scene, {
-    outline: place('M158 342 Q182 348 206 344 L205 355 Q182 359 158 353 Z'),
+    outline: orientPath(
+      'M158 342 Q182 348 206 344 L205 355 Q182 359 158 353 Z',
+    ),
     material: TWILL,
     bevel: 2,
   });
   addButton(scene, {x: 300 - 128 * sign, y: 351, radius: 3.6, material: HORN});
 }
 
-function addLapel(scene, place, sign) {
+function addLapel(scene, orientPath, sign) {
   const roll = emboss(x => 9 * gaussian((x - 300) / 60));
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M275 88 C284 116 296 142 322 172 C282 160 248 138 230 108 Z',
     ),
     material: TWILL,
     base: 30 - sign,
     details: [
       roll,
-      stitches(place('M272 93 L236 110 C252 136 282 155 308 164')),
+      stitches(orientPath('M272 93 L236 110 C252 136 282 155 308 164')),
     ],
   });
   addPanel(scene, {
-    outline: place('M272 34 C270 54 272 72 277 88 L238 98 Q246 60 272 34 Z'),
+    outline: orientPath(
+      'M272 34 C270 54 272 72 277 88 L238 98 Q246 60 272 34 Z',
+    ),
     material: TWILL,
     base: 35,
-    details: [roll, stitches(place('M274 85 L243 93 Q250 62 270 42'))],
+    details: [roll, stitches(orientPath('M274 85 L243 93 Q250 62 270 42'))],
   });
 }
 

@@ -9,16 +9,16 @@ import {
   wrinkles,
 } from '../engine/details.js';
 import {BRASS, CREPE} from '../engine/materials.js';
-import {gaussian, lerp, noise, TAU} from '../engine/math.js';
+import {gaussian} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
 import {completePath, offsetPath} from '../engine/paths.js';
-import {addSurface} from '../engine/surface.js';
+import {addGatheredSkirt} from '../parts.js';
 
 const NECKLINE = 'M268 40 C268 76 280 98 300 98';
 const ARMHOLE = 'M234 120 C248 106 250 76 245 47';
 
 export default function drawDress(scene) {
-  addSkirt(scene);
+  addGatheredSkirt(scene, {material: CREPE, waist: [49, 206], hem: [158, 522]});
   addPanel(scene, {
     outline: completePath('M300 56 Q280 55 267 41 L256 112 L300 112'),
     material: CREPE,
@@ -65,32 +65,6 @@ export default function drawDress(scene) {
     ],
   });
   addBelt(scene);
-}
-
-function addSkirt(scene) {
-  addSurface(scene, {
-    material: CREPE,
-    steps: [900, 160],
-    textureSize: [700, 360],
-    getPoint: (u, v) => {
-      const turn = (u - 0.5) * TAU;
-      const phase = turn * 15 + 1.7 * noise(turn * 1.5, v * 0.5 + 3);
-      const wave = Math.sin(phase) + 0.1 * Math.cos(2 * phase);
-      const gathers =
-        2.2 * noise(turn * 9, v * 1.2) * Math.min(v * 14, 1) * (1 - v) ** 2;
-      const foldDepth = 15 * v ** 0.95 * (1 + 0.35 * noise(turn * 2, 8));
-      const radius = lerp(49, 158, v ** 0.8) + wave * foldDepth + gathers;
-      const angle =
-        turn - 0.055 * v * Math.cos(phase) + 0.02 * v * Math.sin(2 * phase);
-      const z = radius * Math.cos(angle) * 0.72;
-      return [
-        300 + radius * Math.sin(angle) + 5 * v * v,
-        lerp(206, 522, v) + z * lerp(0.12, 0.32, v),
-        z,
-      ];
-    },
-    getAlbedo: (u, v) => 1 - 0.2 * gaussian((v - 0.978) / 0.002),
-  });
 }
 
 function addBelt(scene) {

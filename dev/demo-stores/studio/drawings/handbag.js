@@ -32,15 +32,15 @@ export default function drawHandbag(scene) {
     getRadius: () => 9.5,
     material: LEATHER,
   });
-  drawBothSides(place => {
+  drawBothSides(orientPath => {
     addPanel(scene, {
-      outline: place('M142 504 h22 q0 11 -11 11 t-11 -11 Z'),
+      outline: orientPath('M142 504 h22 q0 11 -11 11 t-11 -11 Z'),
       material: BRASS,
       base: 0,
       inflation: 1,
     });
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M134 244 L112 262 C106 330 92 420 90 474 Q90 496 116 500 Z',
       ),
       material: PEBBLED_LEATHER,
@@ -48,18 +48,22 @@ export default function drawHandbag(scene) {
       bevel: 12,
       albedo: 0.8,
     });
-    const getRingPoint = createCurve(place(createEllipse(214, 213, 13, 14)));
+    const getRingPoint = createCurve(
+      orientPath(createEllipse(214, 213, 13, 14)),
+    );
     addTube(scene, {
       getCenter: ratio => [...getRingPoint(ratio), 16],
       getRadius: () => 3.2,
       material: BRASS,
     });
     addPanel(scene, {
-      outline: place('M203 172 Q213 166 223 172 L223 202 Q214 210 205 202 Z'),
+      outline: orientPath(
+        'M203 172 Q213 166 223 172 L223 202 Q214 210 205 202 Z',
+      ),
       material: LEATHER,
       base: 18,
       bevel: 8,
-      details: [stitches(place('M207 176 L208 198 H219 V176'))],
+      details: [stitches(orientPath('M207 176 L208 198 H219 V176'))],
     });
   });
   addPanel(scene, {

@@ -66,21 +66,21 @@ export default function drawHoodie(scene) {
       pair(fold, 'M214 404 Q250 436 270 480', 9, 3),
     ],
   });
-  drawBothSides((place, sign) => addSleeve(scene, place, sign));
+  drawBothSides((orientPath, sign) => addSleeve(scene, orientPath, sign));
   addHood(scene);
   addDrawstring(scene, 'M282 190 C276 230 284 262 278 300');
   addDrawstring(scene, 'M318 190 C324 226 316 256 324 288');
 }
 
-function addSleeve(scene, place, sign) {
+function addSleeve(scene, orientPath, sign) {
   addPanel(scene, {
-    outline: place('M100 486 L146 488 L144 538 Q124 542 105 537 Z'),
+    outline: orientPath('M100 486 L146 488 L144 538 Q124 542 105 537 Z'),
     material: FINE_RIB,
     base: 5,
     bevel: 20,
   });
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M158 178 C132 192 122 224 112 266 C102 310 90 350 88 396 C86 436 84 468 93 488 Q100 499 124 499 Q146 500 152 490 C162 460 158 424 162 390 C166 350 176 326 182 290 C184 250 176 206 158 178 Z',
     ),
     material: FLEECE,
@@ -89,9 +89,9 @@ function addSleeve(scene, place, sign) {
     inflation: 0.62,
     details: [
       ripple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
-      fold(place('M180 250 Q144 280 108 346'), 7, 6),
-      fold(place('M172 346 Q134 354 92 396'), 6, 6),
-      fold(place('M86 380 Q120 410 164 408'), 5, 4),
+      fold(orientPath('M180 250 Q144 280 108 346'), 7, 6),
+      fold(orientPath('M172 346 Q134 354 92 396'), 6, 6),
+      fold(orientPath('M86 380 Q120 410 164 408'), 5, 4),
       wrinkles({
         area: [300 - 178 * sign, 456, 12, 22],
         angle: 20 * sign,
@@ -108,7 +108,7 @@ function addSleeve(scene, place, sign) {
         width: 2.4,
         height: 2,
       }),
-      stitches(place('M152 183 C170 212 178 250 176 292')),
+      stitches(orientPath('M152 183 C170 212 178 250 176 292')),
     ],
   });
 }
@@ -126,9 +126,9 @@ function addHood(scene) {
     ],
   });
   const rim = 'M300 66 C274 66 256 84 256 112 C256 144 282 164 310 186';
-  drawBothSides((place, sign) =>
+  drawBothSides((orientPath, sign) =>
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M303 42 C258 40 232 62 222 98 C216 120 206 138 212 156 C224 184 270 200 310 196 L310 186 C282 164 256 144 256 112 C256 84 274 66 303 66 Z',
       ),
       material: FLEECE,
@@ -136,9 +136,9 @@ function addHood(scene) {
       bevel: 22,
       inflation: 0.7,
       details: [
-        stitches(offsetPath(place(rim), 14 * sign)),
-        fold(place('M222 100 Q224 156 280 192'), 5, -5),
-        fold(place('M250 56 Q228 100 238 150'), 4, 2),
+        stitches(offsetPath(orientPath(rim), 14 * sign)),
+        fold(orientPath('M222 100 Q224 156 280 192'), 5, -5),
+        fold(orientPath('M250 56 Q228 100 238 150'), 4, 2),
       ],
     }),
   );

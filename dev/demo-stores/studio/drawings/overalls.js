@@ -59,9 +59,11 @@ export default function drawOveralls(scene) {
       stitches('M266 178 H334'),
     ],
   });
-  drawBothSides((place, sign) => {
+  drawBothSides((orientPath, sign) => {
     addPanel(scene, {
-      outline: place('M190 520 Q236 528 284 522 L283 554 Q236 561 191 553 Z'),
+      outline: orientPath(
+        'M190 520 Q236 528 284 522 L283 554 Q236 561 191 553 Z',
+      ),
       material: TWILL,
       base: 10,
       bevel: 10,
@@ -69,16 +71,16 @@ export default function drawOveralls(scene) {
       details: [ripple({size: 24, height: 1})],
     });
     addPanel(scene, {
-      outline: place('M237 48 Q250 38 266 42 L268 118 H241 Z'),
+      outline: orientPath('M237 48 Q250 38 266 42 L268 118 H241 Z'),
       material: CORDUROY,
       base: 6,
       details: [
-        stitches(place('M240 48 L244 116')),
-        stitches(place('M263 44 L265 116')),
+        stitches(orientPath('M240 48 L244 116')),
+        stitches(orientPath('M263 44 L265 116')),
       ],
     });
     const getClaspPoint = createCurve(
-      place(
+      orientPath(
         'M240 116 H269 C269 130 261 132 262 142 C264 156 245 156 247 142 C248 132 240 130 240 116',
       ),
     );

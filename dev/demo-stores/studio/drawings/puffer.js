@@ -43,28 +43,28 @@ export default function drawPuffer(scene) {
     details: [ripple({size: 14, height: 1})],
   });
   addNeckLabel(scene, 76);
-  drawBothSides(place => {
+  drawBothSides(orientPath => {
     addPanel(scene, {
-      outline: place('M84 480 L132 484 L129 514 Q106 517 86 511 Z'),
+      outline: orientPath('M84 480 L132 484 L129 514 Q106 517 86 511 Z'),
       material: FINE_RIB,
       base: 0,
       bevel: 18,
       albedo: 0.8,
     });
-    addBaffle(scene, place, {
+    addBaffle(scene, orientPath, {
       outline: 'M176 118 C144 124 120 150 116 186 Q150 204 190 204 Z',
       seams: [SLEEVE_SEAMS[0]],
       base: 0,
     });
-    addBaffles(scene, place, SLEEVE_SEAMS, {base: 0, innerBulge: 8});
-    addBaffle(scene, place, {
+    addBaffles(scene, orientPath, SLEEVE_SEAMS, {base: 0, innerBulge: 8});
+    addBaffle(scene, orientPath, {
       outline:
         'M300 112 L246 92 C214 98 186 106 168 120 Q154 146 164 178 Q230 190 300 184 Z',
       seams: [BODY_SEAMS[0]],
       base: 10,
     });
-    addBaffles(scene, place, BODY_SEAMS, {base: 10, innerBulge: 0});
-    addBaffle(scene, place, {
+    addBaffles(scene, orientPath, BODY_SEAMS, {base: 10, innerBulge: 0});
+    addBaffle(scene, orientPath, {
       outline:
         'M244 66 C252 86 276 94 300 96 V142 C270 142 244 130 234 108 Q232 82 244 66 Z',
       seams: [[238, 120, 300, 136]],
@@ -89,7 +89,7 @@ export default function drawPuffer(scene) {
   });
 }
 
-function addBaffles(scene, place, seams, {base, innerBulge}) {
+function addBaffles(scene, orientPath, seams, {base, innerBulge}) {
   for (const index of createRange(seams.length - 1)) {
     const [top, bottom] = [seams[index], seams[index + 1]];
     const getMiddle = (first, second) => (first + second) / 2;
@@ -98,14 +98,14 @@ function addBaffles(scene, place, seams, {base, innerBulge}) {
       Q${getMiddle(top[2], bottom[2]) + innerBulge} ${getMiddle(top[3], bottom[3])} ${bottom[2]} ${bottom[3]}
       Q${getMiddle(bottom[0], bottom[2])} ${bottom[3] + 4} ${bottom[0]} ${bottom[1]}
       C${bottom[0] - 10} ${bottom[1] - 14} ${top[0] - 13} ${top[1] + 10} ${top[0]} ${top[1] - 1} Z`;
-    addBaffle(scene, place, {outline, seams: [top, bottom], base});
+    addBaffle(scene, orientPath, {outline, seams: [top, bottom], base});
   }
 }
 
 /** One down-filled chamber, gathered along its `seams`. */
-function addBaffle(scene, place, {outline, seams, base}) {
+function addBaffle(scene, orientPath, {outline, seams, base}) {
   const gathers = seams.map(([outerX, outerY, innerX, innerY]) => {
-    const [[x, y]] = place([
+    const [[x, y]] = orientPath([
       [(outerX + innerX) / 2, (outerY + innerY) / 2 + 3],
     ]);
     const halfWidth = (innerX - outerX) / 2;
@@ -120,7 +120,7 @@ function addBaffle(scene, place, {outline, seams, base}) {
     });
   });
   addPanel(scene, {
-    outline: place(outline),
+    outline: orientPath(outline),
     material: NYLON,
     base,
     bevel: 40,

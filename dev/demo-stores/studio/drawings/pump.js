@@ -9,7 +9,7 @@ const PATENT_LEATHER = createMaterial({
   roughness: 0.13,
   luster: 0.15,
 });
-const LINING = createMaterial({color: '#D9B894', gloss: 0.3, roughness: 0.6});
+const LINING = createMaterial({color: '#CFA983', gloss: 0.3, roughness: 0.6});
 const SOLE = createMaterial({color: '#3A2A20', gloss: 0.3, roughness: 0.6});
 
 const TOPLINE =

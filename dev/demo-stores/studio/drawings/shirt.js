@@ -31,7 +31,7 @@ export default function drawShirt(scene) {
     ],
   });
   addNeckLabel(scene, 87);
-  drawBothSides((place, sign) => addSleeve(scene, place, sign));
+  drawBothSides((orientPath, sign) => addSleeve(scene, orientPath, sign));
   addPanel(scene, {
     outline: completePath(
       'M300 124 L258 78 C232 94 196 104 170 116 C178 150 186 196 184 236 C190 310 192 380 184 496 C206 500 214 538 300 542',
@@ -83,9 +83,9 @@ export default function drawShirt(scene) {
       stitches('M334 202 H388'),
     ],
   });
-  drawBothSides(place =>
+  drawBothSides(orientPath =>
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M262 54 C262 84 282 104 300 116 Q280 130 262 158 C248 136 242 106 246 84 Z',
       ),
       material: OXFORD,
@@ -94,9 +94,9 @@ export default function drawShirt(scene) {
       inflation: 0.7,
       details: [
         stitches(
-          place('M294 116 Q277 129 262.5 151 C251 132 246 106 249.5 84'),
+          orientPath('M294 116 Q277 129 262.5 151 C251 132 246 106 249.5 84'),
         ),
-        drape(place('M262 70 L264 160'), 16, 6),
+        drape(orientPath('M262 70 L264 160'), 16, 6),
       ],
     }),
   );
@@ -105,9 +105,9 @@ export default function drawShirt(scene) {
   }
 }
 
-function addSleeve(scene, place, sign) {
+function addSleeve(scene, orientPath, sign) {
   addPanel(scene, {
-    outline: place(
+    outline: orientPath(
       'M172 115 C148 126 140 160 132 204 C124 250 110 296 108 340 C106 384 106 430 116 466 L160 468 C170 430 168 390 172 350 C176 310 186 280 196 236 Z',
     ),
     material: OXFORD,
@@ -116,12 +116,12 @@ function addSleeve(scene, place, sign) {
     inflation: 0.6,
     details: [
       ripple({size: 28, height: 1.5, angle: 90 + 10 * sign}),
-      fold(place('M180 170 Q152 230 134 310'), 6, 6),
-      fold(place('M182 290 Q146 310 110 360'), 4, 4),
-      fold(place('M106 320 Q136 350 176 356'), 4, 3.5),
-      fold(place('M174 360 Q140 384 112 420'), 4, 3),
-      drape(place('M126 380 L130 470'), 3, -5),
-      drape(place('M152 400 L146 470'), 3, -4),
+      fold(orientPath('M180 170 Q152 230 134 310'), 6, 6),
+      fold(orientPath('M182 290 Q146 310 110 360'), 4, 4),
+      fold(orientPath('M106 320 Q136 350 176 356'), 4, 3.5),
+      fold(orientPath('M174 360 Q140 384 112 420'), 4, 3),
+      drape(orientPath('M126 380 L130 470'), 3, -5),
+      drape(orientPath('M152 400 L146 470'), 3, -4),
       wrinkles({
         area: [300 - 158 * sign, 320, 20, 110],
         angle: 90 + 30 * sign,
@@ -134,14 +134,14 @@ function addSleeve(scene, place, sign) {
     ],
   });
   addPanel(scene, {
-    outline: place('M116 462 L160 464 L159 502 Q138 506 117 501 Z'),
+    outline: orientPath('M116 462 L160 464 L159 502 Q138 506 117 501 Z'),
     material: OXFORD,
     base: 6,
     bevel: 14,
     details: [
-      stitches(place('M116 466 L160 468')),
-      stitches(place('M117 497 Q138 502 159 498')),
-      seam(place('M126 464 V504')),
+      stitches(orientPath('M116 466 L160 468')),
+      stitches(orientPath('M117 497 Q138 502 159 498')),
+      seam(orientPath('M126 464 V504')),
     ],
   });
   addButton(scene, {x: 300 - 167 * sign, y: 484, radius: 3.8, material: PEARL});

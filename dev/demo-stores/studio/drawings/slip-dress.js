@@ -15,19 +15,19 @@ import {drawBothSides, loosenOutlines} from '../parts.js';
 
 export default function drawSlipDress(scene) {
   loosenOutlines(scene, 0.6);
-  drawBothSides(place => {
+  drawBothSides(orientPath => {
     addPanel(scene, {
-      outline: place('M260 34 L263 34 L274 130 L271 130 Z'),
+      outline: orientPath('M260 34 L263 34 L274 130 L271 130 Z'),
       material: SATIN,
       base: 0,
       albedo: 0.7,
     });
     addPanel(scene, {
-      outline: place('M263.5 84 h6.5 v3 h-6.5 Z'),
+      outline: orientPath('M263.5 84 h6.5 v3 h-6.5 Z'),
       material: BRASS,
     });
     addPanel(scene, {
-      outline: place('M259 34 Q261 31 263 34 L262 104 L258.5 104 Z'),
+      outline: orientPath('M259 34 Q261 31 263 34 L262 104 L258.5 104 Z'),
       material: SATIN,
       base: 6,
     });

@@ -55,16 +55,16 @@ export default function drawSweater(scene) {
       fold('M430 400 Q380 446 300 474', 8, 4),
     ],
   });
-  drawBothSides((place, sign) => {
+  drawBothSides((orientPath, sign) => {
     addPanel(scene, {
-      outline: place('M88 456 L136 460 L134 514 Q112 518 93 512 Z'),
+      outline: orientPath('M88 456 L136 460 L134 514 Q112 518 93 512 Z'),
       material: RIB,
       base: 5,
       bevel: 20,
       grain: 0,
     });
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M160 119 C132 130 118 166 108 214 C96 270 84 320 80 370 C77 410 74 440 82 462 Q88 474 112 474 Q136 476 142 464 C152 430 150 390 156 350 C162 310 172 280 180 240 C182 200 176 150 160 119 Z',
       ),
       material: KNIT,
@@ -74,9 +74,9 @@ export default function drawSweater(scene) {
       grain: 10 * sign,
       details: [
         ripple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
-        fold(place('M176 226 Q140 250 104 310'), 8, 5),
-        fold(place('M164 316 Q128 326 88 366'), 7, 5),
-        fold(place('M80 330 Q110 366 156 372'), 6, 4),
+        fold(orientPath('M176 226 Q140 250 104 310'), 8, 5),
+        fold(orientPath('M164 316 Q128 326 88 366'), 7, 5),
+        fold(orientPath('M80 330 Q110 366 156 372'), 6, 4),
         wrinkles({
           area: [300 - 188 * sign, 432, 14, 26],
           angle: 16 * sign,
@@ -85,7 +85,7 @@ export default function drawSweater(scene) {
           width: 5,
           height: 3.4,
         }),
-        seam(place('M155 122 C170 152 176 200 174 246'), {depth: 0.8}),
+        seam(orientPath('M155 122 C170 152 176 200 174 246'), {depth: 0.8}),
       ],
     });
   });

@@ -30,9 +30,9 @@ export default function drawTShirt(scene) {
     albedo: 0.9,
   });
   addNeckLabel(scene, 101);
-  drawBothSides((place, sign) =>
+  drawBothSides((orientPath, sign) =>
     addPanel(scene, {
-      outline: place(
+      outline: orientPath(
         'M160 117 C130 128 112 166 96 200 Q82 226 71 246 Q108 274 150 279 L190 230 Z',
       ),
       material: JERSEY,
@@ -41,11 +41,11 @@ export default function drawTShirt(scene) {
       inflation: 0.5,
       details: [
         ripple({size: 30, height: 1.3, angle: 90 + 25 * sign}),
-        drape(place('M168 160 Q146 210 126 284'), 8, 7),
-        drape(place('M174 212 Q158 240 146 284'), 4, -5),
-        fold(place('M150 140 Q118 190 100 256'), 7, 3),
+        drape(orientPath('M168 160 Q146 210 126 284'), 8, 7),
+        drape(orientPath('M174 212 Q158 240 146 284'), 4, -5),
+        fold(orientPath('M150 140 Q118 190 100 256'), 7, 3),
         [0, -3].map(distance =>
-          stitches(offsetPath(place(SLEEVE_HEM), distance * sign)),
+          stitches(offsetPath(orientPath(SLEEVE_HEM), distance * sign)),
         ),
       ],
     }),

@@ -28,7 +28,7 @@ export default function drawTowels(scene) {
     corners.map(([x, z]) =>
       scene
         .project(
-          placePoint(
+          turnPoint(
             x * (halfWidth - 8),
             y + THICKNESS / 2,
             z * (halfDepth - 20),
@@ -40,7 +40,7 @@ export default function drawTowels(scene) {
   );
 }
 
-function placePoint(x, y, z, yaw) {
+function turnPoint(x, y, z, yaw) {
   const [turnedX, turnedZ] = rotate(x, z, YAW_DEGREES + yaw);
   return [300 + turnedX, y, turnedZ];
 }
@@ -77,7 +77,7 @@ function addTowel(scene, {halfWidth, halfDepth, y, yaw}) {
       const z = spineZ + offset * Math.cos(foldAngle);
       const sag =
         2.4 * noise(x / 130 + y, z / 130) + 0.7 * noise(x / 40, z / 50 + y);
-      return placePoint(
+      return turnPoint(
         x + 2.5 * noise(u * 5, y),
         y + spineY + offset * Math.sin(foldAngle) + sag,
         z,

@@ -11,6 +11,8 @@ const HALF_VECTOR = normalize([
 ]);
 const CAMERA_DISTANCE = 1500;
 const BASE_REFLECTANCE = 0.04;
+// A sample with more specular light than this reads as a highlight, not as the product's color.
+const MAX_BODY_SPECULAR = 0.04;
 
 // Azimuths are radians from the camera, and heights are the sine of the elevation.
 const SOFTBOXES = [
@@ -46,7 +48,10 @@ export function lightScene(scene, mask) {
 
   // The median of the tinted surface is exposed to 1, so that it shows exactly the product's color.
   const tinted = diffuse
-    .filter((_, index) => materials[index]?.tint === 1)
+    .filter(
+      (_, index) =>
+        materials[index]?.tint === 1 && specular[index] < MAX_BODY_SPECULAR,
+    )
     .sort();
   const exposure = 1 / tinted[Math.floor(tinted.length / 2)];
   return {
