@@ -8,6 +8,7 @@ import {
   shopHex,
 } from './support/site.js';
 import {expect, test} from '../support/fixtures.js';
+import {API_URL} from '../support/urls.js';
 
 const waitForSearch = (page, queryText) =>
   page.waitForRequest(request => request.url().includes(queryText));
@@ -104,15 +105,18 @@ test('shops a color from the Harmonies dialog', async ({page, isMobile}) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('narrows the search with a category chip', async ({page}) => {
+test('narrows the search with a category chip', async ({page, request}) => {
+  const response = await request.get(
+    `${API_URL}/products?colors=3366CC&categories=nail_polish`,
+  );
+  const [{products}] = (await response.json()).sections;
   await openResults(page, '3366CC');
 
   await getButton(page, 'Nail polish').click();
 
-  await expect(
-    getProducts(page).filter({hasNotText: 'Lacquer Room'}),
-  ).toHaveCount(0);
-  await expect(getProducts(page).first()).toBeVisible();
+  await expect(getProducts(page)).toContainText(
+    products.map(product => product.title),
+  );
 });
 
 test('keeps the department after a reload', async ({page}) => {
