@@ -17,12 +17,12 @@ ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of an empty database, and drop the database on exit."""
+def create_temporary_database(template: str = "template1") -> Iterator[str]:
+    """Yield the URL of a new copy of `template`, and drop the database on exit."""
     name = f"huelark_test_{uuid.uuid4().hex[:12]}"
     engine = create_engine(SERVER_URL, isolation_level="AUTOCOMMIT", poolclass=NullPool)
     with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {name}"))
+        connection.execute(text(f"CREATE DATABASE {name} TEMPLATE {template}"))
     try:
         yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
     finally:

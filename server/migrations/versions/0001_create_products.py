@@ -54,6 +54,11 @@ def upgrade() -> None:
             [*filter_columns, "cell", "din99o_b"],
             postgresql_include=[column for column in columns if column not in filter_columns],
         )
+    # Index-only scans need vacuumed pages, and by default autovacuum waits for a 20% change.
+    op.execute(
+        "ALTER TABLE color_groups SET"
+        " (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01)"
+    )
 
 
 def downgrade() -> None:

@@ -6,14 +6,14 @@ from hypothesis import strategies as st
 from huelark.color.conversion import convert_hex_to_lab, convert_rgb_to_lab
 from huelark.color.difference import compute_delta_e
 from huelark.color.din99o import convert_lab_to_din99o
-from huelark.products.bounds import compute_bounding_boxes
+from huelark.products.bounds import compute_match_bounds, project_onto_axes
 
 
 @pytest.fixture(scope="module")
 def srgb_lattice():
     channel = np.arange(0, 256, 5)
     labs = convert_rgb_to_lab(np.stack(np.meshgrid(channel, channel, channel), -1).reshape(-1, 3))
-    return labs, convert_lab_to_din99o(labs)
+    return labs, project_onto_axes(convert_lab_to_din99o(labs))
 
 
 @settings(max_examples=100, derandomize=True, deadline=None)
@@ -24,13 +24,11 @@ def srgb_lattice():
 @example(color_hex="#234A68", cutoff=6)
 @example(color_hex="#000000", cutoff=12)
 @example(color_hex="#FFFFFF", cutoff=12)
-def test_box_holds_every_color_within_the_cutoff(srgb_lattice, color_hex, cutoff):
+def test_bounds_hold_every_color_within_the_cutoff(srgb_lattice, color_hex, cutoff):
     labs, points = srgb_lattice
     target_lab = convert_hex_to_lab(color_hex)
     matches = points[compute_delta_e(target_lab, labs) <= cutoff]
 
-    ((lower_corner, upper_corner),) = compute_bounding_boxes(
-        np.array([target_lab]), np.array([cutoff])
-    )
+    (bounds,) = compute_match_bounds(np.array([target_lab]), np.array([cutoff]))
 
-    assert np.all((lower_corner <= matches) & (matches <= upper_corner))
+    assert np.all((bounds[:, 0] <= matches) & (matches <= bounds[:, 1]))

@@ -1,4 +1,4 @@
-"""Translates a CIEDE2000 cutoff into a DIN99o box that holds every color within it.
+"""Translates a CIEDE2000 cutoff into DIN99o ranges that hold every color within it.
 
 The squared difference is a lightness term plus a chromatic term, neither of them negative, so
 each axis can be bounded with the other term at zero. docs/search.md has the measurements behind
@@ -14,6 +14,11 @@ from huelark.color.din99o import (
     convert_lab_to_din99o,
     convert_lightness_to_din99o,
 )
+
+# A region is a range along each of these. The diagonals halve the candidates around blues, whose
+# regions are long and tilted.
+AXIS_NAMES = ("l", "a", "b", "a_plus_b", "a_minus_b")
+
 
 # CIEDE2000 divides a lightness difference by at most 1 + slope × |mean lightness − 50|.
 LIGHTNESS_WEIGHT_SLOPE = 0.015
@@ -36,6 +41,12 @@ def create_disk_samples(count: int) -> FloatArray:
 SAMPLE_OFFSETS = SAMPLE_RADIUS * create_disk_samples(SAMPLE_COUNT)
 
 
+def project_onto_axes(points: FloatArray) -> FloatArray:
+    """Turn DIN99o points into their coordinates along `AXIS_NAMES`."""
+    lightness, a, b = np.moveaxis(points, -1, 0)
+    return np.stack([lightness, a, b, a + b, a - b], axis=-1)
+
+
 def compute_lightness_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
     """Return (target, 2) DIN99o lightnesses: the lowest and the highest. This bound is proven."""
     target_weights = 1 + LIGHTNESS_WEIGHT_SLOPE * np.abs(target_labs[:, 0] - 50)
@@ -45,12 +56,12 @@ def compute_lightness_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> Fl
 
 
 def compute_chromatic_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
-    """Return (target, 2, 2) DIN99o (a, b): the lowest and the highest. This bound is measured.
+    """Return (target, axis, 2) ranges for the axes after lightness. This bound is measured.
 
     It samples a whole disk and not only an outline because, around blues, the region grows thin
     curved arms and separate islands.
     """
-    # The axes are (target, sample, channel).
+    # The dimensions are (target, sample, channel).
     labs, radii = target_labs[:, np.newaxis], cutoffs[:, np.newaxis, np.newaxis]
     centers = convert_lab_to_din99o(labs)
     offsets = radii * SAMPLE_OFFSETS
@@ -59,11 +70,20 @@ def compute_chromatic_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> Fl
     # Move the samples near the region's edge onto it, and collapse the distant ones.
     scales = radii / delta_es[..., np.newaxis]
     scales = np.where(scales < 1 / SAMPLE_TOLERANCE, 0, np.minimum(scales, SAMPLE_TOLERANCE))
-    edge_points = (centers + SAFETY_FACTOR * scales * offsets)[..., 1:]
-    return np.stack([edge_points.min(axis=1), edge_points.max(axis=1)], axis=1)
+    edge_points = project_onto_axes(centers + SAFETY_FACTOR * scales * offsets)[..., 1:]
+    return np.stack([edge_points.min(axis=1), edge_points.max(axis=1)], axis=-1)
 
 
-def compute_bounding_boxes(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
-    """Return (target, 2, 3) lower and upper corners. `cutoffs` must be positive."""
-    lightness_ranges = compute_lightness_ranges(target_labs, cutoffs)
-    return np.dstack([lightness_ranges, compute_chromatic_ranges(target_labs, cutoffs)])
+def compute_match_bounds(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
+    """Return (target, axis, 2) lower and upper bounds. `cutoffs` must be positive."""
+    lightness_ranges = compute_lightness_ranges(target_labs, cutoffs)[:, np.newaxis]
+    return np.concatenate(
+        [lightness_ranges, compute_chromatic_ranges(target_labs, cutoffs)], axis=1
+    )
+
+
+def compute_cube_bounds(point: FloatArray, radii: FloatArray) -> FloatArray:
+    """Return (radius, axis, 2) bounds of cubes around a DIN99o point."""
+    unit_bounds = np.outer([1, 1, 1, 2, 2], [-1, 1])
+    offsets: FloatArray = np.multiply.outer(radii, unit_bounds)
+    return project_onto_axes(point)[:, np.newaxis] + offsets

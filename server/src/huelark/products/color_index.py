@@ -1,12 +1,16 @@
 """Keeps `color_groups`, the table that the search reads, in step with `products`."""
 
-from sqlalchemy import BigInteger, delete, func, insert, select, text
+from collections.abc import Sequence
+from typing import Any, cast
+
+import psycopg
+from sqlalchemy import BigInteger, Row, delete, func, select, text
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.orm import Session
 
 from huelark.color.conversion import convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
-from huelark.products.grid import locate_point
+from huelark.products.grid import GridPoint, locate_point
 from huelark.products.limits import MAX_PAGE_DEPTH, MAX_PAGE_SIZE
 from huelark.products.models import ColorGroup, Product
 
@@ -44,12 +48,21 @@ def rebuild_color_groups(session: Session, retailer_id: int) -> None:
     missing_groups = session.execute(
         current_groups.except_(stored_groups), execution_options={"yield_per": BATCH_SIZE}
     )
-    for groups in missing_groups.mappings().partitions():
-        points = convert_lab_to_din99o(convert_hexes_to_lab(group["color_hex"] for group in groups))
-        session.connection().execute(
-            insert(ColorGroup),
-            [{**group, **locate_point(point)} for group, point in zip(groups, points, strict=True)],
-        )
+    for groups in missing_groups.partitions():
+        insert_groups(session, groups)
+
+
+def insert_groups(session: Session, groups: Sequence[Row[*tuple[Any, ...]]]) -> None:
+    """Add each group's position and write with COPY, which is twice as fast as INSERT."""
+    points = convert_lab_to_din99o(convert_hexes_to_lab(group.color_hex for group in groups))
+    columns = ", ".join([*groups[0]._fields, *GridPoint._fields])
+    connection = cast("psycopg.Connection[Any]", session.connection().connection.driver_connection)
+    with (
+        connection.cursor() as cursor,
+        cursor.copy(f"COPY color_groups ({columns}) FROM STDIN") as copy,
+    ):
+        for group, point in zip(groups, points, strict=True):
+            copy.write_row([*group, *locate_point(point)])
 
 
 def analyze_search_tables(session: Session) -> None:

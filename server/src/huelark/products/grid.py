@@ -1,50 +1,45 @@
-"""Lets a B-tree answer box queries in DIN99o.
+"""Lets a B-tree answer range queries in DIN99o.
 
-The (lightness, a) plane is cut into square cells and the index is sorted by (cell, b), so a box
+The (lightness, a) plane is cut into square cells and the index is sorted by (cell, b), so a region
 is one range scan per cell that it overlaps. Changing a constant requires regrouping all products.
 """
 
 import math
-from typing import TypedDict
+from typing import NamedTuple
 
 from huelark.color.conversion import FloatArray
+from huelark.products.bounds import AXIS_NAMES
 
 CELL_SIZE = 3
 CELLS_PER_ROW = 100
 
-
-class GridBox(TypedDict):
-    cells: list[int]
-    min_l: float
-    min_a: float
-    min_b: float
-    max_l: float
-    max_a: float
-    max_b: float
+GridRegion = dict[str, float | list[int]]
+"""The `cells` to scan, and `min_<axis>` and `max_<axis>` for each of `AXIS_NAMES`."""
 
 
-def list_cells(min_l: float, min_a: float, max_l: float, max_a: float) -> list[int]:
+class GridPoint(NamedTuple):
+    cell: int
+    din99o_l: float
+    din99o_a: float
+    din99o_b: float
+
+
+def list_cells(min_l: float, max_l: float, min_a: float, max_a: float) -> list[int]:
     rows = range(math.floor(min_l / CELL_SIZE), math.floor(max_l / CELL_SIZE) + 1)
     columns = range(math.floor(min_a / CELL_SIZE), math.floor(max_a / CELL_SIZE) + 1)
     return [row * CELLS_PER_ROW + column for row in rows for column in columns]
 
 
-def locate_point(point: FloatArray) -> dict[str, float]:
-    """Return the position columns of a color group at a DIN99o point."""
+def locate_point(point: FloatArray) -> GridPoint:
     lightness, a, b = point.tolist()
-    (cell,) = list_cells(lightness, a, lightness, a)
-    return {"cell": cell, "din99o_l": lightness, "din99o_a": a, "din99o_b": b}
+    (cell,) = list_cells(lightness, lightness, a, a)
+    return GridPoint(cell, lightness, a, b)
 
 
-def locate_box(lower_corner: FloatArray, upper_corner: FloatArray) -> GridBox:
-    min_l, min_a, min_b = lower_corner.tolist()
-    max_l, max_a, max_b = upper_corner.tolist()
-    return GridBox(
-        cells=list_cells(min_l, min_a, max_l, max_a),
-        min_l=min_l,
-        min_a=min_a,
-        min_b=min_b,
-        max_l=max_l,
-        max_a=max_a,
-        max_b=max_b,
-    )
+def locate_region(bounds: FloatArray) -> GridRegion:
+    """Describe (axis, 2) lower and upper `bounds` for the SQL in `repository`."""
+    ranges = dict(zip(AXIS_NAMES, bounds.tolist(), strict=True))
+    region: GridRegion = {"cells": list_cells(*ranges["l"], *ranges["a"])}
+    for axis, (lower, upper) in ranges.items():
+        region[f"min_{axis}"], region[f"max_{axis}"] = lower, upper
+    return region

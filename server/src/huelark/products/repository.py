@@ -10,26 +10,29 @@ from sqlalchemy import Row, RowMapping, select, text
 from sqlalchemy.orm import Session
 
 from huelark.catalog.models import Retailer
-from huelark.products.grid import GridBox
+from huelark.products.grid import GridRegion
 from huelark.products.models import ColorGroup
 from huelark.products.ranking import Candidates, RankedProduct
 from huelark.products.taxonomy import Category, Department
 
 # The planner sees the parameters' values, so it drops the filters that are NULL.
-GROUPS_IN_BOX = """
+GROUPS_IN_REGION = """
     SELECT first_product_id, retailer_id, product_count, color_hex
     FROM color_groups
     WHERE cell = ANY(cells)
         AND din99o_l BETWEEN min_l AND max_l
         AND din99o_a BETWEEN min_a AND max_a
         AND din99o_b BETWEEN min_b AND max_b
+        AND din99o_a + din99o_b BETWEEN min_a_plus_b AND max_a_plus_b
+        AND din99o_a - din99o_b BETWEEN min_a_minus_b AND max_a_minus_b
         AND (CAST(:retailer_ids AS integer[]) IS NULL OR retailer_id = ANY(:retailer_ids))
         AND (CAST(:categories AS text[]) IS NULL OR category = ANY(:categories))
         AND (CAST(:department AS text) IS NULL OR department IS NULL OR department = :department)
 """
-BOX_COLUMNS = """
-    cells integer[], min_l float8, min_a float8, min_b float8,
-    max_l float8, max_a float8, max_b float8
+REGION_COLUMNS = """
+    cells integer[], min_l float8, max_l float8, min_a float8, max_a float8,
+    min_b float8, max_b float8, min_a_plus_b float8, max_a_plus_b float8,
+    min_a_minus_b float8, max_a_minus_b float8
 """
 # One row of packed columns per color, which NumPy reads without a Python object per group.
 CANDIDATE_COLUMNS = """
@@ -38,25 +41,25 @@ CANDIDATE_COLUMNS = """
 """
 NETWORK_ORDER_INT64 = np.dtype(">i8")
 
-SELECT_GROUPS_IN_BOXES = text(f"""
+SELECT_GROUPS_IN_REGIONS = text(f"""
     SELECT candidates.*
-    FROM json_array_elements(:boxes) WITH ORDINALITY AS targets (box, position),
-        json_to_record(box) AS box ({BOX_COLUMNS}),
-        LATERAL (SELECT {CANDIDATE_COLUMNS} FROM ({GROUPS_IN_BOX}) AS groups) AS candidates
+    FROM json_array_elements(:regions) WITH ORDINALITY AS targets (region, position),
+        json_to_record(region) AS region ({REGION_COLUMNS}),
+        LATERAL (SELECT {CANDIDATE_COLUMNS} FROM ({GROUPS_IN_REGION}) AS groups) AS candidates
     ORDER BY position
 """)
 
-# LIMIT 1 stops at the first box with enough products, so the larger ones are never read.
+# LIMIT 1 stops at the first region with enough products, so the larger ones are never read.
 SELECT_NEARBY_GROUPS = text(f"""
     SELECT candidates.*
-    FROM json_array_elements(:box_sequences) WITH ORDINALITY AS targets (boxes, position)
+    FROM json_array_elements(:region_sequences) WITH ORDINALITY AS targets (regions, position)
     LEFT JOIN LATERAL (
         SELECT nearest.*
-        FROM json_to_recordset(boxes) AS box ({BOX_COLUMNS}),
+        FROM json_to_recordset(regions) AS region ({REGION_COLUMNS}),
             LATERAL (
                 SELECT {CANDIDATE_COLUMNS}
                 FROM (
-                    {GROUPS_IN_BOX}
+                    {GROUPS_IN_REGION}
                     ORDER BY (2 * din99o_l - min_l - max_l) ^ 2 + (2 * din99o_a - min_a - max_a) ^ 2
                         + (2 * din99o_b - min_b - max_b) ^ 2
                     LIMIT :product_count
@@ -98,21 +101,23 @@ def create_candidates(row: Sequence[Any]) -> Candidates:
 
 
 def find_nearby_groups(
-    session: Session, box_sequences: list[list[GridBox]], product_count: int, filters: Filters
+    session: Session, region_sequences: list[list[GridRegion]], product_count: int, filters: Filters
 ) -> list[Candidates]:
-    """Per sequence, return the most central groups of its first box with `product_count` products.
+    """Per sequence, return the central groups of the first region with `product_count` products.
 
-    The result is empty for a sequence in which no box has that many.
+    The result is empty for a sequence in which no region has that many.
     """
-    parameters = {"box_sequences": json.dumps(box_sequences), "product_count": product_count}
+    parameters = {"region_sequences": json.dumps(region_sequences), "product_count": product_count}
     rows = session.execute(SELECT_NEARBY_GROUPS, parameters | vars(filters))
     return [create_candidates(row) for row in rows]
 
 
-def find_groups_in_boxes(
-    session: Session, boxes: list[GridBox], filters: Filters
+def find_groups_in_regions(
+    session: Session, regions: list[GridRegion], filters: Filters
 ) -> list[Candidates]:
-    rows = session.execute(SELECT_GROUPS_IN_BOXES, {"boxes": json.dumps(boxes)} | vars(filters))
+    rows = session.execute(
+        SELECT_GROUPS_IN_REGIONS, {"regions": json.dumps(regions)} | vars(filters)
+    )
     return [create_candidates(row) for row in rows]
 
 

@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
 from huelark.products import repository
-from huelark.products.bounds import compute_bounding_boxes
-from huelark.products.grid import locate_box
+from huelark.products.bounds import compute_cube_bounds, compute_match_bounds
+from huelark.products.grid import locate_region
 from huelark.products.limits import MAX_PAGE_DEPTH
 from huelark.products.ranking import (
     RankedProduct,
@@ -20,8 +20,8 @@ from huelark.products.ranking import (
 from huelark.products.repository import Filters
 from huelark.products.schemas import Product, ProductQuery, Section
 
-# Half-widths, in DIN99o, of the boxes in which to look for a page's worth of nearby products.
-PROBE_RADII = (0.25, 0.5, 1, 2, 4, 8)
+# Half-widths, in DIN99o, of the cubes in which to look for a page's worth of nearby products.
+PROBE_RADII = np.array([0.25, 0.5, 1, 2, 4, 8])
 
 
 def search_products(session: Session, query: ProductQuery) -> list[Section]:
@@ -59,11 +59,13 @@ def estimate_cutoffs(
     session: Session, target_labs: FloatArray, product_count: int, filters: Filters
 ) -> FloatArray:
     """Per color, find a difference within which the best `product_count` products must lie."""
-    box_sequences = [
-        [locate_box(point - radius, point + radius) for radius in PROBE_RADII]
+    probes_by_color = [
+        [locate_region(bounds) for bounds in compute_cube_bounds(point, PROBE_RADII)]
         for point in convert_lab_to_din99o(target_labs)
     ]
-    nearby_by_color = repository.find_nearby_groups(session, box_sequences, product_count, filters)
+    nearby_by_color = repository.find_nearby_groups(
+        session, probes_by_color, product_count, filters
+    )
     delta_es_by_color = compute_candidate_delta_es(target_labs, nearby_by_color)
     return np.array(
         [
@@ -77,8 +79,8 @@ def rank_matches(
     session: Session, target_labs: FloatArray, cutoffs: FloatArray, ranks: slice, filters: Filters
 ) -> list[list[RankedProduct]]:
     """Per color, fetch every group that can be within its cutoff and rank them exactly."""
-    boxes = [locate_box(*corners) for corners in compute_bounding_boxes(target_labs, cutoffs)]
-    groups_by_color = repository.find_groups_in_boxes(session, boxes, filters)
+    regions = [locate_region(bounds) for bounds in compute_match_bounds(target_labs, cutoffs)]
+    groups_by_color = repository.find_groups_in_regions(session, regions, filters)
     delta_es_by_color = compute_candidate_delta_es(target_labs, groups_by_color)
     return [
         rank_products(groups, delta_es, cutoff, ranks)
