@@ -8,8 +8,9 @@ import numpy as np
 from huelark.analysis.schemas import Contrast, Depth, Season, SubSeason, Swatches, Undertone
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 
-# Skin ranges from pink (about 35°) to golden (about 70°) at every depth.
-_NEUTRAL_SKIN_HUE = 49.0
+# Skin ranges from pink (about 35°) to golden (about 70°) at every depth. The neutral hue is
+# about the median of photographed skin.
+_NEUTRAL_SKIN_HUE = 47.0
 _SKIN_HUE_PER_WARMTH = 18.0
 _SKIN_WARMTH_RANGE = (-2.0, 2.0)
 
@@ -42,10 +43,10 @@ _MIN_SPRING_FEATURE_LIGHTNESS = 46.0
 # Contrast is 1 minus the ratio of the darker to the lighter of skin and hair. Fair skin has low
 # contrast with blond hair and high contrast with dark brown hair.
 _MIN_MEDIUM_CONTRAST = 0.3
-_MIN_HIGH_CONTRAST = 0.54
+_MIN_HIGH_CONTRAST = 0.53
 
 # Tan skin with black hair is deep, and fair skin with blond hair is light.
-_MIN_MEDIUM_OVERALL_LIGHTNESS = 42.0
+_MIN_MEDIUM_OVERALL_LIGHTNESS = 41.0
 _MIN_LIGHT_OVERALL_LIGHTNESS = 60.0
 
 # The typical (warmth, overall lightness, contrast) of each sub-season.

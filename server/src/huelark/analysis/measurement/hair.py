@@ -93,9 +93,8 @@ def sample_hair(
     if is_hair.sum() < _MIN_HAIR_SAMPLE_COUNT:
         return None
     hair_colors = decode_srgb(pixels[crown][is_hair])
-    if np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE or _is_patterned(
-        hair_colors / white_luminance
-    ):
+    is_smooth = np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE
+    if is_smooth or _is_patterned(hair_colors / white_luminance):
         return None
     return _average_strands(hair_colors, white_luminance)
 

@@ -27,7 +27,7 @@ _MAX_UNCLIPPED_VALUE = 0.96
 # The luminance of white in a well-exposed photo.
 _STANDARD_WHITE_LUMINANCE = 0.9
 # The samples include shaded pixels, so swatches look right slightly above that.
-_CORRECTED_WHITE_LUMINANCE = 1.05
+_CORRECTED_WHITE_LUMINANCE = 1.08
 # The quantile of the photo that stands for white; specular highlights are above it.
 _WHITE_QUANTILE = 0.99
 # A clipped white hides its true value: with 60% of the photo clipped, it is half a stop higher.
