@@ -30,6 +30,8 @@ function createNodeProject(displayName, roots) {
     ...sharedConfig,
     displayName,
     testEnvironment: 'node',
+    // A global lookup in Jest's sandbox makes color math several times slower.
+    sandboxInjectedGlobals: ['Math'],
     testMatch: roots.map(root => `<rootDir>/${root}/**/*.test.{js,jsx}`),
   };
 }

@@ -3,10 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import useAnnouncement from './useAnnouncement';
 import {colors, spacing} from '../theme/theme';
 
 /** "Offline", followed by a `message` that says what it means on this screen. */
 export default function OfflineBanner({message}) {
+  useAnnouncement(`Offline. ${message}`);
+
   return (
     <View accessible aria-live="polite" role="alert" style={styles.banner}>
       <Icon color={colors.surface} icon={WifiOff} size={16} />

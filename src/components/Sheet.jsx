@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
+import SheetContainer from './SheetContainer';
 import SheetHandle from './SheetHandle';
 import {SHEET_PROPS} from './sheetProps';
 import useAndroidBack from './useAndroidBack';
@@ -48,6 +49,7 @@ export default function Sheet({ref, title, onDismiss, children}) {
   return (
     <BottomSheetModal
       {...SHEET_PROPS}
+      containerComponent={SheetContainer}
       handleComponent={null}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
@@ -56,7 +58,6 @@ export default function Sheet({ref, title, onDismiss, children}) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           aria-label={title}
-          aria-modal
           onAccessibilityEscape={() => close()}
           role="dialog"
           style={[styles.content, {paddingBottom: insets.bottom + spacing.md}]}>

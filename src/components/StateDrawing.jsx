@@ -1,11 +1,11 @@
+import {STATE_DRAWING} from '@huelark/core/theme/tokens';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
 
 import Icon from './Icon';
 import {colors, drawingColors, radii} from '../theme/theme';
 
-const CARD_ANGLES = [-34, -6, 22];
-const TINT_OPACITIES = [1, 0.62, 0.3];
+const {cardAngles, tintOpacities} = STATE_DRAWING;
 
 /**
  * A fan deck of three paint cards in `colorHexes`, with a Lucide `icon` on a
@@ -14,12 +14,13 @@ const TINT_OPACITIES = [1, 0.62, 0.3];
 export default function StateDrawing({
   icon,
   colorHexes = drawingColors.bright,
+  scale = 1,
 }) {
   return (
     <View aria-hidden>
-      <Svg height={132} viewBox="0 0 168 132" width={168}>
+      <Svg height={132 * scale} viewBox="0 0 168 132" width={168 * scale}>
         <Ellipse cx={86} cy={125} fill={colors.tile} rx={52} ry={6} />
-        {CARD_ANGLES.map((angle, cardIndex) => (
+        {cardAngles.map((angle, cardIndex) => (
           <G key={angle} transform={`rotate(${angle} 86 104)`}>
             <Rect
               fill={colors.surface}
@@ -30,7 +31,7 @@ export default function StateDrawing({
               x={64}
               y={8}
             />
-            {TINT_OPACITIES.map((opacity, tintIndex) => (
+            {tintOpacities.map((opacity, tintIndex) => (
               <Rect
                 fill={colorHexes[cardIndex]}
                 height={22}
@@ -52,7 +53,7 @@ export default function StateDrawing({
         ))}
         <Circle cx={86} cy={104} fill={colors.controlBorder} r={3.5} />
       </Svg>
-      <View style={styles.badge}>
+      <View style={[styles.badge, {transform: [{scale}]}]}>
         <Icon icon={icon} />
       </View>
     </View>
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     position: 'absolute',
     right: 10,
+    transformOrigin: 'bottom right',
     width: 46,
   },
 });

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
 import StateDrawing from './StateDrawing';
+import useIsShortScreen from './useIsShortScreen';
 import {colors, spacing} from '../theme/theme';
 
 /**
@@ -20,9 +21,15 @@ export default function StateMessage({
   children,
   style,
 }) {
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <View style={[styles.container, style]}>
-      <StateDrawing colorHexes={colorHexes} icon={icon} />
+    <View style={[styles.container, isShortScreen && styles.short, style]}>
+      <StateDrawing
+        colorHexes={colorHexes}
+        icon={icon}
+        scale={isShortScreen ? 0.7 : 1}
+      />
       <AppText role="heading" style={styles.title} variant="heading">
         {title}
       </AppText>
@@ -50,6 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xxl,
   },
+  short: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
   title: {marginTop: spacing.md, textAlign: 'center'},
   message: {marginTop: spacing.xs, maxWidth: 300, textAlign: 'center'},
   action: {marginTop: spacing.xl, minWidth: 200},

@@ -2,9 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import AppText from './AppText';
 import TextButton from './TextButton';
+import useAnnouncement from './useAnnouncement';
 import {colors, radii, spacing} from '../theme/theme';
 
 export default function Toast({message, action, onHide}) {
+  useAnnouncement(message);
+
   function handleActionPress() {
     onHide();
     action.onPress();

@@ -1,5 +1,4 @@
 import {createContext, useCallback, useRef, useState} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
 
 export const ShowToastContext = createContext(null);
 export const CurrentToastContext = createContext(null);
@@ -19,10 +18,6 @@ export default function ToastProvider({children}) {
         setToast(current => (current === nextToast ? null : current)),
     };
     setToast(nextToast);
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
   }, []);
 
   return (

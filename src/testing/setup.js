@@ -3,6 +3,11 @@ import {format} from 'node:util';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+// Metro bundles this source. Jest picks the CommonJS build, whose gesture
+// callbacks Babel cannot turn into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -5,6 +5,7 @@ import {
   RADII,
   SIZES,
   SPACING,
+  STATE_DRAWING,
   TEXT_STYLES,
 } from '@huelark/core/theme/tokens';
 
@@ -17,8 +18,8 @@ export const dottedRingColors = DOTTED_RING_COLORS;
 
 /** The three paint cards of a `StateDrawing`. */
 export const drawingColors = {
-  bright: ['#2A9D8F', '#E9A23B', '#D8572A'],
-  muted: ['#B4B4B4', '#9A9A9A', '#7E7E7E'],
+  bright: STATE_DRAWING.brightColors,
+  muted: STATE_DRAWING.mutedColors,
 };
 
 /** Text follows the system size up to this factor. */

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 
-import {encodeJpeg} from './photos';
+import {encodePhoto} from '../../../web/src/services/photos';
 
 const VIDEO_STYLE = {
   height: '100%',
@@ -35,12 +35,7 @@ export default function Camera({
   const handleError = useEffectEvent(error => onError?.(error));
 
   useImperativeHandle(ref, () => ({
-    async takePhoto() {
-      const video = videoRef.current;
-      return {
-        uri: await encodeJpeg(video, video.videoWidth, video.videoHeight),
-      };
-    },
+    takePhoto: () => encodePhoto(videoRef.current),
   }));
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
 import StateMessage from '../../components/StateMessage';
 import TextButton from '../../components/TextButton';
@@ -49,7 +50,12 @@ export default function SellerPage({ref, url, onNavigationChange = () => {}}) {
 
   const percent = Math.round(Math.max(INITIAL_PROGRESS, progress) * 100);
   return (
-    <View style={styles.page}>
+    // Android draws edge to edge, so nothing resizes the page for its keyboard.
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.page}>
       <WebView
         onError={handleError}
         onNavigationChange={onNavigationChange}
@@ -69,7 +75,7 @@ export default function SellerPage({ref, url, onNavigationChange = () => {}}) {
           style={[styles.progress, {width: `${percent}%`}]}
         />
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -6,26 +6,32 @@ import Swatch from '../../components/Swatch';
 import Touchable from '../../components/Touchable';
 import {colors, spacing} from '../../theme/theme';
 
-/** A row of up to five named dots, each of which shops its color. */
-export default function ColorLinks({colorHexes, onShopColors, style}) {
+/** A row of named dots, each of which shops its color. */
+export default function ColorLinks({
+  colorHexes,
+  columnCount = colorHexes.length,
+  onShopColors,
+  style,
+}) {
   return (
     <View style={[styles.row, style]}>
       {colorHexes.map((colorHex, index) => {
         const colorName = getColorName(colorHex);
+        const isOneWord = !colorName.includes(' ');
         return (
           <Touchable
             aria-label={`Shop ${colorName}, ${colorHex}`}
             // Clamping repeats a shade near black and white.
             key={index}
             onPress={() => onShopColors([colorHex])}
-            style={styles.link}>
+            style={[styles.link, {width: `${100 / columnCount}%`}]}>
             <Swatch colorHex={colorHex} size={50} />
             <AppText
               adjustsFontSizeToFit
               color={colors.textSecondary}
-              // One line a word: a long word shrinks instead of breaking.
-              numberOfLines={Math.min(2, colorName.split(' ').length)}
-              style={styles.name}
+              // A long word shrinks instead of breaking.
+              numberOfLines={isOneWord ? 1 : 2}
+              style={[styles.name, !isOneWord && styles.wrappingName]}
               variant="swatchLabel">
               {colorName}
             </AppText>
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     marginHorizontal: -spacing.xs,
   },
-  link: {alignItems: 'center', gap: spacing.xxs, width: '20%'},
+  link: {alignItems: 'center', gap: spacing.xxs},
   name: {textAlign: 'center'},
+  wrappingName: {paddingHorizontal: spacing.xxs},
 });

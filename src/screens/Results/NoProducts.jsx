@@ -49,6 +49,6 @@ export default function NoProducts({colorHex, isCompact, onShopColors}) {
 }
 
 const styles = StyleSheet.create({
-  links: {justifyContent: 'center', marginTop: spacing.lg},
+  links: {marginTop: spacing.lg},
   allCategories: {marginTop: spacing.sm},
 });

@@ -18,17 +18,10 @@ const ACCESSIBILITY_ACTIONS = [
   {name: 'previewProduct', label: 'Preview'},
 ];
 
-/** `isNarrow` moves the match beside the price, leaving the retailer a line. */
+/** `isNarrow` moves the match from the retailer's line to one of its own. */
 function ProductCard({product, isNarrow, actions}) {
   const price = formatPrice(product);
   const matchLabel = getMatchLabel(product.deltaE);
-
-  const match = (
-    <View style={styles.match}>
-      <Swatch colorHex={product.colorHex} size={10} />
-      <AppText variant="caption">{matchLabel}</AppText>
-    </View>
-  );
 
   return (
     <Touchable
@@ -47,16 +40,18 @@ function ProductCard({product, isNarrow, actions}) {
       <AppText numberOfLines={2} style={styles.title} variant="cardTitle">
         {product.title}
       </AppText>
-      <View style={styles.line}>
+      <View style={!isNarrow && styles.line}>
         <AppText numberOfLines={1} style={styles.retailer} variant="caption">
           {product.retailer}
         </AppText>
-        {!isNarrow && match}
+        <View style={styles.match}>
+          <Swatch colorHex={product.colorHex} size={10} />
+          <AppText variant="caption">{matchLabel}</AppText>
+        </View>
       </View>
-      <View style={[styles.line, styles.priceLine]}>
-        <AppText variant="price">{price}</AppText>
-        {isNarrow && match}
-      </View>
+      <AppText style={styles.price} variant="price">
+        {price}
+      </AppText>
     </Touchable>
   );
 }
@@ -70,8 +65,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-  retailer: {flex: 1},
-  priceLine: {flexWrap: 'wrap', marginTop: 'auto', paddingTop: 2},
+  retailer: {flexShrink: 1},
+  // Pinned to the bottom, so that the prices of a row align.
+  price: {marginTop: 'auto', paddingTop: 2},
   match: {alignItems: 'center', flexDirection: 'row', gap: spacing.xxs},
 });
 

@@ -4,7 +4,7 @@ import GridRow from './GridRow';
 import ProductCard from './ProductCard';
 
 // Below this width at normal text size, a retailer and "Very close" do not share a line.
-const MIN_WIDE_SCREEN_WIDTH = 375;
+const MIN_WIDE_SCREEN_WIDTH = 360;
 
 export default function ProductRow({products, actions}) {
   const {width, fontScale} = useWindowDimensions();

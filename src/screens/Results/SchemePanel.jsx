@@ -30,7 +30,11 @@ export default function SchemePanel({baseHex, onShopColors}) {
               onPress={() => onShopColors(group.colors)}
             />
           </View>
-          <ColorLinks colorHexes={group.colors} onShopColors={onShopColors} />
+          <ColorLinks
+            colorHexes={group.colors}
+            columnCount={scheme.shades.length}
+            onShopColors={onShopColors}
+          />
         </View>
       ))}
       {scheme.isGray && (

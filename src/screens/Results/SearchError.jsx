@@ -37,5 +37,5 @@ export default function SearchError({isCompact = false}) {
 }
 
 const styles = StyleSheet.create({
-  message: {marginTop: spacing.xxl},
+  message: {marginTop: spacing.lg},
 });

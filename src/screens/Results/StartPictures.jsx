@@ -1,5 +1,6 @@
 import {applyOpacity} from '@huelark/core/color/contrast';
 import {getColorName} from '@huelark/core/color/names';
+import {SAMPLE_COLORS} from '@huelark/core/theme/tokens';
 import {Image} from 'expo-image';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,17 +12,17 @@ import {radii, spacing} from '../../theme/theme';
 // `bleed` is how far, in points, a picture's empty margin may extend past its tile.
 const PICTURES = [
   {
-    colorHex: '#B5532A',
+    colorHex: SAMPLE_COLORS.dress,
     source: require('../../../assets/images/start-dress.png'),
     bleed: 22,
   },
   {
-    colorHex: '#DC3F78',
+    colorHex: SAMPLE_COLORS.polish,
     source: require('../../../assets/images/start-polish.png'),
     bleed: 18,
   },
   {
-    colorHex: '#2F6B62',
+    colorHex: SAMPLE_COLORS.sweater,
     source: require('../../../assets/images/start-sweater.png'),
     bleed: 4,
   },
@@ -60,8 +61,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     gap: spacing.xs,
+    marginBottom: spacing.lg,
     maxHeight: 240,
-    minHeight: 128,
+    minHeight: 104,
   },
   tile: {borderRadius: radii.control, flex: 1, overflow: 'hidden'},
   picture: {flex: 1, marginTop: spacing.xs},

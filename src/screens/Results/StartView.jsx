@@ -9,10 +9,12 @@ import Button from '../../components/Button';
 import DottedRingIcon from '../../components/DottedRingIcon';
 import HueRingIcon from '../../components/HueRingIcon';
 import Icon from '../../components/Icon';
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {colors, spacing} from '../../theme/theme';
 
 /** Results before the first search. `ref` has `scrollToTop`. */
 export default function StartView({ref, tools, onShopColors}) {
+  const isShortScreen = useIsShortScreen();
   const scrollViewRef = useRef(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scrollViewRef.current.scrollTo({y: 0}),
@@ -20,8 +22,8 @@ export default function StartView({ref, tools, onShopColors}) {
 
   return (
     <ScrollView contentContainerStyle={styles.content} ref={scrollViewRef}>
-      <StartPictures onShopColors={onShopColors} />
-      <AppText role="heading" style={styles.title} variant="title">
+      {!isShortScreen && <StartPictures onShopColors={onShopColors} />}
+      <AppText role="heading" variant="title">
         Start with a color
       </AppText>
       <AppText color={colors.textSecondary} style={styles.subtitle}>
@@ -59,7 +61,6 @@ export default function StartView({ref, tools, onShopColors}) {
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1, padding: spacing.md},
-  title: {marginTop: spacing.lg},
   subtitle: {marginTop: spacing.xxs},
   tools: {gap: spacing.xs, marginVertical: spacing.md},
 });

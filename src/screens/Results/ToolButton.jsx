@@ -37,7 +37,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.sm,
-    padding: spacing.sm,
+    minHeight: 70,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
   },
   iconTile: {
     alignItems: 'center',
