@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from threadpoolctl import threadpool_limits
 
 from huelark.analysis.router import router as analysis_router
 from huelark.catalog.router import router as catalog_router
@@ -31,10 +32,12 @@ MAX_BODY_BYTES = 4 * 1024 * 1024
 
 
 @asynccontextmanager
-async def manage_engine(_: FastAPI) -> AsyncIterator[None]:
-    """Fail at start-up on invalid settings. The engine itself connects on first use."""
+async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+    # Fails at start-up on invalid settings. The engine itself connects on first use.
     engine = get_engine()
-    yield
+    # OpenBLAS's threads spin after each call, which adds half to the CPU time of a wide search.
+    with threadpool_limits(limits=1):
+        yield
     engine.dispose()
 
 
@@ -43,7 +46,7 @@ def create_app() -> FastAPI:
         title="Huelark API",
         summary="Shop by color across many stores.",
         version=version("huelark"),
-        lifespan=manage_engine,
+        lifespan=manage_resources,
         generate_unique_id_function=lambda route: route.name,
         responses=document_errors(
             NotFoundError, MethodNotAllowedError, BodyTooLargeError, InvalidRequestError, ApiError

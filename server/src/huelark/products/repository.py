@@ -71,14 +71,16 @@ SELECT_NEARBY_GROUPS = text(f"""
     ORDER BY position
 """)
 
+# A group's id is that of its first product, so most ranks need no look at the group.
 SELECT_PRODUCTS = text("""
-    SELECT CAST(products.id AS text) AS id, title, retailers.name AS retailer, price_amount,
-        products.currency, image_url, product_url, products.color_hex, products.category
+    SELECT CAST(id AS text), title, price_amount, currency, image_url, product_url, color_hex,
+        category, (SELECT name FROM retailers WHERE retailers.id = retailer_id) AS retailer
     FROM unnest(CAST(:group_ids AS bigint[]), CAST(:indices AS integer[]))
         WITH ORDINALITY AS ranks (group_id, index, position)
-    JOIN color_groups ON first_product_id = group_id
-    JOIN products ON products.id = product_ids[index + 1]
-    JOIN retailers ON retailers.id = products.retailer_id
+    JOIN products ON id = CASE
+        WHEN index = 0 THEN group_id
+        ELSE (SELECT product_ids[index + 1] FROM color_groups WHERE first_product_id = group_id)
+    END
     ORDER BY position
 """)
 
