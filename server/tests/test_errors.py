@@ -43,17 +43,24 @@ def test_malformed_body_is_a_json_422(client, content):
     assert get_status_and_code(response) == (422, "invalid_request")
 
 
-def test_unexpected_exception_is_a_json_500_that_reveals_nothing():
+@pytest.fixture
+def unexpected_error_response():
     app = create_app()
 
     @app.post("/failure")
     def raise_error():
         raise RuntimeError("secret")
 
-    response = TestClient(app, raise_server_exceptions=False).post("/failure")
+    return TestClient(app, raise_server_exceptions=False).post("/failure")
 
-    assert get_status_and_code(response) == (500, "internal_error")
-    assert "secret" not in response.text
+
+def test_unexpected_exception_is_a_json_500_that_reveals_nothing(unexpected_error_response):
+    assert get_status_and_code(unexpected_error_response) == (500, "internal_error")
+    assert "secret" not in unexpected_error_response.text
+
+
+def test_browser_on_another_origin_can_read_a_500(unexpected_error_response):
+    assert unexpected_error_response.headers["Access-Control-Allow-Origin"] == "*"
 
 
 def test_browser_on_another_origin_can_read_an_error_and_retry_after(client):

@@ -14,6 +14,8 @@ from huelark.config import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+# Linux otherwise retransmits for 15 minutes to a host that vanished, as in a failover.
+TCP_TIMEOUT_MILLISECONDS = 30_000
 
 
 class Base(DeclarativeBase):
@@ -47,6 +49,7 @@ def get_engine() -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
             # A prepared statement switches to a generic plan, which ignores how selective a
             # search's filters are.
             "prepare_threshold": None,

@@ -76,7 +76,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return create_error_response(ApiError())
+        # This handler runs outside the CORS middleware. Without the header, a browser would
+        # report a network failure.
+        return create_error_response(ApiError(headers={"Access-Control-Allow-Origin": "*"}))
 
 
 class BodyLimitErrorMiddleware:

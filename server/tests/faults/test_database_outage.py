@@ -6,13 +6,14 @@ from contextlib import contextmanager
 
 import httpx
 import pytest
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
 from tenacity import retry, stop_after_delay, wait_fixed
 
 from tests.api_server import run_api_server
 from tests.faults.tcp_proxy import run_tcp_proxy
 
 SEARCH_PATH = "/products?colors=3366CC"
+APPLICATION_NAME = "huelark_outage_test"
 # More than the API has threads and database connections.
 CLIENT_COUNT = 50
 
@@ -27,6 +28,7 @@ def proxy(database_url):
 @pytest.fixture(scope="module")
 def api(database_url, proxy):
     url = make_url(database_url).set(host="127.0.0.1", port=proxy.port)
+    url = url.update_query_dict({"application_name": APPLICATION_NAME})
     with (
         run_api_server(database_url=url.render_as_string(hide_password=False)) as server,
         httpx.Client(base_url=server.url, timeout=30, trust_env=False) as client,
@@ -99,3 +101,16 @@ def test_restart_under_load_gives_only_503s_and_then_recovers(api, proxy):
         wait_until_steady(statuses, 200)
 
     assert set(statuses) == {200, 503}
+
+
+def test_sessions_ended_by_the_server_give_no_500(api, session):
+    """A shutdown sends each session an error before closing it, which a cut connection lacks."""
+    terminate_sessions = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND application_name = :name"
+    )
+    with search_continuously(api) as statuses:
+        wait_until_steady(statuses, 200)
+        terminations = session.scalars(terminate_sessions, {"name": APPLICATION_NAME}).all()
+    assert any(terminations)
+    assert set(statuses) <= {200, 503}

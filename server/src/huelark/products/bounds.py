@@ -19,7 +19,6 @@ from huelark.color.din99o import (
 # regions are long and tilted.
 AXIS_NAMES = ("l", "a", "b", "a_plus_b", "a_minus_b")
 
-
 # CIEDE2000 divides a lightness difference by at most 1 + slope × |mean lightness − 50|.
 LIGHTNESS_WEIGHT_SLOPE = 0.015
 

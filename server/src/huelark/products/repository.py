@@ -43,13 +43,14 @@ NETWORK_ORDER_INT64 = np.dtype(">i8")
 
 SELECT_GROUPS_IN_REGIONS = text(f"""
     SELECT candidates.*
-    FROM json_array_elements(:regions) WITH ORDINALITY AS targets (region, position),
-        json_to_record(region) AS region ({REGION_COLUMNS}),
+    FROM json_array_elements(:regions) WITH ORDINALITY AS targets (element, position),
+        json_to_record(element) AS region ({REGION_COLUMNS}),
         LATERAL (SELECT {CANDIDATE_COLUMNS} FROM ({GROUPS_IN_REGION}) AS groups) AS candidates
     ORDER BY position
 """)
 
 # LIMIT 1 stops at the first region with enough products, so the larger ones are never read.
+# The inner ORDER BY is the squared distance from the region's center, times four.
 SELECT_NEARBY_GROUPS = text(f"""
     SELECT candidates.*
     FROM json_array_elements(:region_sequences) WITH ORDINALITY AS targets (regions, position)
