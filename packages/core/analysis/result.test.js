@@ -71,3 +71,26 @@ test('keeps the result when an adjustment fails', async () => {
     result: {season: 'autumn'},
   });
 });
+
+test('keeps a correction that is still loading when the next is made', async () => {
+  const app = await startWithResult();
+  app.api.handlers['/palettes'] = () => new Promise(() => {});
+  await app.dispatchAction(adjustmentRequested({hairHex: '#AA8855'}));
+
+  await app.dispatchAction(adjustmentRequested({eyeHex: '#5580A8'}));
+
+  expect(app.api.getRequests('/palettes')[1].body).toMatchObject({
+    hairHex: '#AA8855',
+    eyeHex: '#5580A8',
+  });
+});
+
+test('keeps the measured result after a correction', async () => {
+  const app = await startWithResult({hairHex: '#3A2A21'});
+
+  await app.dispatchAction(adjustmentRequested({hairHex: '#AA8855'}));
+
+  expect(app.selectState(selectAnalysisJob).measuredResult.hairHex).toBe(
+    '#3A2A21',
+  );
+});

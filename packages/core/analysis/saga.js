@@ -69,14 +69,14 @@ function* analyzePhoto({payload}) {
   }
 }
 
-function* adjustResult({payload: changes}) {
-  const {result} = yield select(selectAnalysisJob);
+function* adjustResult() {
+  const {result, pendingChanges} = yield select(selectAnalysisJob);
   const {skinHex, hairHex, eyeHex} = result;
   const {data, error} = yield call(callApi, 'createPalette', {
     skinHex,
     hairHex,
     eyeHex,
-    ...changes,
+    ...pendingChanges,
   });
   if (error) {
     yield put(adjustmentFailed(error.code));

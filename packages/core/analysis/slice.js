@@ -6,11 +6,16 @@ const IDLE_JOB = {
   uploadProgress: 0,
   errorCode: null,
   result: null,
+  measuredResult: null,
+  pendingChanges: {},
   adjustmentStatus: 'idle',
   adjustmentErrorCode: null,
 };
 
-/** `status` moves idle → uploading → analyzing → done or failed. */
+/**
+ * `status` moves idle → uploading → analyzing → done or failed. `measuredResult` is the result
+ * before any adjustment.
+ */
 export const analysisSlice = createSlice({
   name: 'analysis',
   initialState: IDLE_JOB,
@@ -38,6 +43,7 @@ export const analysisSlice = createSlice({
     analysisSucceeded(state, {payload: result}) {
       state.status = 'done';
       state.result = result;
+      state.measuredResult = result;
     },
     analysisFailed(state, {payload: errorCode}) {
       state.status = 'failed';
@@ -46,15 +52,19 @@ export const analysisSlice = createSlice({
     /** Cancels any request, and releases the photo and the result. */
     analysisReset: () => IDLE_JOB,
     /** Takes any of `skinHex`, `hairHex`, `eyeHex` and `season`. */
-    adjustmentRequested(state) {
+    adjustmentRequested(state, {payload: changes}) {
+      // A new request cancels the previous one, so it also carries that one's changes.
+      Object.assign(state.pendingChanges, changes);
       state.adjustmentStatus = 'loading';
       state.adjustmentErrorCode = null;
     },
     adjustmentSucceeded(state, {payload: result}) {
+      state.pendingChanges = {};
       state.adjustmentStatus = 'idle';
       state.result = result;
     },
     adjustmentFailed(state, {payload: errorCode}) {
+      state.pendingChanges = {};
       state.adjustmentStatus = 'failed';
       state.adjustmentErrorCode = errorCode;
     },

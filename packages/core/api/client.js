@@ -25,6 +25,14 @@ async function readResponse(pendingRequest) {
   return data;
 }
 
+// A proxy or a captive portal can reply 200 with JSON of its own.
+function readList(body, fieldName) {
+  if (!Array.isArray(body?.[fieldName])) {
+    throw new ApiError('invalid_response');
+  }
+  return body[fieldName];
+}
+
 function parseJsonBody(body) {
   try {
     return JSON.parse(body);
@@ -62,15 +70,18 @@ export function createApiClient({apiUrl, getInstallId, fetch, uploadPhoto}) {
         department:
           filters.department === 'everyone' ? undefined : filters.department,
       };
-      return (await sendGet('/products', query, signal)).sections;
+      return readList(await sendGet('/products', query, signal), 'sections');
     },
 
     async listFilterOptions(_parameters, signal) {
-      const [{retailers}, {categories}] = await Promise.all([
+      const [retailersBody, categoriesBody] = await Promise.all([
         sendGet('/retailers', {}, signal),
         sendGet('/categories', {}, signal),
       ]);
-      return {retailers, categories};
+      return {
+        retailers: readList(retailersBody, 'retailers'),
+        categories: readList(categoriesBody, 'categories'),
+      };
     },
 
     async analyzePhoto({photo, onProgress}, signal) {

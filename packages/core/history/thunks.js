@@ -4,6 +4,7 @@ import {selectCurrentSearch, selectSearches} from './selectors.js';
 import {historyCursorMoved, searchAppended, searchStarted} from './slice.js';
 import {createRandomColor} from '../color/random.js';
 import {selectFilters} from '../settings/selectors.js';
+import {selectIsHistoryShared} from '../storage/slice.js';
 
 function createSearch(state, {colors, kind, sourceProfileId}) {
   const distinctColors = [...new Set(colors)];
@@ -21,7 +22,12 @@ function createSearch(state, {colors, kind, sourceProfileId}) {
 export function startSearch({colors, kind, sourceProfileId}) {
   return (dispatch, getState) => {
     const search = createSearch(getState(), {colors, kind, sourceProfileId});
-    dispatch(searchStarted(search));
+    // With several tabs, the entries after the cursor can be another tab's searches.
+    dispatch(
+      selectIsHistoryShared(getState())
+        ? searchAppended(search)
+        : searchStarted(search),
+    );
   };
 }
 

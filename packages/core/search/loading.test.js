@@ -1,6 +1,6 @@
 import {SECTION_MAX_AGE_MS} from './saga.js';
 import {selectSearchErrorCode, selectSections} from './selectors.js';
-import {refreshRequested} from './slice.js';
+import {MAX_SECTIONS_IN_MEMORY, refreshRequested} from './slice.js';
 import {REQUEST_TIMEOUT_MS} from '../api/effects.js';
 import {historyStepped} from '../history/slice.js';
 import {startSearch} from '../history/thunks.js';
@@ -127,4 +127,26 @@ test('waits for Retry-After before retrying a rate-limited search', async () => 
   expect([earlyRequestCount, app.api.getRequests('/products').length]).toEqual([
     1, 2,
   ]);
+});
+
+test('reports JSON without sections as an invalid response', async () => {
+  const app = await startTestStore();
+  app.api.handlers['/products'] = () => createJsonResponse({status: 'ok'});
+
+  await app.dispatchAction(searchBlue());
+
+  expect(app.selectState(selectSearchErrorCode)).toBe('invalid_response');
+});
+
+test('does not evict a section of the current search', async () => {
+  const app = await startTestStore({api: createFakeApi({productCount: 1})});
+  const colors = Array.from(
+    {length: MAX_SECTIONS_IN_MEMORY},
+    (_, index) => `#${100_000 + index}`,
+  );
+  await app.dispatchAction(startSearch({colors}));
+
+  await app.dispatchAction(startSearch({colors: [colors[0], '#3366CC']}));
+
+  expect(app.selectState(selectSections)[0].status).toBe('ready');
 });

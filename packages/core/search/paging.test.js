@@ -1,7 +1,8 @@
 import {selectSections} from './selectors.js';
 import {nextPageRequested, refreshRequested} from './slice.js';
+import {historyCleared} from '../history/slice.js';
 import {startSearch} from '../history/thunks.js';
-import {createFakeApi} from '../testing/createFakeApi.js';
+import {createFakeApi, createJsonResponse} from '../testing/createFakeApi.js';
 import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 const selectProductCounts = state =>
@@ -78,4 +79,26 @@ test('loads a failed page when the network returns', async () => {
   await advanceTime();
 
   expect(app.selectState(selectProductCounts)).toEqual([48, 24]);
+});
+
+test('keeps searching after a page is requested without a search', async () => {
+  const app = await startWithPalette();
+  await app.dispatchAction(historyCleared());
+  await app.dispatchAction(nextPageRequested('#3366CC'));
+
+  await app.dispatchAction(startSearch({colors: ['#1A2B3C']}));
+
+  expect(app.selectState(selectProductCounts)).toEqual([24]);
+});
+
+test('reports the error code of a rate-limited page', async () => {
+  const app = await startWithPalette();
+  app.api.handlers['/products'] = () =>
+    createJsonResponse({code: 'rate_limited'}, {status: 429});
+
+  await app.dispatchAction(nextPageRequested('#3366CC'));
+
+  expect(app.selectState(selectSections)[0].pagingErrorCode).toBe(
+    'rate_limited',
+  );
 });

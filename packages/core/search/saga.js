@@ -37,12 +37,16 @@ import {takeLatestValue} from '../store/effects.js';
 /** How long a section is shown again without asking the server. */
 export const SECTION_MAX_AGE_MS = 5 * 60_000;
 
-function* loadCachedPages({colors, filters}) {
+function listSectionKeys({colors, filters}) {
+  return colors.map(colorHex => getSectionKey(colorHex, filters));
+}
+
+function* loadCachedPages(query) {
   const {storage} = yield getContext('services');
   const sections = yield select(selectSectionsByKey);
-  const missingKeys = colors
-    .map(colorHex => getSectionKey(colorHex, filters))
-    .filter(sectionKey => !sections[sectionKey]);
+  const missingKeys = listSectionKeys(query).filter(
+    sectionKey => !sections[sectionKey],
+  );
 
   const pages = yield call(readCachedPages, storage, missingKeys);
   if (pages.length > 0) {
@@ -78,8 +82,8 @@ function* listStaleColors({colors, filters}) {
 
 // The cache read and the request run side by side, so that neither waits for the other.
 function* loadQuery() {
-  yield put(queryChanged());
   const query = yield select(selectQuery);
+  yield put(queryChanged(query ? listSectionKeys(query) : []));
   if (!query) {
     return;
   }
@@ -99,7 +103,10 @@ function* loadQuery() {
 }
 
 function* fetchNextPage({payload: colorHex}) {
-  const {filters} = yield select(selectQuery);
+  const filters = (yield select(selectQuery))?.filters;
+  if (!filters) {
+    return;
+  }
   const sectionKey = getSectionKey(colorHex, filters);
   const section = (yield select(selectSectionsByKey))[sectionKey];
   if (!section?.nextPage || section.pagingStatus === 'loading') {
@@ -115,7 +122,7 @@ function* fetchNextPage({payload: colorHex}) {
   });
   yield put(
     error
-      ? nextPageFailed(sectionKey)
+      ? nextPageFailed({sectionKey, errorCode: error.code})
       : nextPageReceived({...data[0], sectionKey, page}),
   );
 }

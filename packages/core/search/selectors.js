@@ -44,7 +44,7 @@ export const selectQueryKey = createSelector([selectQuery], query =>
 /**
  * Returns one `{colorHex, status, products, hasMore, pagingStatus}` per color of the current
  * search. `status` is `loading`, `ready` or `failed`; only a ready section can be empty.
- * `pagingStatus` is `idle`, `loading` or `failed`.
+ * `pagingStatus` is `idle`, `loading` or `failed`, the last with a `pagingErrorCode`.
  */
 export const selectSections = createSelector(
   [selectQuery, selectSectionsByKey, selectSearchErrorCode],
@@ -58,6 +58,7 @@ export const selectSections = createSelector(
         products: section?.products ?? NO_PRODUCTS,
         hasMore: Boolean(section?.nextPage),
         pagingStatus: section?.pagingStatus ?? 'idle',
+        pagingErrorCode: section?.pagingErrorCode,
       };
     }),
 );

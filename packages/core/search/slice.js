@@ -20,6 +20,13 @@ function hasSameFirstPage(section, {products, nextPage}) {
   );
 }
 
+function markRecentlyUsed(state, sectionKey) {
+  state.sectionKeys = [
+    ...state.sectionKeys.filter(key => key !== sectionKey),
+    sectionKey,
+  ];
+}
+
 function storeFirstPage(state, {sectionKey, products, nextPage}, fetchedAt) {
   const section = state.sections[sectionKey];
   // An unchanged first page keeps the later pages, and with them the scroll position.
@@ -29,18 +36,15 @@ function storeFirstPage(state, {sectionKey, products, nextPage}, fetchedAt) {
   state.sections[sectionKey] = isUnchanged
     ? {...section, fetchedAt}
     : {products, nextPage, fetchedAt, pagingStatus: 'idle'};
-  state.sectionKeys = [
-    ...state.sectionKeys.filter(key => key !== sectionKey),
-    sectionKey,
-  ];
+  markRecentlyUsed(state, sectionKey);
   if (state.sectionKeys.length > MAX_SECTIONS_IN_MEMORY) {
     delete state.sections[state.sectionKeys.shift()];
   }
 }
 
-function setPagingStatus(state, sectionKey, pagingStatus) {
+function setPagingStatus(state, sectionKey, pagingStatus, pagingErrorCode) {
   if (state.sections[sectionKey]) {
-    state.sections[sectionKey].pagingStatus = pagingStatus;
+    Object.assign(state.sections[sectionKey], {pagingStatus, pagingErrorCode});
   }
 }
 
@@ -59,7 +63,10 @@ export const searchSlice = createSlice({
     categoryChanged(state, {payload: {searchId, category}}) {
       state.categoryBySearchId[searchId] = category;
     },
-    queryChanged(state) {
+    queryChanged(state, {payload: sectionKeys}) {
+      sectionKeys
+        .filter(sectionKey => state.sections[sectionKey])
+        .forEach(sectionKey => markRecentlyUsed(state, sectionKey));
       state.isRefreshing = false;
       state.errorCode = null;
     },
@@ -92,8 +99,8 @@ export const searchSlice = createSlice({
       }
       setPagingStatus(state, sectionKey, 'idle');
     },
-    nextPageFailed(state, {payload: sectionKey}) {
-      setPagingStatus(state, sectionKey, 'failed');
+    nextPageFailed(state, {payload: {sectionKey, errorCode}}) {
+      setPagingStatus(state, sectionKey, 'failed', errorCode);
     },
   },
   extraReducers: builder =>

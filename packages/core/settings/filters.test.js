@@ -1,9 +1,11 @@
 import {filterOptionsRequested} from './filterOptionsSlice.js';
+import {FILTER_OPTIONS_MAX_AGE_MS} from './saga.js';
+import {selectRetailerToggles} from './selectors.js';
 import {chooseDepartment, toggleCategory, toggleRetailer} from './thunks.js';
 import {startSearch} from '../history/thunks.js';
 import {chooseCategory} from '../search/thunks.js';
 import {createJsonResponse, RETAILERS} from '../testing/createFakeApi.js';
-import {startTestStore} from '../testing/startTestStore.js';
+import {advanceTime, startTestStore} from '../testing/startTestStore.js';
 
 async function startWithSearch() {
   const app = await startTestStore();
@@ -83,4 +85,27 @@ test('carries the department to the next search', async () => {
   await app.dispatchAction(startSearch({colors: ['#CC9933']}));
 
   expect(getLastQuery(app).department).toBe('men');
+});
+
+test('reloads expired filter options with the next search', async () => {
+  const app = await startWithSearch();
+  await advanceTime(FILTER_OPTIONS_MAX_AGE_MS + 1);
+
+  await app.dispatchAction(startSearch({colors: ['#CC9933']}));
+
+  expect(app.api.getRequests('/retailers')).toHaveLength(2);
+});
+
+test('does not reload fresh filter options with a search', async () => {
+  const app = await startWithSearch();
+
+  expect(app.api.getRequests('/retailers')).toHaveLength(1);
+});
+
+test('keeps the filter options when a reply has no list', async () => {
+  const app = await startWithSearch();
+
+  await replaceRetailers(app, undefined);
+
+  expect(app.selectState(selectRetailerToggles)).toMatchObject(RETAILERS);
 });

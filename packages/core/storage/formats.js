@@ -1,11 +1,18 @@
 import {parseHex} from '../color/hex.js';
+import {MAX_COLOR_COUNT} from '../links/shareLink.js';
+import {DEPARTMENTS} from '../settings/departments.js';
 
 const isString = value => typeof value === 'string';
 const isHex = value => isString(value) && parseHex(value) === value;
 const isTimestamp = value =>
   isString(value) && !Number.isNaN(Date.parse(value));
 const isListOf = (list, isItem) => Array.isArray(list) && list.every(isItem);
-const isColorList = colors => isListOf(colors, isHex) && colors.length > 0;
+const isColorList = colors =>
+  isListOf(colors, isHex) &&
+  colors.length > 0 &&
+  colors.length <= MAX_COLOR_COUNT;
+const isSlug = value => isString(value) && /^[a-z]+(_[a-z]+)*$/.test(value);
+const isDepartment = value => DEPARTMENTS.some(({slug}) => slug === value);
 const isOption = option => isString(option?.slug) && isString(option.name);
 
 const isSearch = search =>
@@ -17,6 +24,8 @@ const isProfile = profile =>
   isString(profile?.id) &&
   isString(profile.label) &&
   isColorList(profile.palette) &&
+  isSlug(profile.subSeason) &&
+  (!profile.department || isDepartment(profile.department)) &&
   isTimestamp(profile.createdAt);
 
 /**
@@ -31,7 +40,7 @@ export const STORED_FORMATS = {
   settings: {
     migrations: [],
     lists: {disabledRetailers: isString, disabledCategories: isString},
-    isValid: state => isString(state.department),
+    isValid: state => isDepartment(state.department),
   },
   filterOptions: {
     migrations: [],

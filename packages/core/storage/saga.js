@@ -8,6 +8,7 @@ import {
   put,
   race,
   select,
+  take,
 } from 'redux-saga/effects';
 
 import {STORED_FORMATS} from './formats.js';
@@ -20,7 +21,7 @@ import {
   storedStateLoaded,
 } from './slice.js';
 import {clearPageCache} from '../search/pageCache.js';
-import {reportError, takeEveryEvent, waitForChange} from '../store/effects.js';
+import {reportError, takeEveryEvent} from '../store/effects.js';
 
 /** How long start-up waits for storage. A later read is merged into the running app. */
 export const STARTUP_TIMEOUT_MS = 3_000;
@@ -49,6 +50,14 @@ function* retryUntilSuccess(sliceName, operation) {
   }
 }
 
+// On a full device, the page cache gives up its space to the user's own data.
+function writeWithEviction(storage, key, text) {
+  return storage.setItem(key, text).catch(async () => {
+    await clearPageCache(storage);
+    await storage.setItem(key, text);
+  });
+}
+
 function createSliceStorage(storage, sliceName) {
   const format = STORED_FORMATS[sliceName];
   const key = getStorageKey(sliceName);
@@ -62,7 +71,7 @@ function createSliceStorage(storage, sliceName) {
       }
       const {state, isCorrupt} = deserializeState(format, storedText);
       if (isCorrupt) {
-        await storage.setItem(`${key}/corrupt`, storedText);
+        await writeWithEviction(storage, `${key}/corrupt`, storedText);
       }
       return state;
     },
@@ -72,11 +81,7 @@ function createSliceStorage(storage, sliceName) {
       if (text === storedText) {
         return;
       }
-      // On a full device, the page cache gives up its space to the user's own data.
-      await storage.setItem(key, text).catch(async () => {
-        await clearPageCache(storage);
-        await storage.setItem(key, text);
-      });
+      await writeWithEviction(storage, key, text);
       storedText = text;
     },
   };
@@ -91,16 +96,22 @@ function* loadSlice(sliceName, sliceStorage) {
   yield put(storedStateLoaded({[sliceName]: state}));
 }
 
-// Answering another tab's write with a write would make two tabs alternate forever.
-function isLocalAction(action) {
-  return !storedStateChanged.match(action);
+// State adopted from another tab is not written back: that would restore what the other tab
+// deleted, and make two tabs alternate forever.
+function* waitForLocalChange(selectSlice, savedState) {
+  let cleanState = savedState;
+  while ((yield select(selectSlice)) === cleanState) {
+    if (storedStateChanged.match(yield take('*'))) {
+      cleanState = yield select(selectSlice);
+    }
+  }
 }
 
 function* saveSliceChanges(sliceName, sliceStorage) {
   const selectSlice = state => state[sliceName];
   let savedState;
   for (;;) {
-    yield call(waitForChange, selectSlice, savedState, isLocalAction);
+    yield call(waitForLocalChange, selectSlice, savedState);
     savedState = yield call(
       retryUntilSuccess,
       sliceName,

@@ -14,7 +14,7 @@ export const storedStateChanged = createAction('storage/storedStateChanged');
 
 export const storageSlice = createSlice({
   name: 'storage',
-  initialState: {isReady: false, failedSliceNames: []},
+  initialState: {isReady: false, failedSliceNames: [], isHistoryShared: false},
   reducers: {
     storeBecameReady(state) {
       state.isReady = true;
@@ -30,7 +30,13 @@ export const storageSlice = createSlice({
       );
     },
   },
+  extraReducers: builder =>
+    builder.addCase(storedStateChanged, (state, {payload}) => {
+      state.isHistoryShared ||= Boolean(payload.history);
+    }),
   selectors: {
+    /** True once another browser tab has written to the history. */
+    selectIsHistoryShared: state => state.isHistoryShared,
     selectIsStoreReady: state => state.isReady,
     selectHasStorageError: state => state.failedSliceNames.length > 0,
   },
@@ -38,5 +44,8 @@ export const storageSlice = createSlice({
 
 export const {storeBecameReady, storageFailed, storageRecovered} =
   storageSlice.actions;
-export const {selectIsStoreReady, selectHasStorageError} =
-  storageSlice.selectors;
+export const {
+  selectIsStoreReady,
+  selectHasStorageError,
+  selectIsHistoryShared,
+} = storageSlice.selectors;

@@ -1,7 +1,9 @@
 import {selectCurrentSearch, selectSearches} from '../history/selectors.js';
+import {historyCleared} from '../history/slice.js';
 import {startSearch} from '../history/thunks.js';
 import {selectProfiles} from '../profiles/slice.js';
 import {saveProfile} from '../profiles/thunks.js';
+import {refreshRequested} from '../search/slice.js';
 import {createMemoryStorage} from '../testing/createMemoryStorage.js';
 import {createProfile} from '../testing/factories.js';
 import {startTestStore} from '../testing/startTestStore.js';
@@ -50,4 +52,24 @@ test('lists the search of another tab without leaving the current one', async ()
 
   expect(firstTab.selectState(selectSearches)).toHaveLength(2);
   expect(firstTab.selectState(selectCurrentSearch).colors).toEqual(['#3366CC']);
+});
+
+test('does not drop the searches of another tab as forward entries', async () => {
+  const [firstTab, secondTab] = await startTwoTabs();
+  await firstTab.dispatchAction(startSearch({colors: ['#3366CC']}));
+  await secondTab.dispatchAction(startSearch({colors: ['#CC9933']}));
+
+  await firstTab.dispatchAction(startSearch({colors: ['#1A2B3C']}));
+
+  expect(firstTab.selectState(selectSearches)).toHaveLength(3);
+});
+
+test('keeps a cleared history empty while another tab shows a search', async () => {
+  const [firstTab, secondTab] = await startTwoTabs();
+  await firstTab.dispatchAction(startSearch({colors: ['#3366CC']}));
+  await secondTab.dispatchAction(historyCleared());
+
+  await firstTab.dispatchAction(refreshRequested());
+
+  expect(secondTab.selectState(selectSearches)).toEqual([]);
 });

@@ -1,17 +1,14 @@
 import {buffers, eventChannel} from 'redux-saga';
 import {call, cancel, fork, getContext, select, take} from 'redux-saga/effects';
 
-/**
- * Waits until `selector` returns something other than `previousValue`, and returns it.
- * It checks at once, then after each action that matches `actionPattern`.
- */
-export function* waitForChange(selector, previousValue, actionPattern = '*') {
+/** Waits until `selector` returns something other than `previousValue`, and returns it. */
+export function* waitForChange(selector, previousValue) {
   for (;;) {
     const value = yield select(selector);
     if (value !== previousValue) {
       return value;
     }
-    yield take(actionPattern);
+    yield take('*');
   }
 }
 
