@@ -28,6 +28,11 @@ export const SWATCHES = [
   {field: 'eyeHex', name: 'Eyes'},
 ];
 
+export const ADJUSTMENT_TABS = [
+  ...SWATCHES.map(({field, name}) => ({slug: field, name})),
+  {slug: 'season', name: 'Season'},
+];
+
 export const SEASONS = [
   {slug: 'spring', name: 'Spring', summary: 'Warm and clear'},
   {slug: 'summer', name: 'Summer', summary: 'Cool and soft'},
@@ -69,6 +74,15 @@ export function formatSeason(slug) {
     .split('_')
     .map(word => word[0].toUpperCase() + word.slice(1))
     .join(' ');
+}
+
+/** Returns the line above the season and the palette's heading for `{subject, label}`. */
+export function getResultHeadings({subject, label}) {
+  const possessive = subject === 'self' ? 'Your' : 'Their';
+  return {
+    seasonCaption: label.trim() || `${possessive} season`,
+    paletteTitle: `${possessive} palette`,
+  };
 }
 
 /** Returns the one sentence that explains a result. */

@@ -61,6 +61,15 @@ export const STATE_DRAWING = {
   mutedColors: ['#B4B4B4', '#9A9A9A', '#7E7E7E'],
 };
 
+/** The swatch fan on an analysis result, in view box units with the pivot at the origin. */
+export const PALETTE_FAN = {
+  cardLength: 100,
+  cardWidth: 28,
+  hubRadius: 26,
+  spreadDegrees: 164,
+  viewBox: '-104 -102 208 128',
+};
+
 /** The colors of the three products pictured on the start screen. */
 export const SAMPLE_COLORS = {
   dress: '#B5562B',
