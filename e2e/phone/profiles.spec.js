@@ -8,15 +8,17 @@ import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 const getCard = (page, label = 'Mom') =>
   page.getByRole('button', {name: `${label}, Deep Autumn`});
 
-test.beforeEach(async ({page}) => {
-  await storeProfiles(page, [createProfile({label: 'Mom'})]);
+async function openProfiles(page, profiles = [createProfile({label: 'Mom'})]) {
+  await storeProfiles(page, profiles);
   await page.goto(getPreviewUrl());
   await page.getByRole('tab', {name: 'Profiles'}).tap();
-});
+}
 
 test('deletes a profile with a swipe and restores it with Undo', async ({
   page,
 }) => {
+  await openProfiles(page);
+
   await drag(page, await getCenter(getCard(page)), {x: -170});
   await expect(page.getByText('No saved palettes yet')).toBeVisible();
 
@@ -26,6 +28,7 @@ test('deletes a profile with a swipe and restores it with Undo', async ({
 });
 
 test('keeps a profile after a short swipe', async ({page}) => {
+  await openProfiles(page);
   const center = await getCenter(getCard(page));
   const getCardX = async () => (await getCenter(getCard(page))).x;
 
@@ -37,7 +40,35 @@ test('keeps a profile after a short swipe', async ({page}) => {
   await expect.poll(getCardX).toBeCloseTo(center.x, 0);
 });
 
+test('scrolls a long list by touch, and back to the top from the logo', async ({
+  page,
+}) => {
+  const profiles = Array.from({length: 20}, (_, index) =>
+    createProfile({id: `${index}`, label: `Friend ${index}`}),
+  );
+  await openProfiles(page, profiles);
+  const title = page.getByRole('heading', {name: 'Profiles'});
+  const scrollEndPromise = page.evaluate(
+    () =>
+      new Promise(resolve =>
+        addEventListener('scrollend', () => resolve(), true),
+      ),
+  );
+
+  await drag(page, await getCenter(getCard(page, 'Friend 3')), {y: -400});
+  await expect(title).not.toBeInViewport();
+  // A tap during the fling only stops it.
+  await scrollEndPromise;
+  await page
+    .getByRole('button', {name: /scroll to top/})
+
+    .tap();
+
+  await expect(title).toBeInViewport();
+});
+
 test('renames a profile in place', async ({page}) => {
+  await openProfiles(page);
   await getButton(page, 'Rename Mom').tap();
 
   await page.getByLabel('Palette name').fill('Mother');

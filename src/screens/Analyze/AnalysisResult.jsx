@@ -93,7 +93,7 @@ export default function AnalysisResult({person, result}) {
 
 const styles = StyleSheet.create({
   content: {gap: spacing.sm, padding: spacing.md},
-  heading: {marginTop: spacing.xs},
+  heading: {marginTop: spacing.xxs},
   buttons: {flexDirection: 'row', gap: spacing.xs},
   saveButton: {minWidth: 104, paddingHorizontal: spacing.sm},
   shopButton: {flex: 1, paddingHorizontal: spacing.xs},

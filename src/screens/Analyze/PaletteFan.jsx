@@ -4,9 +4,9 @@ import Svg, {Circle, G, Rect} from 'react-native-svg';
 import {colors} from '../../theme/theme';
 
 // View box units, with the fan's pivot at the origin.
-const CARD_LENGTH = 116;
-const CARD_WIDTH = 32;
-const HUB_RADIUS = 30;
+const CARD_LENGTH = 100;
+const CARD_WIDTH = 28;
+const HUB_RADIUS = 26;
 const VIEW_WIDTH = 2 * (CARD_LENGTH + 4);
 const VIEW_TOP = -(CARD_LENGTH + 2);
 const VIEW_HEIGHT = HUB_RADIUS - VIEW_TOP;
@@ -29,7 +29,7 @@ export default function PaletteFan({colorHexes, skinHex}) {
             <Rect
               fill={colorHex}
               height={CARD_LENGTH}
-              rx={7}
+              rx={6}
               stroke={colors.surface}
               strokeWidth={2}
               width={CARD_WIDTH}

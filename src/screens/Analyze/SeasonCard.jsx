@@ -57,9 +57,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     gap: spacing.xs,
     padding: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xxs,
   },
-  summary: {gap: spacing.xxs},
+  summary: {alignSelf: 'center', maxWidth: 290, gap: spacing.xxs},
   centered: {textAlign: 'center'},
   footer: {
     alignItems: 'center',
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginTop: spacing.xxs,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.xxs,
   },
   swatches: {
     flexDirection: 'row',

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.sm,
-    minHeight: 58,
+    minHeight: 50,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
   },

@@ -56,8 +56,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     marginHorizontal: -spacing.xxs,
-    rowGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   cell: {gap: spacing.xxs, paddingHorizontal: spacing.xxs},
-  tile: {height: 56},
+  tile: {height: 48},
 });

@@ -19,9 +19,10 @@ import {
   textStyles,
 } from '../../theme/theme';
 
-const SWATCH_SIZE = 48;
+// Holds two lines of text, so that a longer name never resizes the wheel mid-drag.
+const ROW_HEIGHT = 48;
 // Fits the widest value, #DDDDDD, at the default text size.
-const HEX_FIELD_WIDTH = 112;
+const HEX_FIELD_WIDTH = 104;
 
 /** The picked color and its button, which rise with the keyboard. */
 export default function ColorFooter({pickedColor, onShop}) {
@@ -40,18 +41,35 @@ export default function ColorFooter({pickedColor, onShop}) {
   return (
     <KeyboardStickyView offset={{opened: insets.bottom}}>
       <ModalFooter>
-        <View style={styles.row}>
-          <Swatch
-            accessible
-            aria-label={`${colorName}, ${colorHex}`}
-            colorHex={colorHex}
-            radius={radii.control}
-            role="img"
-            size={SWATCH_SIZE}
-          />
-          <AppText numberOfLines={2} style={styles.name} variant="price">
-            {colorName}
-          </AppText>
+        <View style={[styles.row, {minHeight: ROW_HEIGHT * fontScale}]}>
+          {isHexValid ? (
+            <>
+              <Swatch
+                accessible
+                aria-label={`${colorName}, ${colorHex}`}
+                colorHex={colorHex}
+                radius={radii.control}
+                role="img"
+                size={ROW_HEIGHT}
+              />
+              <AppText
+                adjustsFontSizeToFit
+                numberOfLines={2}
+                style={styles.text}
+                variant="price">
+                {colorName}
+              </AppText>
+            </>
+          ) : (
+            <AppText
+              aria-live="polite"
+              color={colors.error}
+              role="alert"
+              style={styles.text}
+              variant="footnote">
+              {HEX_ERROR_MESSAGE}
+            </AppText>
+          )}
           <TextField
             autoCapitalize="characters"
             autoComplete="off"
@@ -68,16 +86,7 @@ export default function ColorFooter({pickedColor, onShop}) {
             value={hexText}
           />
         </View>
-        {!isHexValid && (
-          <AppText
-            aria-live="polite"
-            color={colors.error}
-            role="alert"
-            style={styles.error}
-            variant="footnote">
-            {HEX_ERROR_MESSAGE}
-          </AppText>
-        )}
+
         <Button
           disabled={!isHexValid}
           fillColor={colorHex}
@@ -93,12 +102,12 @@ export default function ColorFooter({pickedColor, onShop}) {
 
 const styles = StyleSheet.create({
   row: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
-  name: {flex: 1},
+  text: {flex: 1},
   hexField: {
     fontFamily: textStyles.bodyMedium.fontFamily,
     paddingHorizontal: spacing.xxs,
     textAlign: 'center',
   },
-  error: {marginTop: -spacing.xxs, textAlign: 'right'},
+
   button: {borderColor: colors.swatchHairline},
 });

@@ -1,4 +1,4 @@
-import {profileSaved} from '@huelark/core/profiles/slice';
+import {profileSaved, selectProfiles} from '@huelark/core/profiles/slice';
 import {
   MAX_PROFILE_COUNT,
   PROFILE_LIMIT_MESSAGE,
@@ -11,11 +11,21 @@ import {renderRoute} from '../../testing/renderRoute';
 
 const getNameField = () => screen.getByLabelText('Palette name');
 
+function createProfilesToLimit() {
+  return Array.from({length: MAX_PROFILE_COUNT}, (_, index) =>
+    createProfile({id: `other-${index}`}),
+  );
+}
+
+function saveProfiles(store, profiles) {
+  act(() => {
+    profiles.forEach(profile => store.dispatch(profileSaved(profile)));
+  });
+}
+
 async function openProfiles(profiles = [createProfile({label: 'Mom'})]) {
   const app = await renderRoute('Profiles');
-  act(() => {
-    profiles.forEach(profile => app.store.dispatch(profileSaved(profile)));
-  });
+  saveProfiles(app.store, profiles);
   await flushUpdates();
   return app;
 }
@@ -85,12 +95,19 @@ test('restores a deleted profile on Undo', async () => {
   expect(screen.getByRole('button', {name: /^Mom,/})).toBeOnTheScreen();
 });
 
+test('refuses Undo once the limit has been reached again', async () => {
+  const {press, store} = await openProfiles();
+  await deleteProfile(/^Mom,/);
+  saveProfiles(store, createProfilesToLimit());
+
+  await press('Undo');
+
+  expect(selectProfiles(store.getState())).toHaveLength(MAX_PROFILE_COUNT);
+  expect(screen.getByRole('alert')).toHaveTextContent(PROFILE_LIMIT_MESSAGE);
+});
+
 test('says when the limit is reached', async () => {
-  await openProfiles(
-    Array.from({length: MAX_PROFILE_COUNT}, (_, index) =>
-      createProfile({id: `profile-${index}`}),
-    ),
-  );
+  await openProfiles(createProfilesToLimit());
 
   expect(screen.getByText(PROFILE_LIMIT_MESSAGE)).toBeOnTheScreen();
 });
