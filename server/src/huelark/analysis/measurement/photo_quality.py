@@ -8,7 +8,7 @@ from huelark.analysis.measurement.linear_rgb import compute_chromaticity
 from huelark.analysis.measurement.skin import SkinSample
 from huelark.analysis.schemas import AnalysisWarning
 
-# About 1.5 stops below the standard exposure. It applies to white and never to the skin, because
+# About two stops below the standard exposure. It applies to white and never to the skin, because
 # deep skin in good light is not a dim photo.
 _MIN_WHITE_LUMINANCE = 0.32
 

@@ -60,10 +60,12 @@ def sample_skin(face: AlignedFace) -> SkinSample | None:
     reference = average_luminance_band(reference_colors, _COMPARISON_LUMINANCE_BAND)
     patches = [sample_colors(face, create_polygon_mask(face, patch)) for patch in _PATCHES]
     bare_patches = [patch for patch in patches if _is_bare(patch, reference)]
-    colors = np.concatenate([reference_colors, *bare_patches])
+    samples = [reference_colors, *bare_patches]
+    # Patches count equally: by area the cheeks would dominate, and they redden in a smile.
+    patch_colors = [average_luminance_band(sample, _LUMINANCE_BAND) for sample in samples]
     return SkinSample(
-        color=average_luminance_band(colors, _LUMINANCE_BAND),
-        clipped_fraction=float(np.mean(colors[:, 0] > _CLIPPED_LEVEL)),
+        color=np.mean(patch_colors, axis=0),
+        clipped_fraction=float(np.mean(np.concatenate(samples)[:, 0] > _CLIPPED_LEVEL)),
         is_partly_covered=len(bare_patches) < _MIN_BARE_PATCH_COUNT,
     )
 
