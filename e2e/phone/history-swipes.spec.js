@@ -95,3 +95,13 @@ test('restores the scroll position of an earlier search', async ({page}) => {
     .poll(async () => (await product.boundingBox())?.y)
     .toBeCloseTo(expectedY, -1);
 });
+
+test.describe('with reduced motion', () => {
+  test.use({contextOptions: {reducedMotion: 'reduce'}});
+
+  test('steps back on a right swipe', async ({page}) => {
+    await swipeHistory(page, 'right');
+
+    await expectSearch(page, '#3366CC');
+  });
+});

@@ -4,6 +4,7 @@ import {
   getList,
   getProducts,
   getScrollTop,
+  launchSearch,
   openResults,
   setScrollTop,
 } from './support/shop.js';
@@ -102,4 +103,26 @@ test('shops a complement from the Harmonies sheet', async ({page}) => {
 
   await expect(getHeading(page, '#CC9933')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test.describe('with reduced motion', () => {
+  test.use({contextOptions: {reducedMotion: 'reduce'}});
+
+  test('shows still skeletons', async ({page, stub}) => {
+    await stub.setMode('timeout');
+
+    await launchSearch(page, '3366CC', stub.url);
+
+    await expect(page.getByLabel('Loading products')).toHaveCSS('opacity', '1');
+  });
+
+  test('opens and closes a sheet', async ({page}) => {
+    await openResults(page, '3366CC');
+
+    await getButton(page, 'Harmonies').tap();
+    await expect(page.getByText('Opposite colors')).toBeInViewport();
+
+    await getButton(page, 'Close').tap();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });

@@ -140,6 +140,20 @@ test('failed page', async ({page, saveScreenshot}) => {
   await saveScreenshot('results-failed-page');
 });
 
+test('rendering error', async ({page, saveScreenshot}) => {
+  // React and the preview's crash reporter both log the error.
+  await page.addInitScript(() => {
+    console.error = () => {};
+  });
+  await editSections(page, section => {
+    section.products[0].currency = 'not a currency';
+    return section;
+  });
+  await launchSearch(page, '3366CC');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await saveScreenshot('results-crash');
+});
+
 test('swipe', async ({page, saveScreenshot}) => {
   await openResults(page, '3366CC');
   await sendLink(page, 'B5532A');

@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import AppText from './AppText';
 import {sizes, spacing} from '../theme/theme';
 
-/** The large title that opens a tab's content, with an optional `action`. */
+/** The title that opens a tab's content, with an optional `action`. */
 export default function ScreenTitle({title, action, style}) {
   return (
     <View style={[styles.row, style]}>
-      <AppText role="heading" style={styles.title} variant="title">
+      <AppText role="heading" style={styles.title} variant="screenTitle">
         {title}
       </AppText>
       {action}
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     minHeight: sizes.touchTarget,
   },
   title: {flex: 1},

@@ -45,8 +45,12 @@ function createTextStyle({fontWeight, ...metrics}, overrides) {
 const {title, heading, price, body, cardTitle, caption} = TEXT_STYLES;
 
 export const textStyles = {
-  logo: createTextStyle(title, {fontSize: 24, letterSpacing: -1.1}),
+  logo: createTextStyle(title, {letterSpacing: -1.2}),
   title: createTextStyle(title, {letterSpacing: -0.6}),
+  screenTitle: createTextStyle(
+    {fontSize: 21, lineHeight: 26, fontWeight: 600},
+    {letterSpacing: -0.3},
+  ),
   heading: createTextStyle(heading, {letterSpacing: -0.3}),
   button: createTextStyle(price, {letterSpacing: -0.1}),
   price: createTextStyle(price, {letterSpacing: -0.2}),

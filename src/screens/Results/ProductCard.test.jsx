@@ -99,6 +99,16 @@ test('requests a failed picture again when the network returns', async () => {
   expect(screen.getByTestId('product-image')).toBeOnTheScreen();
 });
 
+test('keeps the toolbar usable when a card fails to render', async () => {
+  // React logs each error that a boundary catches.
+  console.error.mockImplementation(() => {});
+
+  await renderProduct({currency: 'not a currency'});
+
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Pick Color'})).toBeEnabled();
+});
+
 test('replaces a picture that fails to load', async () => {
   await renderProduct();
 

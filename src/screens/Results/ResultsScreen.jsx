@@ -46,12 +46,12 @@ export default function ResultsScreen({navigation}) {
             />
           )
         }
-        onLogoPress={() => contentRef.current.scrollToTop()}>
+        onLogoPress={() => contentRef.current?.scrollToTop()}>
         {search && (
           <SearchNavigation
             activeIndex={positions.activeSectionIndex}
             colorHexes={search.colors}
-            onSelectColor={index => contentRef.current.scrollToSection(index)}
+            onSelectColor={index => contentRef.current?.scrollToSection(index)}
           />
         )}
       </TabHeader>

@@ -8,6 +8,7 @@ import ProductSheet from './ProductSheet';
 import ResultsList from './ResultsList';
 import ResultsRow from './ResultsRow';
 import useProductActions from './useProductActions';
+import ErrorBoundary from '../../components/ErrorBoundary';
 
 /** The list of the search `searchId` and the sheets that it opens. `ref` is the list. */
 export default function SearchResults({
@@ -36,18 +37,20 @@ export default function SearchResults({
   return (
     <>
       <HistorySwipeArea>
-        <ResultsList
-          getInitialPosition={positions.getPosition}
-          header={
-            <FilterChips
-              onDepartmentPress={() => departmentSheetRef.current.open()}
-            />
-          }
-          key={searchId}
-          onPositionChange={positions.savePosition}
-          ref={ref}
-          renderRow={renderRow}
-        />
+        {/* Keeps the header and the swipe usable, so that another search is a way out. */}
+        <ErrorBoundary key={searchId}>
+          <ResultsList
+            getInitialPosition={positions.getPosition}
+            header={
+              <FilterChips
+                onDepartmentPress={() => departmentSheetRef.current.open()}
+              />
+            }
+            onPositionChange={positions.savePosition}
+            ref={ref}
+            renderRow={renderRow}
+          />
+        </ErrorBoundary>
       </HistorySwipeArea>
       <DepartmentSheet ref={departmentSheetRef} />
       <HarmoniesSheet onShopColors={onShopColors} ref={harmoniesSheetRef} />
