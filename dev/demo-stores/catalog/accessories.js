@@ -33,7 +33,7 @@ export const SHOE_ITEMS = [
     styles: [
       ['northgate', 'men', 'Leather Chelsea boot', 210],
       ['fennel-finch', 'women', 'Chelsea ankle boot', 188],
-      ['little-tern', 'kids', 'Kids’ Chelsea rain boot', 44],
+      ['little-tern', 'kids', 'Kids’ Chelsea boot', 44],
     ],
   },
 ];

@@ -8,6 +8,9 @@ import {fileURLToPath} from 'node:url';
 export const IMAGE_SIZE = 600;
 export const MAX_SHADING = 2;
 
+/** More specular light than this reads as a highlight, not as the product's color. */
+export const MAX_BODY_SPECULAR = 0.04;
+
 export function getLayerPath(image) {
   return fileURLToPath(new URL(`./layers/${image}.webp`, import.meta.url));
 }

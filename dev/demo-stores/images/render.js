@@ -1,12 +1,21 @@
 import sharp from 'sharp';
 
-import {getLayerPath, IMAGE_SIZE, MAX_SHADING} from './layers.js';
+import {
+  getLayerPath,
+  IMAGE_SIZE,
+  MAX_BODY_SPECULAR,
+  MAX_SHADING,
+} from './layers.js';
 import {decodeSrgb, encodeSrgb, parseLinearRgb} from './srgb.js';
 
 const BACKDROP_LEVEL = 0xf7;
-// Like a photographer, leave room for shadows below black and for highlights above white.
+// These limits leave room for shadows below black and for highlights above white.
 const MIN_ALBEDO = 0.005;
 const MAX_ALBEDO = 0.88;
+const ALBEDO_ITERATION_COUNT = 3;
+// A prime, so that samples do not line up in columns.
+const BODY_SAMPLE_STRIDE = 53;
+const MIN_BODY_LEVEL = encodeSrgb(0.1 / MAX_SHADING);
 const LINEAR_LEVELS = Float32Array.from({length: 256}, (_, byte) =>
   decodeSrgb(byte),
 );
@@ -46,27 +55,42 @@ async function loadLayers(image) {
       .raw();
   const fixedLight = await extractSquare(0).ensureAlpha().toBuffer();
   const shading = await extractSquare(IMAGE_SIZE).extractChannel(1).toBuffer();
-  return {fixedLight, shading, sheen: measureSheen(fixedLight, shading)};
+  return {fixedLight, shading, bodySamples: sampleBody(fixedLight, shading)};
 }
 
-/** The median highlight on the tinted surface. It is subtracted from the tint to keep the color true. */
-function measureSheen(fixedLight, shading) {
-  const minShadingLevel = encodeSrgb(0.5 / MAX_SHADING);
-  const levels = shading
-    .map((_, index) => fixedLight[index * 4 + 1])
-    .filter((_, index) => shading[index] > minShadingLevel)
-    .sort();
-  return LINEAR_LEVELS[levels[Math.floor(levels.length / 2)]];
+/** Samples the tinted surface, highlights aside. */
+function sampleBody(fixedLight, shading) {
+  const samples = [];
+  for (let index = 0; index < shading.length; index += BODY_SAMPLE_STRIDE) {
+    const sheen = LINEAR_LEVELS[fixedLight[index * 4 + 1]];
+    if (shading[index] > MIN_BODY_LEVEL && sheen < MAX_BODY_SPECULAR) {
+      samples.push({level: shading[index], sheen});
+    }
+  }
+  return samples;
 }
 
-function tintLayers({fixedLight, shading, sheen}, colorHex) {
+/** Returns the albedo at which the median of `bodySamples` is `targetLight`, by fixed-point iteration. */
+function solveAlbedo(bodySamples, targetLight) {
+  let albedo = targetLight;
+  for (let pass = 0; pass < ALBEDO_ITERATION_COUNT; pass++) {
+    const toneCurve = createToneCurve(albedo);
+    const lights = Float32Array.from(
+      bodySamples,
+      ({level, sheen}) => toneCurve[level] + sheen,
+    ).sort();
+    const error = lights[Math.floor(lights.length / 2)] - targetLight;
+    albedo = Math.min(Math.max(albedo - error, MIN_ALBEDO), MAX_ALBEDO);
+  }
+  return albedo;
+}
+
+function tintLayers({fixedLight, shading, bodySamples}, colorHex) {
   const pixels = Buffer.from(fixedLight);
   const rgb = parseLinearRgb(colorHex);
   const exposure = Math.min(MAX_ALBEDO / Math.max(...rgb), 1);
-  const albedos = rgb.map(light =>
-    Math.max(light * exposure - sheen, MIN_ALBEDO),
-  );
-  albedos.forEach((albedo, channel) => {
+  rgb.forEach((targetLight, channel) => {
+    const albedo = solveAlbedo(bodySamples, targetLight * exposure);
     const toneCurve = createToneCurve(albedo);
     for (let index = 0; index < shading.length; index++) {
       const offset = index * 4 + channel;

@@ -4,7 +4,7 @@ import {createCurve, createEllipse} from '../engine/paths.js';
 import {addLathe, addTube} from '../engine/surface.js';
 
 const CREAM_GLAZE = createMaterial({
-  color: '#EFE8DA',
+  color: '#E2DACA',
   gloss: 0.8,
   roughness: 0.14,
 });
@@ -24,13 +24,13 @@ export default function drawMug(scene) {
       (15 + 120 * (ratio - 0.5) ** 4) * (1 + 0.18 * Math.cos(2 * angle)),
   });
   addLathe(scene, {
-    profile: 'M126 300 L131 162 Q131 154 137 154',
+    profile: 'M126 300 L130 164',
     x: BODY_X,
     material: CREAM_GLAZE,
   });
   addLathe(scene, {
     profile:
-      'M136 154 Q143 154 143 162 C142 230 148 320 144 380 Q142 408 134 424',
+      'M131 166 V161 Q131 154 137 154 Q143 154 143 162 C142 230 148 320 144 380 Q142 408 134 424',
     x: BODY_X,
     material: GLAZE,
     // The potter's fingers leave shallow rings.

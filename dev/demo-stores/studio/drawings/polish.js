@@ -12,15 +12,16 @@ import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {lettering} from '../lettering.js';
 
+const BOTTLE = completePath(
+  'M300 270 H264 V284 Q262 294 246 295 L220 297 Q192 299 192 330 V516 Q192 540 216 540 H300',
+);
 const CAVITY = completePath(
   'M300 282 H270 C266 302 250 304 226 306 Q203 308 203 334 V470 Q203 496 230 498 Q270 503 300 503',
 );
 
 export default function drawPolish(scene) {
   addPanel(scene, {
-    outline: completePath(
-      'M300 270 H264 V284 Q262 294 246 295 L220 297 Q192 299 192 330 V516 Q192 540 216 540 H300',
-    ),
+    outline: BOTTLE,
     material: GLASS,
     base: 0,
     bevel: 22,
@@ -40,6 +41,7 @@ export default function drawPolish(scene) {
         ),
         TINTED_GLASS,
       ),
+      shade(BOTTLE, 1.6, 0.5),
       shade(CAVITY, 5, 0.62),
       shade(completePath('M200 512 Q240 520 300 521'), 3, 1.5),
       shade(completePath('M194 520 Q196 538 218 538 H300'), 1.6, 0.45),

@@ -11,15 +11,16 @@ import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {lettering} from '../lettering.js';
 
+const BOTTLE = completePath(
+  'M300 262 H264 C264 288 258 294 240 302 C196 324 170 362 170 410 C170 462 196 506 226 530 Q232 535 242 535 H300',
+);
 const CAVITY = completePath(
   'M300 270 H272 C272 296 262 302 246 310 C204 330 180 364 180 408 C180 452 208 484 246 494 Q274 500 300 500',
 );
 
 export default function drawRoundPolish(scene) {
   addPanel(scene, {
-    outline: completePath(
-      'M300 262 H264 C264 288 258 294 240 302 C196 324 170 362 170 410 C170 462 196 506 226 530 Q232 535 242 535 H300',
-    ),
+    outline: BOTTLE,
     material: GLASS,
     base: 0,
     bevel: 90,
@@ -36,6 +37,7 @@ export default function drawRoundPolish(scene) {
         completePath('M300 524 Q262 524 234 518 Q232 526 248 530 H300'),
         TINTED_GLASS,
       ),
+      shade(BOTTLE, 1.6, 0.5),
       shade(CAVITY, 4, 0.72),
       shade(completePath('M214 506 Q250 518 300 518'), 4, 2),
       shade(completePath('M208 514 Q226 534 242 534 H300'), 1.4, 0.5),

@@ -2,6 +2,7 @@ import {clamp, gaussian, lerp, normalize, smoothstep} from './math.js';
 import {KEY_LIGHT, measureVisibility} from './occlusion.js';
 import {RASTER_SIZE, SUPERSAMPLING} from './Raster.js';
 import {CENTER} from './Scene.js';
+import {MAX_BODY_SPECULAR} from '../../images/layers.js';
 
 const FILL_LIGHT = normalize([0.75, 0.05, 0.66]);
 const HALF_VECTOR = normalize([
@@ -11,8 +12,6 @@ const HALF_VECTOR = normalize([
 ]);
 const CAMERA_DISTANCE = 1500;
 const BASE_REFLECTANCE = 0.04;
-// A sample with more specular light than this reads as a highlight, not as the product's color.
-const MAX_BODY_SPECULAR = 0.04;
 
 // Azimuths are radians from the camera, and heights are the sine of the elevation.
 const SOFTBOXES = [

@@ -105,8 +105,8 @@ export const GLAZE = createMaterial({
   texture: sampleSpeckles,
   bumpHeight: 0.08,
   mottling: 0.5,
-  gloss: 0.8,
-  roughness: 0.14,
+  gloss: 0.6,
+  roughness: 0.08,
 });
 
 export const BRASS = createMaterial({
