@@ -59,24 +59,27 @@ function listNativeDependencies() {
   );
 }
 
-// The manifest merger adds a library's permissions to the app without notice.
+// A library's Gradle file can select a variant such as AndroidManifestNew.xml.
+function listManifestPaths(packageName) {
+  const directory = path.join('node_modules', packageName, 'android/src/main');
+  if (!existsSync(resolveFromRoot(directory))) {
+    return [];
+  }
+  return readdirSync(resolveFromRoot(directory))
+    .filter(fileName => fileName.startsWith('AndroidManifest'))
+    .map(fileName => path.join(directory, fileName));
+}
+
+// The manifest merger adds a library's permissions to the app without a warning.
 async function checkLibraryPermissions(packageNames) {
   const appManifest = readText('android/app/src/main/AndroidManifest.xml');
-  for (const packageName of packageNames) {
-    const manifestPath = path.join(
-      'node_modules',
-      packageName,
-      'android/src/main/AndroidManifest.xml',
-    );
-    if (!existsSync(resolveFromRoot(manifestPath))) {
-      continue;
-    }
+  for (const manifestPath of [...packageNames].flatMap(listManifestPaths)) {
     const {manifest} = await readXml(manifestPath);
     for (const element of manifest['uses-permission'] ?? []) {
       const permission = element.$['android:name'];
       assert.ok(
         appManifest.includes(`"${permission}"`),
-        `${packageName} adds ${permission}: declare or remove it in AndroidManifest.xml`,
+        `${manifestPath} adds ${permission}: declare or remove it in AndroidManifest.xml`,
       );
     }
   }
