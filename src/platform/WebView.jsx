@@ -12,6 +12,10 @@ const INLINE_FRAME_PATTERN = /^(about|blob|data):/i;
 // Bot protection serves a usable challenge page with these statuses.
 const CHALLENGE_STATUS_CODES = [403, 429, 503];
 
+// UIScrollView's normal rate. Unset, the rate is 0 and iOS ends a fling abruptly.
+// Android's native prop accepts only a number, not the constant 'normal'.
+const DECELERATION_RATE = 0.998;
+
 function shouldLoadRequest({url, isTopFrame}) {
   return isWebUrl(url) || (!isTopFrame && INLINE_FRAME_PATTERN.test(url));
 }
@@ -28,7 +32,7 @@ export default function WebView({
   onNavigationChange,
   onError,
 }) {
-  // Android does not pass the first URL through `shouldLoadRequest`.
+  // Android does not pass the initial URL through `shouldLoadRequest`.
   const isUrlAllowed = isWebUrl(url);
 
   useEffect(() => {
@@ -63,6 +67,7 @@ export default function WebView({
       setSupportMultipleWindows={false}
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
+      decelerationRate={DECELERATION_RATE}
       mediaCapturePermissionGrantType="deny"
       onShouldStartLoadWithRequest={shouldLoadRequest}
       onLoadProgress={({nativeEvent}) => onProgress?.(nativeEvent.progress)}

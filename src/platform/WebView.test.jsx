@@ -1,4 +1,4 @@
-// Runs react-native-webview's own component against a stand-in for its native view.
+// Runs react-native-webview's own component against a mock of its native view.
 import {act, render, screen} from '@testing-library/react-native';
 import {Linking, NativeModules, Platform} from 'react-native';
 
@@ -64,13 +64,19 @@ test('does not let a page launch another app', () => {
   expect(Linking.canOpenURL).not.toHaveBeenCalled();
 });
 
-test('reports an error instead of loading a first URL of another scheme', () => {
+test('reports an error instead of loading an initial URL of another scheme', () => {
   const onError = jest.fn();
 
   render(<WebView url="file:///etc/hosts" onError={onError} />);
 
   expect(queryNativeView()).toBeNull();
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test("passes UIScrollView's normal deceleration rate as a number", () => {
+  render(<WebView url={PAGE_URL} />);
+
+  expect(queryNativeView().props.decelerationRate).toBe(0.998);
 });
 
 test('reports progress', () => {

@@ -1,6 +1,15 @@
+import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 
 import {deleteFile} from './files';
+
+// 'compatible' converts HEIC to JPEG. On iOS the system converts it. On Android
+// the library decodes and encodes the photo at full size, whereas the compressor
+// subsamples the original while decoding.
+const REPRESENTATION_MODE = Platform.select({
+  ios: 'compatible',
+  android: 'current',
+});
 
 /**
  * Shows the system photo picker. It runs outside the app's process, so it needs
@@ -13,8 +22,7 @@ export async function pickPhoto() {
   const {assets, didCancel, errorCode} = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: 1,
-    // Converts HEIC to JPEG, keeping the orientation and the color profile.
-    assetRepresentationMode: 'compatible',
+    assetRepresentationMode: REPRESENTATION_MODE,
   });
 
   if (didCancel) {

@@ -1,5 +1,5 @@
 import {File, Paths} from 'expo-file-system';
-import {NativeModules} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 
 const launchImageLibrary = jest.fn();
 NativeModules.ImagePicker = {launchImageLibrary};
@@ -27,15 +27,22 @@ test('returns null when canceled', async () => {
   expect(await pickPhoto()).toBeNull();
 });
 
-test('requests a JPEG without the extra data that needs library permission', async () => {
+test('does not request the extra data that needs library permission', async () => {
   setNativeResult({didCancel: true});
 
   await pickPhoto();
 
-  expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({
-    assetRepresentationMode: 'compatible',
-    includeExtra: false,
-  });
+  expect(launchImageLibrary.mock.lastCall[0].includeExtra).toBe(false);
+});
+
+test('requests HEIC conversion on iOS only', async () => {
+  setNativeResult({didCancel: true});
+
+  await pickPhoto();
+
+  expect(launchImageLibrary.mock.lastCall[0].assetRepresentationMode).toBe(
+    Platform.OS === 'ios' ? 'compatible' : 'current',
+  );
 });
 
 test.each([
