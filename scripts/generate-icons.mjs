@@ -7,8 +7,8 @@ import sharp from 'sharp';
 import {resolveFromRoot} from './native/repository.mjs';
 
 const SOURCE_PATH = resolveFromRoot('assets/brand/icon.svg');
-const IOS_ASSETS = 'ios/Huelark/Images.xcassets';
-const ANDROID_RESOURCES = 'android/app/src/main/res';
+const IOS_ASSET_DIRECTORY = 'ios/Huelark/Images.xcassets';
+const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
 
 const IOS_SCALES = [2, 3];
 const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
@@ -45,9 +45,9 @@ function renderColorIcon(sizePx) {
   return renderIcon(sizePx, NO_BACKGROUND_STYLESHEET).toBuffer();
 }
 
-async function renderCentered(render, {canvasSize, iconSize}, scale) {
+async function renderCenteredIcon(renderImage, {canvasSize, iconSize}, scale) {
   const marginPx = ((canvasSize - iconSize) / 2) * scale;
-  return sharp(await render(iconSize * scale)).extend({
+  return sharp(await renderImage(iconSize * scale)).extend({
     top: marginPx,
     bottom: marginPx,
     left: marginPx,
@@ -64,28 +64,28 @@ async function writeImage(relativePath, image) {
 
 // App Store Connect rejects an icon with an alpha channel.
 await writeImage(
-  `${IOS_ASSETS}/AppIcon.appiconset/icon.png`,
+  `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/icon.png`,
   renderIcon(1024).removeAlpha(),
 );
 
 for (const scale of IOS_SCALES) {
   await writeImage(
-    `${IOS_ASSETS}/SplashScreenLogo.imageset/logo@${scale}x.png`,
+    `${IOS_ASSET_DIRECTORY}/SplashScreenLogo.imageset/logo@${scale}x.png`,
     renderIcon(LAUNCH_LOGO.iconSize * scale, NO_BACKGROUND_STYLESHEET),
   );
 }
 
 for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
   await writeImage(
-    `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher_foreground.png`,
-    await renderCentered(renderColorIcon, ADAPTIVE_ICON, scale),
+    `${ANDROID_RESOURCE_DIRECTORY}/mipmap-${density}/ic_launcher_foreground.png`,
+    await renderCenteredIcon(renderColorIcon, ADAPTIVE_ICON, scale),
   );
   await writeImage(
-    `${ANDROID_RESOURCES}/mipmap-${density}/ic_launcher_monochrome.png`,
-    await renderCentered(renderMonochromeIcon, ADAPTIVE_ICON, scale),
+    `${ANDROID_RESOURCE_DIRECTORY}/mipmap-${density}/ic_launcher_monochrome.png`,
+    await renderCenteredIcon(renderMonochromeIcon, ADAPTIVE_ICON, scale),
   );
   await writeImage(
-    `${ANDROID_RESOURCES}/drawable-${density}/splashscreen_logo.png`,
-    await renderCentered(renderColorIcon, LAUNCH_LOGO, scale),
+    `${ANDROID_RESOURCE_DIRECTORY}/drawable-${density}/splashscreen_logo.png`,
+    await renderCenteredIcon(renderColorIcon, LAUNCH_LOGO, scale),
   );
 }

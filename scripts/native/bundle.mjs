@@ -28,7 +28,9 @@ export function checkReleaseBundle(platform) {
   buildBundle({platform, bundlePath, sourceMapPath});
   compileBytecode({bundlePath, bytecodePath});
 
-  const sourcePaths = readJson(sourceMapPath).sources.map(toRepositoryPath);
+  const sourcePaths = readJson(sourceMapPath).sources.map(
+    convertToRepositoryPath,
+  );
   assert.ok(
     sourcePaths.includes('src/App.jsx'),
     `The sources in ${sourceMapPath} must include src/App.jsx`,
@@ -89,7 +91,7 @@ function compileBytecode({bundlePath, bytecodePath}) {
 }
 
 // Expo writes a source either as an absolute path or as "/" plus its path from the root.
-function toRepositoryPath(source) {
+function convertToRepositoryPath(source) {
   return source.replace(ROOT_DIRECTORY, '').replace(/^\//, '');
 }
 

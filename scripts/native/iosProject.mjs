@@ -51,18 +51,18 @@ export async function checkIosProject() {
 }
 
 function checkInfoPlist() {
-  const info = plist.default.parse(readText('ios/Huelark/Info.plist'));
+  const infoPlist = plist.default.parse(readText('ios/Huelark/Info.plist'));
 
   assert.ok(
-    !info.NSAppTransportSecurity,
+    !infoPlist.NSAppTransportSecurity,
     'Info.plist must not set NSAppTransportSecurity: only Debug builds allow cleartext',
   );
   assert.ok(
-    info.NSCameraUsageDescription,
+    infoPlist.NSCameraUsageDescription,
     'Info.plist must set NSCameraUsageDescription',
   );
   assert.deepEqual(
-    info.UIAppFonts.map(fileName => `assets/fonts/${fileName}`).sort(),
+    infoPlist.UIAppFonts.map(fileName => `assets/fonts/${fileName}`).sort(),
     listTrackedFiles('assets/fonts/*.ttf'),
     'UIAppFonts in Info.plist must list every font in assets/fonts',
   );

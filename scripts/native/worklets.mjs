@@ -1,5 +1,5 @@
-// On a phone, a worklet that calls an ordinary function crashes the app. Jest and
-// the browser run worklets on the JavaScript thread, so neither reveals the fault.
+// On a phone, a worklet that calls a non-worklet function crashes the app. Jest and
+// the browser run worklets on the JavaScript thread, so neither detects such a call.
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
@@ -17,8 +17,8 @@ const IMPLICIT_WORKLET_PATTERN =
 /** Checks every call of a named function in a worklet. Method calls are not checked. */
 export function checkWorklets(filePaths = listSourceFiles()) {
   const worklets = filePaths.flatMap(listWorklets);
-  const problems = worklets.flatMap(findProblems);
-  assert.ok(problems.length === 0, problems.join('\n'));
+  const violations = worklets.flatMap(findViolations);
+  assert.ok(violations.length === 0, violations.join('\n'));
   return `${worklets.length} worklets`;
 }
 
@@ -72,25 +72,25 @@ function hasWorkletDirective({directives = []}) {
   return directives.some(directive => directive.value.value === 'worklet');
 }
 
-function findProblems({filePath, worklet}) {
-  const problems = [];
+function findViolations({filePath, worklet}) {
+  const violations = [];
   worklet.traverse({
     CallExpression({node: {callee}, scope}) {
       const binding = callee.name && scope.getBinding(callee.name);
       const isCaptured = binding && !binding.path.isDescendant(worklet);
-      const problem =
-        isCaptured && describeProblem({binding, worklet, filePath});
-      if (problem) {
-        problems.push(
-          `${filePath}:${callee.loc.start.line}: ${callee.name} ${problem}`,
+      const violation =
+        isCaptured && describeViolation({binding, worklet, filePath});
+      if (violation) {
+        violations.push(
+          `${filePath}:${callee.loc.start.line}: ${callee.name} ${violation}`,
         );
       }
     },
   });
-  return problems;
+  return violations;
 }
 
-function describeProblem({binding, worklet, filePath}) {
+function describeViolation({binding, worklet, filePath}) {
   if (binding.kind === 'module') {
     return isImportedWorklet(binding.path, filePath)
       ? null

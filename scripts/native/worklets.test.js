@@ -44,7 +44,7 @@ test('accepts a call of an imported worklet', () => {
   expect(output).toBe('1 worklets\n');
 });
 
-test('rejects a call of an imported ordinary function', () => {
+test('rejects a call of an imported non-worklet function', () => {
   const output = checkSource(
     `import {halve} from './math'; useDerivedValue(() => halve(1));`,
   );
@@ -62,9 +62,9 @@ test('rejects a call of a component prop', () => {
 
 test('rejects a call of a worklet defined later', () => {
   const output = checkSource(`
-    function first() { 'worklet'; second(); }
-    function second() { 'worklet'; }
+    function caller() { 'worklet'; callee(); }
+    function callee() { 'worklet'; }
   `);
 
-  expect(output).toContain('second must be defined before');
+  expect(output).toContain('callee must be defined before');
 });

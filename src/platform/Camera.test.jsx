@@ -1,4 +1,4 @@
-// Runs VisionCamera's own component and hooks against stand-ins for its native objects.
+// Runs VisionCamera's own component and hooks against mocks of its native objects.
 import {act, render, waitFor} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {AppState} from 'react-native';

@@ -11,11 +11,11 @@ export async function deleteFile(uri) {
       file.delete();
     }
   } catch {
-    // The file is already gone, or `deleteStalePhotos` retries at the next launch.
+    // The file does not exist, or `deleteStalePhotos` retries at the next launch.
   }
 }
 
-/** Deletes the copies that a crashed or terminated process left behind. Never rejects. */
+/** Deletes the temporary photos of a crashed or terminated process. Never rejects. */
 export async function deleteStalePhotos() {
   try {
     const photos = getTemporaryDirectories()

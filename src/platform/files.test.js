@@ -65,7 +65,7 @@ describe('deleteFile', () => {
 });
 
 describe('deleteStalePhotos', () => {
-  test('deletes a photo left in the cache directory', async () => {
+  test('deletes a stale photo in the cache directory', async () => {
     const file = createFile(`${CACHE_URI}/VisionCamera_1.jpg`);
 
     await deleteStalePhotos();

@@ -2,8 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import {AppState} from 'react-native';
 
 export function createNetwork() {
-  // The default reachability test polls a Google host, which says nothing
-  // about the API. A failed API request is what reveals a dead connection.
+  // The default reachability test polls a Google host, whose result does not
+  // apply to the API. A failed API request detects an unusable connection.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {subscribe};
 }

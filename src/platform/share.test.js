@@ -1,8 +1,8 @@
 import {NativeModules, Platform} from 'react-native';
 
-const open = jest.fn();
+const openShareSheet = jest.fn();
 NativeModules.RNShare = {
-  open,
+  open: openShareSheet,
   getConstants: () => ({}),
   isBase64File: async () => false,
 };
@@ -13,17 +13,17 @@ const {shareLink} = require('./share');
 const LINK = {url: 'https://store.example/tie', title: 'Silk tie'};
 
 test('passes the URL to the system share sheet', async () => {
-  open.mockResolvedValue({success: true, message: 'shared'});
+  openShareSheet.mockResolvedValue({success: true, message: 'shared'});
 
   await shareLink(LINK);
 
-  expect(open.mock.lastCall[0]).toMatchObject(
+  expect(openShareSheet.mock.lastCall[0]).toMatchObject(
     Platform.select({ios: {urls: [LINK.url]}, android: {url: LINK.url}}),
   );
 });
 
 test('resolves when the sheet is dismissed', async () => {
-  open.mockResolvedValue({success: false, message: 'CANCELED'});
+  openShareSheet.mockResolvedValue({success: false, message: 'CANCELED'});
 
   await expect(shareLink(LINK)).resolves.toBeUndefined();
 });

@@ -1,5 +1,5 @@
 // Runs the installed Firebase JavaScript, global handlers included, against
-// stand-ins for its two native modules.
+// mocks of its two native modules.
 import firebaseJson from '../../../firebase.json';
 
 const PRIVATE_VALUES = [

@@ -18,8 +18,8 @@ const STACK_FRAME_PATTERN =
 export function redactError(thrownValue) {
   const {name, code, message, stack} =
     thrownValue instanceof Error ? thrownValue : {};
-  const errorName = isMatch(name, ERROR_NAME_PATTERN) ? name : 'Error';
-  const summary = isMatch(code, ERROR_CODE_PATTERN)
+  const errorName = matchesPattern(name, ERROR_NAME_PATTERN) ? name : 'Error';
+  const summary = matchesPattern(code, ERROR_CODE_PATTERN)
     ? `${errorName} (${code})`
     : errorName;
 
@@ -28,7 +28,7 @@ export function redactError(thrownValue) {
   return redactedError;
 }
 
-function isMatch(value, pattern) {
+function matchesPattern(value, pattern) {
   return typeof value === 'string' && pattern.test(value);
 }
 

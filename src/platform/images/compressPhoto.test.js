@@ -23,7 +23,7 @@ function getNativeOptions() {
 }
 
 beforeEach(async () => {
-  // Combines both platforms' quirks: iOS copies EXIF, and Android wraps lines.
+  // Combines both platforms' behaviors: iOS copies EXIF, and Android wraps lines.
   const jpegBytes = await sharp({
     create: {width: 768, height: 1024, channels: 3, background: '#3366CC'},
   })
@@ -51,10 +51,10 @@ test('returns the size of the output', async () => {
 });
 
 test('writes a new file on every call', async () => {
-  const first = await compressPhoto(SOURCE);
-  const second = await compressPhoto(SOURCE);
+  const firstPhoto = await compressPhoto(SOURCE);
+  const secondPhoto = await compressPhoto(SOURCE);
 
-  expect(new Set([SOURCE.uri, first.uri, second.uri]).size).toBe(3);
+  expect(new Set([SOURCE.uri, firstPhoto.uri, secondPhoto.uri]).size).toBe(3);
 });
 
 test('requests base64 output of at most 1024 px', async () => {

@@ -18,13 +18,13 @@ const COLOR_SEGMENT_IDENTIFIERS = {
 
 /**
  * Removes EXIF, XMP, IPTC, thumbnails and comments without re-encoding.
- * The orientation tag goes too, so the pixels must already be upright.
+ * The orientation tag is removed too, so the pixels must already be upright.
  *
  * @param {Uint8Array} jpegBytes
  * @returns {Uint8Array}
  */
 export function stripJpegMetadata(jpegBytes) {
-  const keptParts = [
+  const outputChunks = [
     jpegBytes.subarray(0, MARKER_LENGTH),
     ...parseSegments(jpegBytes)
       .filter(segment => !isMetadata(segment))
@@ -33,9 +33,9 @@ export function stripJpegMetadata(jpegBytes) {
 
   const result = new Uint8Array(jpegBytes.length);
   let byteCount = 0;
-  for (const part of keptParts) {
-    result.set(part, byteCount);
-    byteCount += part.length;
+  for (const chunk of outputChunks) {
+    result.set(chunk, byteCount);
+    byteCount += chunk.length;
   }
   return result.slice(0, byteCount);
 }

@@ -35,15 +35,15 @@ describe('stripJpegMetadata', () => {
     ['IPTC', 0xed, 'Photoshop 3.0\0private'],
     ['a comment', 0xfe, 'private'],
   ])('removes %s', async (_description, marker, payload) => {
-    const cleanBytes = await createImage().jpeg().toBuffer();
+    const expectedBytes = await createImage().jpeg().toBuffer();
     const jpegBytes = Buffer.concat([
-      cleanBytes.subarray(0, 2),
+      expectedBytes.subarray(0, 2),
       Buffer.from([0xff, marker, 0, payload.length + 2]),
       Buffer.from(payload),
-      cleanBytes.subarray(2),
+      expectedBytes.subarray(2),
     ]);
 
-    expect(Buffer.from(stripJpegMetadata(jpegBytes))).toEqual(cleanBytes);
+    expect(Buffer.from(stripJpegMetadata(jpegBytes))).toEqual(expectedBytes);
   });
 
   test('keeps the color profile', async () => {
