@@ -52,19 +52,6 @@ def drop_if_present() -> None:
     execute_on_server(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
 
 
-@app.command()
-def list_retailer_images() -> None:
-    """Print each retailer's slug and the image URL of one of its products, if it has any."""
-    with connect_database() as connection:
-        rows = connection.execute(
-            "SELECT slug,"
-            " (SELECT image_url FROM products WHERE retailer_id = retailers.id LIMIT 1)"
-            " FROM retailers"
-        )
-        for slug, image_url in rows:
-            print(slug, image_url or "")
-
-
 if __name__ == "__main__":
     try:
         app()

@@ -1,10 +1,9 @@
-import {prepareDatabase} from './database.js';
+import {prepareDatabase, seedCatalog} from './database.js';
 import {DATABASE_URL} from './environment.js';
 import {checkRedis} from './ports.js';
 import {API, CLIENTS, DEMO_STORES, getDevUrl, WORKER} from './processes.js';
 import {runProcesses} from './runProcesses.js';
 import {runScript} from './runScript.js';
-import {seedCatalog} from './seedCatalog.js';
 import {checkServerPackages} from './serverEnvironment.js';
 
 await runScript(async () => {

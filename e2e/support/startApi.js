@@ -2,10 +2,10 @@ import {API_URL, PORTS, STORES_URL} from './urls.js';
 import {
   prepareDatabase,
   runDatabaseCommand,
+  seedCatalog,
 } from '../../dev/scripts/database.js';
 import {getDatabaseUrl} from '../../dev/scripts/environment.js';
 import {runScript} from '../../dev/scripts/runScript.js';
-import {seedCatalog} from '../../dev/scripts/seedCatalog.js';
 import {runServerProgram} from '../../dev/scripts/serverEnvironment.js';
 
 await runScript(async () => {
