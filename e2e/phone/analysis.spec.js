@@ -2,7 +2,12 @@ import {formatSeason} from '@huelark/core/analysis/text';
 import sharp from 'sharp';
 
 import {choosePhoto, readAstronautPhoto} from './support/photos.js';
-import {getButton, getHeading, getProducts} from './support/shop.js';
+import {
+  getButton,
+  getHeading,
+  getProducts,
+  waitUntilStable,
+} from './support/shop.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 
 const portrait = readAstronautPhoto();
@@ -36,6 +41,7 @@ test('recomputes the palette for a chosen season', async ({page}) => {
   const seasonName = season === 'winter' ? 'Spring' : 'Winter';
 
   await getButton(page, 'Adjust').tap();
+  await waitUntilStable(page.getByRole('tab', {name: 'Season'}));
   await page.getByRole('tab', {name: 'Season'}).tap();
   await page.getByRole('radio', {name: seasonName}).tap();
   await getButton(page, 'Done').tap();

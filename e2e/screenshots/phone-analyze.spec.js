@@ -61,6 +61,7 @@ test('result', async ({page, saveScreenshot, stub}) => {
   await saveScreenshot('analyze-result');
 
   await page.getByRole('button', {name: 'Adjust'}).tap();
+  await waitUntilStable(page.getByRole('radio', {name: 'Sand'}));
   await page.getByRole('radio', {name: 'Sand'}).tap();
   await expect(page.getByRole('radio', {name: 'Sand'})).toBeChecked();
   await saveScreenshot('analyze-adjust-skin');

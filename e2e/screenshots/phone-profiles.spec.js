@@ -1,3 +1,4 @@
+import {MAX_PROFILE_COUNT} from '@huelark/core/profiles/thunks';
 import {createProfile} from '@huelark/core/testing/factories';
 
 import {getPalette} from '../../dev/stub-api/analysis.js';
@@ -54,4 +55,19 @@ test('list', async ({page, saveScreenshot, stub}) => {
 
   await scaleText(page, 1.3);
   await saveScreenshot('profiles-large-text');
+});
+
+test('limit', async ({page, saveScreenshot, stub}) => {
+  await storeProfiles(
+    page,
+    Array.from({length: MAX_PROFILE_COUNT}, (_, index) =>
+      createProfile({id: `${index}`}),
+    ),
+  );
+  await openProfiles(page, stub);
+  await saveScreenshot('profiles-limit');
+
+  await page.getByRole('button', {name: 'New analysis'}).tap();
+  await expect(page.getByText('No room to save another')).toBeVisible();
+  await saveScreenshot('analyze-profile-limit');
 });

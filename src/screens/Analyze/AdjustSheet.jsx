@@ -1,13 +1,10 @@
-import {
-  adjustmentRequested,
-  selectAnalysisJob,
-} from '@huelark/core/analysis/slice';
+import {adjustmentRequested} from '@huelark/core/analysis/slice';
 import {SWATCH_OPTIONS} from '@huelark/core/analysis/swatchOptions';
-import {formatSeason, SWATCHES} from '@huelark/core/analysis/text';
+import {ADJUSTMENT_TABS, formatSeason} from '@huelark/core/analysis/text';
 import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import SeasonOptions from './SeasonOptions';
 import ShadeGrid from './ShadeGrid';
@@ -19,17 +16,11 @@ import Sheet from '../../components/Sheet';
 import useAnnouncement from '../../components/useAnnouncement';
 import {colors, spacing} from '../../theme/theme';
 
-const TABS = [
-  ...SWATCHES.map(({field, name}) => ({slug: field, name})),
-  {slug: 'season', name: 'Season'},
-];
-
-/** Corrects a swatch or chooses a season. The server recomputes `result` at each choice. */
-export default function AdjustSheet({ref, result}) {
+/** Corrects a swatch or chooses a season. The server recomputes the result at each choice. */
+export default function AdjustSheet({ref, job}) {
   const dispatch = useDispatch();
-  const {adjustmentStatus, adjustmentErrorCode} =
-    useSelector(selectAnalysisJob);
-  const [measuredResult] = useState(result);
+  const {result, measuredResult, adjustmentStatus, adjustmentErrorCode} = job;
+
   const [field, setField] = useState('skinHex');
   const isLoading = adjustmentStatus === 'loading';
   const errorMessage =
@@ -46,7 +37,11 @@ export default function AdjustSheet({ref, result}) {
               {formatSeason(result.subSeason)}
             </AppText>
             {isLoading && (
-              <ActivityIndicator aria-label="Updating" color={colors.accent} />
+              <ActivityIndicator
+                accessibilityLabel="Updating"
+                accessible
+                color={colors.accent}
+              />
             )}
           </View>
           <ColorStrip colorHexes={result.palette} style={styles.strip} />
@@ -63,18 +58,13 @@ export default function AdjustSheet({ref, result}) {
         <SegmentedControl
           label="What to adjust"
           onSelect={setField}
-          options={TABS}
+          options={ADJUSTMENT_TABS}
           selectedSlug={field}
         />
         {field === 'season' ? (
-          <SeasonOptions
-            disabled={isLoading}
-            onSelect={adjustField}
-            selectedSlug={result.season}
-          />
+          <SeasonOptions onSelect={adjustField} selectedSlug={result.season} />
         ) : (
           <ShadeGrid
-            disabled={isLoading}
             onSelect={adjustField}
             selectedHex={result[field]}
             shades={[

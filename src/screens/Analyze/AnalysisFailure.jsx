@@ -20,7 +20,9 @@ export default function AnalysisFailure({
 
   return (
     <>
-      <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+      <ScrollView
+        accessibilityLiveRegion="polite"
+        contentContainerStyle={styles.content}>
         <StateMessage
           colorHexes={drawingColors.muted}
           icon={canRetry ? CloudOff : ScanFace}

@@ -1,3 +1,4 @@
+import {getResultHeadings} from '@huelark/core/analysis/text';
 import {
   saveAnalysis,
   selectIsAnalysisSaved,
@@ -23,16 +24,15 @@ import useShowToast from '../../components/useShowToast';
 import useShowResults from '../../navigation/useShowResults';
 import {spacing} from '../../theme/theme';
 
-const POSSESSIVES = {self: 'Your', friend: 'Their'};
-
-export default function AnalysisResult({person, result}) {
+export default function AnalysisResult({job, person}) {
+  const {result} = job;
   const dispatch = useDispatch();
   const showResults = useShowResults();
   const showToast = useShowToast();
   const isSaved = useSelector(selectIsAnalysisSaved);
   const adjustSheetRef = useRef(null);
   const warningMessages = listWarningMessages(result.warnings);
-  const possessive = POSSESSIVES[person.subject];
+  const {seasonCaption, paletteTitle} = getResultHeadings(person);
 
   function saveResult() {
     const wasSaved = dispatch(saveAnalysis(person));
@@ -48,7 +48,7 @@ export default function AnalysisResult({person, result}) {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <SeasonCard
-          caption={person.label.trim() || `${possessive} season`}
+          caption={seasonCaption}
           onAdjust={() => adjustSheetRef.current.open()}
           result={result}
         />
@@ -60,7 +60,7 @@ export default function AnalysisResult({person, result}) {
           />
         )}
         <AppText role="heading" style={styles.heading} variant="heading">
-          {possessive} palette
+          {paletteTitle}
         </AppText>
         <ShadeGrid
           shades={result.palette.map(colorHex => ({
@@ -86,7 +86,7 @@ export default function AnalysisResult({person, result}) {
           />
         </View>
       </ModalFooter>
-      <AdjustSheet ref={adjustSheetRef} result={result} />
+      <AdjustSheet job={job} ref={adjustSheetRef} />
     </>
   );
 }

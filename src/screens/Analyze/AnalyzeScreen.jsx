@@ -92,7 +92,7 @@ export default function AnalyzeScreen() {
           onRetry={() => dispatch(analysisRetried())}
         />
       )}
-      {isDone && <AnalysisResult person={person} result={job.result} />}
+      {isDone && <AnalysisResult job={job} person={person} />}
     </View>
   );
 }

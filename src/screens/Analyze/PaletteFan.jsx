@@ -1,47 +1,38 @@
+import {PALETTE_FAN} from '@huelark/core/theme/tokens';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Rect} from 'react-native-svg';
 
 import {colors} from '../../theme/theme';
 
-// View box units, with the fan's pivot at the origin.
-const CARD_LENGTH = 100;
-const CARD_WIDTH = 28;
-const HUB_RADIUS = 26;
-const VIEW_WIDTH = 2 * (CARD_LENGTH + 4);
-const VIEW_TOP = -(CARD_LENGTH + 2);
-const VIEW_HEIGHT = HUB_RADIUS - VIEW_TOP;
-const SPREAD_DEGREES = 164;
+const {cardLength, cardWidth, hubRadius, spreadDegrees, viewBox} = PALETTE_FAN;
 
 /** The palette as a stylist's swatch fan, opened around the skin color. */
 export default function PaletteFan({colorHexes, skinHex}) {
-  const stepDegrees = SPREAD_DEGREES / (colorHexes.length - 1);
+  const stepDegrees = spreadDegrees / (colorHexes.length - 1);
 
   return (
     <View aria-hidden style={styles.fan}>
-      <Svg
-        height={VIEW_HEIGHT}
-        viewBox={`${-VIEW_WIDTH / 2} ${VIEW_TOP} ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-        width={VIEW_WIDTH}>
+      <Svg height="100%" viewBox={viewBox} width="100%">
         {colorHexes.map((colorHex, index) => (
           <G
             key={colorHex}
-            transform={`rotate(${index * stepDegrees - SPREAD_DEGREES / 2})`}>
+            transform={`rotate(${index * stepDegrees - spreadDegrees / 2})`}>
             <Rect
               fill={colorHex}
-              height={CARD_LENGTH}
+              height={cardLength}
               rx={6}
               stroke={colors.surface}
               strokeWidth={2}
-              width={CARD_WIDTH}
-              x={-CARD_WIDTH / 2}
-              y={-CARD_LENGTH}
+              width={cardWidth}
+              x={-cardWidth / 2}
+              y={-cardLength}
             />
           </G>
         ))}
-        <Circle fill={colors.surface} r={HUB_RADIUS} />
+        <Circle fill={colors.surface} r={hubRadius} />
         <Circle
           fill={skinHex}
-          r={HUB_RADIUS - 4}
+          r={hubRadius - 4}
           stroke={colors.swatchHairline}
         />
       </Svg>
@@ -50,5 +41,5 @@ export default function PaletteFan({colorHexes, skinHex}) {
 }
 
 const styles = StyleSheet.create({
-  fan: {alignItems: 'center'},
+  fan: {height: 128},
 });

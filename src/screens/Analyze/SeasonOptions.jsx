@@ -9,7 +9,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {colors, radii, spacing} from '../../theme/theme';
 
-export default function SeasonOptions({selectedSlug, disabled, onSelect}) {
+export default function SeasonOptions({selectedSlug, onSelect}) {
   return (
     <View style={styles.options}>
       {SEASONS.map(({slug, name, summary}) => {
@@ -18,7 +18,7 @@ export default function SeasonOptions({selectedSlug, disabled, onSelect}) {
           <Touchable
             aria-checked={isSelected}
             aria-label={`${name}, ${summary}`}
-            disabled={disabled}
+
             key={slug}
             onPress={() => onSelect(slug)}
             role="radio"

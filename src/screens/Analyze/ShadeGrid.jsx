@@ -13,7 +13,7 @@ import {colors, radii, spacing} from '../../theme/theme';
 const FOUR_COLUMN_WIDTH = 350;
 
 /** Named tiles of `shades`, each `{name, colorHex}`. `onSelect` makes them a choice. */
-export default function ShadeGrid({shades, selectedHex, disabled, onSelect}) {
+export default function ShadeGrid({shades, selectedHex, onSelect}) {
   const {width, fontScale} = useWindowDimensions();
   const columnCount = width / fontScale >= FOUR_COLUMN_WIDTH ? 4 : 3;
   const Cell = onSelect ? Touchable : View;
@@ -26,7 +26,6 @@ export default function ShadeGrid({shades, selectedHex, disabled, onSelect}) {
           ? {
               role: 'radio',
               'aria-checked': isSelected,
-              disabled,
               onPress: () => onSelect(colorHex),
             }
           : {role: 'img', accessible: true};

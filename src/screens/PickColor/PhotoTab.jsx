@@ -44,7 +44,11 @@ export default function PhotoTab({photoSource, sampledPhoto}) {
     <View style={styles.tab}>
       <View onLayout={handleLayout} style={styles.frame} testID="photo-frame">
         {isLoading && (
-          <ActivityIndicator aria-label="Opening photo" color={colors.accent} />
+          <ActivityIndicator
+            accessibilityLabel="Opening photo"
+            accessible
+            color={colors.accent}
+          />
         )}
         {!isLoading && viewSize && (
           <PhotoSampler

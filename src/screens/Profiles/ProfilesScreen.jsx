@@ -1,4 +1,5 @@
 import {profileDeleted, selectProfiles} from '@huelark/core/profiles/slice';
+import {EMPTY_PROFILES_TEXT} from '@huelark/core/profiles/text';
 import {
   MAX_PROFILE_COUNT,
   PROFILE_LIMIT_MESSAGE,
@@ -79,11 +80,11 @@ export default function ProfilesScreen() {
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <StateMessage
+            {...EMPTY_PROFILES_TEXT}
             actionLabel="Analyze a photo"
             icon={Palette}
-            message="Find the colors that suit you or a friend, and keep them here."
+
             onAction={openAnalyze}
-            title="No saved palettes yet"
           />
         }
         ListFooterComponent={
