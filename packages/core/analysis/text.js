@@ -55,6 +55,8 @@ const ADVICE_BY_SUB_SEASON = {
   bright_winter: 'vivid, cool colors',
 };
 
+const WARM_SEASONS = ['spring', 'autumn'];
+
 const ONE_FACE_MESSAGE = 'Use a photo with one clear face.';
 const UNREADABLE_MESSAGE = 'We couldn’t read that photo. Choose another one.';
 
@@ -86,9 +88,21 @@ export function getResultHeadings({subject, label}) {
 }
 
 /** Returns the one sentence that explains a result. */
-export function describeResult({undertone, depth, contrast, subSeason}) {
+export function describeResult({
+  undertone,
+  depth,
+  contrast,
+  season,
+  subSeason,
+}) {
+  const advice = ADVICE_BY_SUB_SEASON[subSeason];
+  const oppositeUndertone = WARM_SEASONS.includes(season) ? 'cool' : 'warm';
+  // Only a season chosen in Adjust can oppose the undertone.
+  if (undertone === oppositeUndertone) {
+    return `The undertone reads ${undertone}, but you chose ${formatSeason(season)} and its ${advice}.`;
+  }
   const depthText = depth === 'medium' ? 'medium depth' : `${depth} coloring`;
-  return `A ${undertone} undertone, ${depthText} and ${contrast} contrast, paired with ${ADVICE_BY_SUB_SEASON[subSeason]}.`;
+  return `A ${undertone} undertone, ${depthText} and ${contrast} contrast, paired with ${advice}.`;
 }
 
 /** Describes a job that is uploading or analyzing. */

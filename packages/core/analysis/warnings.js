@@ -17,7 +17,7 @@ export const WARNINGS = {
     swatchName: 'hairHex',
   },
   eyes_not_visible: {
-    message: 'We couldn’t see the eyes clearly, so their color is a guess.',
+    message: 'We couldn’t see the eyes clearly, so we assumed brown.',
     swatchName: 'eyeHex',
   },
   skin_partly_covered: {

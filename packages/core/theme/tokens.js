@@ -72,7 +72,7 @@ export const PALETTE_FAN = {
 
 /** The colors of the three products pictured on the start screen. */
 export const SAMPLE_COLORS = {
-  dress: '#B5562B',
-  polish: '#D23B73',
-  sweater: '#2F6F68',
+  dress: '#B5532A',
+  polish: '#DC3F78',
+  sweater: '#2F6B62',
 };
