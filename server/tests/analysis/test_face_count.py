@@ -27,8 +27,8 @@ def test_two_faces_are_refused(analyze_image, sides):
         analyze_image(create_group_photo(*sides))
 
 
-def test_one_small_face_in_a_wide_photo_is_measured(analyze_image, portrait):
+def test_one_small_face_in_a_wide_photo_is_measured(analyze_image, portrait, portrait_analysis):
     photo = Image.new("RGB", (1024, 768), "gray")
     photo.paste(portrait.resize((220, 220)), (600, 200))
 
-    assert analyze_image(photo).undertone == "warm"
+    assert analyze_image(photo).undertone == portrait_analysis.undertone

@@ -49,14 +49,16 @@ def test_swatches_are_corrected_for_the_light(analyze_image, portrait, portrait_
     assert compute_largest_delta_e(analysis, portrait_analysis) < 2.5
 
 
-@pytest.mark.parametrize("degrees", [-45, 30, 90])
-def test_tilt_keeps_the_swatches(analyze_image, portrait, portrait_analysis, degrees):
+@pytest.mark.parametrize("degrees", [-45, 30, 90, 160, 180, 270])
+def test_rotation_without_exif_keeps_the_swatches(
+    analyze_image, portrait, portrait_analysis, degrees
+):
     analysis = analyze_image(portrait.rotate(degrees, Image.Resampling.BICUBIC))
 
     assert compute_largest_delta_e(analysis, portrait_analysis) < MAX_DELTA_E
 
 
-def test_exif_orientation_is_applied(analyze_image, portrait, portrait_analysis):
+def test_exif_rotation_keeps_the_swatches(analyze_image, portrait, portrait_analysis):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 3
 
@@ -65,8 +67,9 @@ def test_exif_orientation_is_applied(analyze_image, portrait, portrait_analysis)
     assert compute_largest_delta_e(analysis, portrait_analysis) < MAX_DELTA_E
 
 
-def test_tight_crop_keeps_the_skin_swatch(analyze_image, portrait, portrait_analysis):
-    analysis = analyze_image(portrait.crop((260, 240, 510, 520)))
+@pytest.mark.parametrize("degrees", [0, 180])
+def test_tight_crop_keeps_the_skin_swatch(analyze_image, portrait, portrait_analysis, degrees):
+    analysis = analyze_image(portrait.crop((260, 240, 510, 520)).rotate(degrees))
 
     assert compute_hex_delta_e(analysis.skin_hex, portrait_analysis.skin_hex) < 6
 

@@ -12,8 +12,9 @@ from huelark.analysis.errors import (
     PhotoTooLargeError,
 )
 from huelark.analysis.measurement.alignment import align_face
-from huelark.analysis.measurement.detection import compute_face_size, detect_faces
+from huelark.analysis.measurement.detection import detect_faces
 from huelark.analysis.measurement.face_models import FaceModels
+from huelark.analysis.measurement.landmarks import compute_face_size
 from huelark.analysis.measurement.swatches import measure_swatches
 from huelark.analysis.schemas import Analysis
 from huelark.analysis.service import analyze_swatches

@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from huelark.analysis.measurement.face_models import FaceModels
+from huelark.analysis.measurement.landmarks import Landmarks, compute_eye_centers
 
 # Pixels between the eye centers in the frame. An iris is then about 18 pixels wide.
 EYE_DISTANCE = 96
@@ -15,23 +16,17 @@ FRAME_HEIGHT = 416
 # Leaves 2.25 eye distances above the eyes for hair and about 2 below for the chin.
 EYE_MIDPOINT = (FRAME_WIDTH // 2, 216)
 
-# Eye corners, unlike the irises, do not move with the gaze.
-_RIGHT_EYE_CORNERS = [33, 133]
-_LEFT_EYE_CORNERS = [263, 362]
-
 
 @dataclass(frozen=True)
 class AlignedFace:
     pixels: NDArray[np.uint8]
-    landmarks: NDArray[np.float64]
+    landmarks: Landmarks
     # False where the frame extends beyond the photo.
     photo_mask: NDArray[np.bool_]
     person_probability: NDArray[np.float32]
 
 
-def align_face(
-    pixels: NDArray[np.uint8], landmarks: NDArray[np.float64], models: FaceModels
-) -> AlignedFace:
+def align_face(pixels: NDArray[np.uint8], landmarks: Landmarks, models: FaceModels) -> AlignedFace:
     """Return the head in `pixels` with its eyes level and EYE_DISTANCE apart."""
     transform = _compute_transform(landmarks)
     size = (FRAME_WIDTH, FRAME_HEIGHT)
@@ -50,9 +45,8 @@ def align_face(
     )
 
 
-def _compute_transform(landmarks: NDArray[np.float64]) -> NDArray[np.float64]:
-    right_eye = landmarks[_RIGHT_EYE_CORNERS].mean(axis=0)
-    left_eye = landmarks[_LEFT_EYE_CORNERS].mean(axis=0)
+def _compute_transform(landmarks: Landmarks) -> NDArray[np.float64]:
+    right_eye, left_eye = compute_eye_centers(landmarks)
     dx, dy = left_eye - right_eye
     rotation = np.array([[dx, dy], [-dy, dx]]) * EYE_DISTANCE / (dx**2 + dy**2)
     return np.column_stack([rotation, EYE_MIDPOINT - rotation @ (left_eye + right_eye) / 2])

@@ -8,6 +8,8 @@ from mediapipe.python.solutions.face_mesh import FaceMesh
 from mediapipe.python.solutions.selfie_segmentation import SelfieSegmentation
 from numpy.typing import NDArray
 
+from huelark.analysis.measurement.landmarks import Landmarks, Point
+
 _FULL_RANGE_MODEL = 1
 _SQUARE_INPUT_MODEL = 0
 
@@ -19,8 +21,10 @@ _MAX_MESH_COUNT = 2
 class FaceBox:
     """A square around a face candidate, in pixels."""
 
-    center: NDArray[np.float64]
+    center: Point
     side: float
+    # The detector's confidence, from 0 to 1.
+    score: float
 
 
 class FaceModels:
@@ -37,18 +41,15 @@ class FaceModels:
         """Return face candidates, including small ones and occasional false positives."""
         height, width = pixels.shape[:2]
         detections = self._detector.process(pixels).detections or []
-        boxes = [detection.location_data.relative_bounding_box for detection in detections]
-        return [
-            FaceBox(
-                center=np.array(
-                    [(box.xmin + box.width / 2) * width, (box.ymin + box.height / 2) * height]
-                ),
-                side=max(box.width * width, box.height * height),
-            )
-            for box in boxes
-        ]
+        face_boxes = []
+        for detection in detections:
+            box = detection.location_data.relative_bounding_box
+            center = [(box.xmin + box.width / 2) * width, (box.ymin + box.height / 2) * height]
+            side = max(box.width * width, box.height * height)
+            face_boxes.append(FaceBox(np.array(center), side, detection.score[0]))
+        return face_boxes
 
-    def detect_landmarks(self, pixels: NDArray[np.uint8]) -> list[NDArray[np.float64]]:
+    def detect_landmarks(self, pixels: NDArray[np.uint8]) -> list[Landmarks]:
         """Return 478 (x, y) pixel positions for each face that is large within `pixels`."""
         height, width = pixels.shape[:2]
         meshes = self._mesh.process(pixels).multi_face_landmarks or []

@@ -40,7 +40,7 @@ _TEXTURE_FLOOR = 0.03
 # Baldness is judged above the forehead, because the sides have a fringe of hair and deep shade.
 _MIN_TOP_HAIR_FRACTION = 0.3
 _TOP_HALF_WIDTH = 0.6 * EYE_DISTANCE
-# A photo cropped below this row cannot show baldness, so only unmistakable hair counts in it.
+# A photo cropped below this row cannot show baldness, so it requires a higher hair score.
 _HAIRLINE_ROW = EYE_MIDPOINT[1] - round(1.5 * EYE_DISTANCE)
 _MIN_CROPPED_HAIR_SCORE = 1.6
 
