@@ -2,7 +2,8 @@ import pytest
 
 from huelark.analysis.measurement.face_models import FaceModels
 from huelark.analysis.pipeline import analyze_photo
-from tests.analysis.photos import encode_image, load_portrait
+from tests.analysis.photos import load_portrait
+from tests.images.encoding import encode_image
 
 
 @pytest.fixture(scope="session")

@@ -10,8 +10,9 @@ import httpx
 import pytest
 from tenacity import Retrying, retry_if_exception_type, stop_after_delay, wait_fixed
 
-from tests.analysis.photos import encode_image, upload_photo
+from tests.analysis.photos import upload_photo
 from tests.api_server import STARTUP_TIMEOUT_SECONDS, find_free_port
+from tests.images.encoding import encode_image
 
 # Python imports this module at start-up, in the API process and in each analysis worker. Python
 # ignores SIGXFSZ by default, which would let a library catch the failed write. The first call of

@@ -1,8 +1,10 @@
 import pytest
 from PIL import Image
 
-from tests.analysis.photos import create_group_photo, encode_image, upload_photo
+from huelark.analysis.palettes import PALETTES
+from tests.analysis.photos import create_group_photo, upload_photo
 from tests.analysis.responses import get_error
+from tests.images.encoding import encode_image
 
 SWATCHES = {"skinHex": "#F3DCD6", "hairHex": "#17151A", "eyeHex": "#3F6C9E"}
 
@@ -53,7 +55,7 @@ def test_palettes_uses_the_chosen_season(client):
     result = client.post("/palettes", json={**SWATCHES, "season": "autumn"}).json()
 
     assert result["season"] == "autumn"
-    assert result["palette"] != client.post("/palettes", json=SWATCHES).json()["palette"]
+    assert result["palette"] == list(PALETTES[result["subSeason"]])
 
 
 def test_palettes_normalizes_swatches_to_upper_case(client):

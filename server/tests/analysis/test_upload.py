@@ -4,8 +4,9 @@ import pytest
 from PIL import Image
 
 from huelark.main import MAX_BODY_BYTES
-from tests.analysis.photos import encode_image, upload_photo
+from tests.analysis.photos import upload_photo
 from tests.analysis.responses import get_error
+from tests.images.encoding import encode_image
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
 PART_HEADER = (

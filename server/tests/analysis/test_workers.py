@@ -1,18 +1,29 @@
 import os
 import signal
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import anyio
 import pytest
+from fastapi import FastAPI
+from fastapi.testclient import TestClient
 
 from huelark.analysis import workers
 from huelark.analysis.errors import AnalysisUnavailableError
-from tests.analysis.photos import apply_gains, encode_image, upload_photo
+from huelark.analysis.router import manage_workers
+from tests.analysis.photos import apply_gains, upload_photo
+from tests.images.encoding import encode_image
 
 # The client's event loop keeps its worker processes between tests. A stand-in for the analysis has
 # to be importable there, so these are library functions that receive the "photo".
 BLOCK_WORKER = signal.sigwait
 BLOCK_WORKER_ARGUMENT = {signal.SIGUSR1}
+
+
+@pytest.fixture(scope="module", autouse=True)
+def started_worker(committing_client):
+    """Wait for the first worker: until it has started, only one analysis runs at a time."""
+    upload_photo(committing_client, b"")
 
 
 @pytest.fixture
@@ -78,3 +89,35 @@ def test_crashed_worker_is_replaced(client, run_analysis, portrait, monkeypatch)
         assert isinstance(run_analysis(1).exception(), AnalysisUnavailableError)
 
     assert upload_photo(client, encode_image(portrait)).status_code == 200
+
+
+def test_first_photo_goes_to_the_worker_that_was_preloaded_at_start_up(monkeypatch, tmp_path):
+    # The working directory identifies the preloaded worker.
+    monkeypatch.setattr(workers, "_preload_pipeline", partial(os.chdir, tmp_path))
+    monkeypatch.setattr(workers, "_analyze_in_worker", os.path.abspath)
+
+    with TestClient(FastAPI(lifespan=manage_workers)) as client:
+        client.portal.call(anyio.wait_all_tasks_blocked)
+        result = client.portal.call(client.app.state.analysis_workers.analyze_photo, ".")
+
+    assert tmp_path.samefile(result)
+
+
+def test_start_up_does_not_wait_for_the_first_worker(monkeypatch, caplog):
+    monkeypatch.setattr(workers, "_preload_pipeline", partial(BLOCK_WORKER, BLOCK_WORKER_ARGUMENT))
+
+    with TestClient(FastAPI(lifespan=manage_workers)) as client:
+        assert client.get("/openapi.json").status_code == 200
+
+    assert "did not start" not in caplog.text
+
+
+def test_photo_is_analyzed_after_the_first_worker_fails_to_start(monkeypatch):
+    monkeypatch.setattr(workers, "_preload_pipeline", partial(os._exit, 1))
+    monkeypatch.setattr(workers, "_analyze_in_worker", len)
+
+    with TestClient(FastAPI(lifespan=manage_workers)) as client:
+        client.portal.call(anyio.wait_all_tasks_blocked)
+        result = client.portal.call(client.app.state.analysis_workers.analyze_photo, b"photo")
+
+    assert result == len(b"photo")

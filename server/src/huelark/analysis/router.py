@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
+import anyio
 from fastapi import APIRouter, Depends, FastAPI, Request, Response
 
 from huelark.analysis.errors import (
@@ -26,8 +27,11 @@ from huelark.rate_limit import limit_analysis_rate
 
 @asynccontextmanager
 async def manage_workers(app: FastAPI) -> AsyncIterator[None]:
-    app.state.analysis_workers = AnalysisWorkers()
-    yield
+    workers = app.state.analysis_workers = AnalysisWorkers()
+    async with anyio.create_task_group() as task_group:
+        task_group.start_soon(workers.start_first_worker)
+        yield
+        task_group.cancel_scope.cancel()
 
 
 router = APIRouter(tags=["analysis"], lifespan=manage_workers)

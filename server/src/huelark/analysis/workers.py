@@ -9,6 +9,7 @@ import logging
 import os
 from collections.abc import Callable
 from functools import cache, partial
+from typing import TypeVar
 
 import anyio
 import anyio.to_process
@@ -28,22 +29,44 @@ TIMEOUT_SECONDS = 25
 # The scheduler prefers searches when every core is busy.
 _WORKER_NICENESS = 10
 
+Result = TypeVar("Result")
+
 
 class AnalysisWorkers:
     def __init__(self) -> None:
         self._limiter = anyio.CapacityLimiter(WORKER_COUNT)
 
+    async def start_first_worker(self) -> None:
+        """Start a worker and load its models, which takes seconds, ahead of the first photo."""
+        # A photo that arrives meanwhile is served sooner by this worker than by starting another.
+        self._limiter.total_tokens = 1
+        try:
+            await self._run_in_worker(_preload_pipeline)
+        except Exception:
+            # The rest of the API works without a worker, and the next photo starts one again.
+            logger.exception("The first analysis worker did not start")
+        finally:
+            self._limiter.total_tokens = WORKER_COUNT
+
     async def analyze_photo(self, photo_data: bytes) -> Analysis:
         if self._limiter.statistics().tasks_waiting >= MAX_WAITING_COUNT:
             raise AnalysisUnavailableError(f"{MAX_WAITING_COUNT} photos are already waiting.")
         try:
-            with anyio.fail_after(TIMEOUT_SECONDS):
-                return await anyio.to_process.run_sync(
-                    _analyze_in_worker, photo_data, cancellable=True, limiter=self._limiter
-                )
+            return await self._run_in_worker(partial(_analyze_in_worker, photo_data))
         except (TimeoutError, anyio.BrokenWorkerProcess) as error:
             logger.error("An analysis failed with %s", type(error).__name__)
             raise AnalysisUnavailableError from error
+
+    async def _run_in_worker(self, function: Callable[[], Result]) -> Result:
+        with anyio.fail_after(TIMEOUT_SECONDS):
+            return await anyio.to_process.run_sync(
+                function, cancellable=True, limiter=self._limiter
+            )
+
+
+def _preload_pipeline() -> None:
+    # The pipeline cannot be pickled, so it is not returned.
+    _load_pipeline()
 
 
 def _analyze_in_worker(photo_data: bytes) -> Analysis:
