@@ -23,6 +23,7 @@ TEXTBOOK_SEASONS = {
     "deep golden skin, brown-black hair": ("#7A4A2B", "#24160E", "#3A2212", "autumn"),
     "deep golden skin, black hair": ("#8D5524", "#141210", "#33200F", "autumn"),
     "very deep golden skin, brown-black hair": ("#4E3019", "#1E130C", "#2B190D", "autumn"),
+    "very deep golden skin, copper hair": ("#4E3019", "#B4602F", "#7D6B3A", "autumn"),
     "fair pink skin, black hair": ("#F3DCD6", "#17151A", "#3F6C9E", "winter"),
     "fair pink skin, dark brown hair": ("#EED2CB", "#2E2220", "#4F7A6A", "winter"),
     "medium rosy skin, black hair": ("#C79A8A", "#18161A", "#33241F", "winter"),
@@ -44,6 +45,20 @@ TEXTBOOK_SUB_SEASONS = {
     "deep_winter": ("#5E3E38", "#100F12", "#241815"),
     "cool_winter": ("#D9B0AE", "#2E2C32", "#4A6288"),
     "bright_winter": ("#F5E0D6", "#121114", "#2F7FB8"),
+}
+
+# The traits that would make the sentence under a result contradict a word of its sub-season.
+CONTRADICTING_TRAITS = {
+    "spring": {"cool undertone", "deep depth"},
+    "summer": {"warm undertone", "deep depth", "high contrast"},
+    "autumn": {"cool undertone", "light depth"},
+    "winter": {"warm undertone"},
+    "light": {"medium depth", "deep depth"},
+    "deep": {"light depth"},
+    "bright": {"low contrast"},
+    "soft": {"high contrast"},
+    "warm": {"cool undertone"},
+    "cool": {"warm undertone"},
 }
 
 hex_colors = st.binary(min_size=3, max_size=3).map(lambda channels: f"#{channels.hex()}")
@@ -72,6 +87,7 @@ def test_textbook_coloring_gets_its_sub_season(sub_season):
         (("#F7D9B9", "#D9B36C", "#7FA37A"), ("warm", "light", "low")),
         (("#C99F8E", "#5C4C42", "#55483F"), ("neutral", "medium", "medium")),
         (("#F3DCD6", "#17151A", "#3F6C9E"), ("cool", "medium", "high")),
+        (("#F2D5B8", "#6B4A2E", "#603D24"), ("warm", "medium", "medium")),
         (("#3B2A28", "#252226", "#1E1412"), ("cool", "deep", "low")),
     ],
 )
@@ -87,3 +103,13 @@ def test_sub_season_belongs_to_the_season_for_any_swatches(skin, hair, eye, chos
     analysis = analyze_hexes(skin, hair, eye, chosen_season)
 
     assert analysis.sub_season.endswith(chosen_season or analysis.season)
+
+
+@settings(derandomize=True, deadline=None, max_examples=500)
+@given(hex_colors, hex_colors, hex_colors)
+def test_traits_do_not_contradict_the_sub_season_for_any_swatches(skin, hair, eye):
+    analysis = analyze_hexes(skin, hair, eye)
+
+    traits = {f"{getattr(analysis, name)} {name}" for name in ("undertone", "depth", "contrast")}
+    for word in analysis.sub_season.split("_"):
+        assert not traits & CONTRADICTING_TRAITS[word]

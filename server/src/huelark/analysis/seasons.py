@@ -37,8 +37,8 @@ _LIGHTNESS_OFFSET = 16.0
 
 # The iris is small and often shaded, so the hair dominates.
 _HAIR_LIGHTNESS_WEIGHT = 0.85
-# Between dark golden blond, which is Spring, and copper, which is Autumn.
-_MIN_SPRING_FEATURE_LIGHTNESS = 46.0
+# Between dark golden blond, which is light, and copper, which is not.
+_MIN_LIGHT_FEATURE_LIGHTNESS = 46.0
 
 # Contrast is 1 minus the ratio of the darker to the lighter of skin and hair. Fair skin has low
 # contrast with blond hair and high contrast with dark brown hair.
@@ -86,6 +86,10 @@ class Traits:
     overall_lightness: float
     contrast: float
 
+    @property
+    def has_light_features(self) -> bool:
+        return self.feature_lightness >= _MIN_LIGHT_FEATURE_LIGHTNESS
+
 
 def compute_traits(swatches: Swatches) -> Traits:
     skin, hair, eye = convert_hexes_to_lab([swatches.skin_hex, swatches.hair_hex, swatches.eye_hex])
@@ -100,20 +104,21 @@ def compute_traits(swatches: Swatches) -> Traits:
 
 
 def classify_season(traits: Traits) -> Season:
+    is_deep = classify_depth(traits) is Depth.DEEP
     if traits.warmth > 0:
-        is_light = traits.feature_lightness >= _MIN_SPRING_FEATURE_LIGHTNESS
-        return Season.SPRING if is_light else Season.AUTUMN
-    if classify_depth(traits) is Depth.DEEP or classify_contrast(traits) is Contrast.HIGH:
+        return Season.SPRING if traits.has_light_features and not is_deep else Season.AUTUMN
+    if is_deep or classify_contrast(traits) is Contrast.HIGH:
         return Season.WINTER
     return Season.SUMMER
 
 
 def classify_sub_season(traits: Traits, season: Season) -> SubSeason:
-    """Return the sub-season of `season` whose prototype is nearest to `traits`."""
+    """Return the sub-season of `season` nearest to `traits`, among those whose names fit them."""
     point = np.array([traits.warmth, traits.overall_lightness, traits.contrast])
     distances = {
         sub_season: float(np.linalg.norm((point - prototype) / _TRAIT_UNITS))
         for sub_season, prototype in _SUB_SEASON_PROTOTYPES[season].items()
+        if _has_defining_trait(traits, sub_season)
     }
     return min(distances, key=lambda sub_season: distances[sub_season])
 
@@ -125,7 +130,8 @@ def classify_undertone(traits: Traits) -> Undertone:
 
 
 def classify_depth(traits: Traits) -> Depth:
-    if traits.overall_lightness >= _MIN_LIGHT_OVERALL_LIGHTNESS:
+    # Very fair skin with auburn or brown hair has a high mean lightness, but is not light coloring.
+    if traits.has_light_features and traits.overall_lightness >= _MIN_LIGHT_OVERALL_LIGHTNESS:
         return Depth.LIGHT
     return Depth.MEDIUM if traits.overall_lightness >= _MIN_MEDIUM_OVERALL_LIGHTNESS else Depth.DEEP
 
@@ -134,6 +140,21 @@ def classify_contrast(traits: Traits) -> Contrast:
     if traits.contrast >= _MIN_HIGH_CONTRAST:
         return Contrast.HIGH
     return Contrast.MEDIUM if traits.contrast >= _MIN_MEDIUM_CONTRAST else Contrast.LOW
+
+
+def _has_defining_trait(traits: Traits, sub_season: SubSeason) -> bool:
+    """Every season has a warm or a cool sub-season, which requires no further trait."""
+    match sub_season:
+        case SubSeason.LIGHT_SPRING | SubSeason.LIGHT_SUMMER:
+            return classify_depth(traits) is Depth.LIGHT
+        case SubSeason.DEEP_AUTUMN | SubSeason.DEEP_WINTER:
+            return classify_depth(traits) is not Depth.LIGHT
+        case SubSeason.BRIGHT_SPRING | SubSeason.BRIGHT_WINTER:
+            return classify_contrast(traits) is not Contrast.LOW
+        case SubSeason.SOFT_SUMMER | SubSeason.SOFT_AUTUMN:
+            return classify_contrast(traits) is not Contrast.HIGH
+        case _:
+            return True
 
 
 def _compute_warmth(skin: FloatArray, hair: FloatArray, eye: FloatArray) -> float:
