@@ -104,6 +104,15 @@ def draw_lipstick(color):
     return image
 
 
+def draw_glossy_bag(color):
+    """Draw a patent leather bag with a broad, dim reflection across its middle."""
+    image = _create_backdrop()
+    draw = ImageDraw.Draw(image)
+    draw.rounded_rectangle((50, 130, 350, 390), 30, color)
+    draw.rounded_rectangle((70, 205, 330, 300), 20, "#505052")
+    return image
+
+
 def draw_hand(nail_color, *, skin_color):
     """Draw four fingers with painted nails, reaching in from the bottom edge."""
     hand = Image.new("RGBA", SIZE)

@@ -9,6 +9,7 @@ from tests.catalog.image_color.drawings import (
     CAP_COLORS,
     draw_bottle,
     draw_cloth,
+    draw_glossy_bag,
     draw_hand,
     draw_lipstick,
     draw_model,
@@ -98,9 +99,18 @@ def test_category_finds_the_polish_on_a_hand(color, skin_color):
     assert_measured_color(draw_hand(color, skin_color=skin_color), color, category="nail_polish")
 
 
+@pytest.mark.parametrize("category", [None, "makeup"])
 @pytest.mark.parametrize("color", [RED, NUDE, PALE_PINK])
-def test_category_finds_the_lipstick_in_its_case(color):
-    assert_measured_color(draw_lipstick(color), color, category="makeup")
+def test_lipstick_reads_as_its_bullet_not_its_case(color, category):
+    assert_measured_color(draw_lipstick(color), color, category=category)
+
+
+def test_glossy_black_does_not_read_as_its_reflection():
+    assert_measured_color(draw_glossy_bag(BLACK), BLACK)
+
+
+def test_charcoal_does_not_read_as_its_shadows():
+    assert_measured_color(draw_shirt(draw_cloth("#3C3C3E", fold_depth=0.5)), "#3C3C3E")
 
 
 @pytest.mark.parametrize("color", [RED, NAVY])

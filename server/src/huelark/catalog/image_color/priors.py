@@ -20,7 +20,7 @@ def compute_subject_priors(
 ) -> FloatArray:
     """Rate colors by what else a subject contains: packaging, skin, prints and other garments."""
     crop_factors = _compute_crop_factors(histogram, silhouette)
-    if category in _COSMETIC_CATEGORIES or (category is None and silhouette.is_bottle):
+    if category in _COSMETIC_CATEGORIES:
         return np.asarray(crop_factors * _compute_cosmetic_factors(histogram, silhouette))
 
     if category in _CATEGORIES_WITHOUT_MODELS:

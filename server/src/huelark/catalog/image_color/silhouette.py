@@ -99,7 +99,7 @@ def compute_position_weights(
 def _select_product_position(
     silhouette: Silhouette, category: str | None, title: str | None
 ) -> float:
-    if category == "nail_polish" or (category is None and silhouette.is_bottle):
+    if category == "nail_polish":
         return _BOTTLE_POSITION
     garment_nouns = list(_GARMENT_NOUN_PATTERN.finditer(title or ""))
     body_part = garment_nouns[-1].lastgroup if garment_nouns else None
