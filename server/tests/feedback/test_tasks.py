@@ -1,6 +1,5 @@
 import email
 import email.policy
-import socket
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack
 
@@ -9,6 +8,7 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
 from huelark.feedback import tasks
+from tests.api_server import STARTUP_TIMEOUT_SECONDS, find_free_port
 
 OPERATOR_ADDRESS = "team@huelark.example"
 
@@ -33,8 +33,7 @@ class RecordingHandler:
 
 @pytest.fixture
 def smtp_port(override_settings):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
+    port = find_free_port()
     override_settings(smtp_url=f"smtp://127.0.0.1:{port}", feedback_email=OPERATOR_ADDRESS)
     return port
 
@@ -44,7 +43,13 @@ def start_smtp_server(smtp_port):
     with ExitStack() as cleanup:
 
         def start_controller(**options):
-            controller = Controller(RecordingHandler(), "127.0.0.1", smtp_port, **options)
+            controller = Controller(
+                RecordingHandler(),
+                "127.0.0.1",
+                smtp_port,
+                ready_timeout=STARTUP_TIMEOUT_SECONDS,
+                **options,
+            )
             controller.start()
             cleanup.callback(controller.stop)
             return controller.handler
@@ -127,7 +132,7 @@ def test_rejected_message_does_not_block_the_next(store_feedback, inbox):
     assert inbox.get_first_lines() == ["Useful"]
 
 
-def test_rejected_message_does_not_use_up_later_runs(store_feedback, inbox, monkeypatch):
+def test_rejected_message_has_lower_priority_in_later_runs(store_feedback, inbox, monkeypatch):
     monkeypatch.setattr(tasks, "MAX_MESSAGES_PER_RUN", 1)
     store_feedback("rejected", "spam")
     store_feedback("accepted", "Useful")

@@ -31,11 +31,23 @@ def test_head_request_succeeds(client, path):
     [
         ("/assets/index-B1a2c3.js", "public, max-age=31536000, immutable"),
         ("/favicon.svg", "no-cache"),
+        ("/sw.js", "no-cache"),
         ("/", "no-cache"),
     ],
 )
 def test_only_hashed_files_are_cached_without_revalidation(client, path, expected):
     assert client.get(path).headers["Cache-Control"] == expected
+
+
+def test_service_worker_has_the_media_type_that_browsers_require(client):
+    assert client.get("/sw.js").headers["Content-Type"].startswith("text/javascript")
+
+
+def test_page_that_the_service_worker_caches_has_the_policy_of_the_live_page(client):
+    response = client.get("/index.html", follow_redirects=False)
+
+    assert response.status_code == 200
+    assert get_policy_directives(response) == get_policy_directives(client.get("/"))
 
 
 def test_unchanged_file_is_not_sent_again(client):

@@ -29,14 +29,14 @@ def list_feedback(
 def _format_entry(feedback: Feedback) -> str:
     received_at = feedback.created_at.astimezone(UTC)
     status = "mailed" if feedback.mailed_at else "not mailed"
-    text = "".join(map(_escape_control, feedback.text.replace("\r\n", "\n")))
+    text = "".join(map(_escape_control_character, feedback.text.replace("\r\n", "\n")))
     # The indent keeps a line of text from passing as the heading of another entry.
     body = textwrap.indent(text, "    ")
     return f"{received_at:%Y-%m-%d %H:%M} UTC  {feedback.id}  {status}\n{body}"
 
 
-def _escape_control(character: str) -> str:
-    """Spell out a character that a terminal would act on, such as the start of an ANSI sequence."""
+def _escape_control_character(character: str) -> str:
+    """Escape a character that a terminal would act on, such as the start of an ANSI sequence."""
     is_control = unicodedata.category(character) == "Cc" or character in _BIDIRECTIONAL_CONTROLS
     if is_control and character not in "\n\t":
         return character.encode("unicode_escape").decode()

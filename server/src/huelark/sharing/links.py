@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-MAX_COLOR_COUNT = 12
+from huelark.products.limits import MAX_COLOR_COUNT
 
 _SLUG_PATTERN = re.compile(r"[0-9A-Fa-f]{6}(-[0-9A-Fa-f]{6})*")
 

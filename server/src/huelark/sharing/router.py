@@ -11,10 +11,11 @@ from starlette.types import Scope
 
 from huelark.config import get_settings
 from huelark.errors import NotFoundError
+from huelark.products.limits import MAX_COLOR_COUNT
 from huelark.rate_limit import create_rate_limit
 from huelark.sharing import app_links
 from huelark.sharing.link_preview import render_search_tags, render_site_tags
-from huelark.sharing.links import MAX_COLOR_COUNT, parse_color_slug
+from huelark.sharing.links import parse_color_slug
 from huelark.sharing.palette_image import render_palette_image
 from huelark.sharing.web_client import create_file_response, create_page_response
 
