@@ -3,7 +3,8 @@ import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
 // The service worker keeps the client itself, so that a reload without a network shows the
-// cached results. It never answers for the API.
+// cached results. It never answers for the API. A new release is fetched in the background and
+// shown from the following page load.
 const offlineShell = VitePWA({
   injectRegister: 'script-defer',
   manifest: false,

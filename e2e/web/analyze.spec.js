@@ -4,6 +4,7 @@ import {
   getButton,
   getLink,
   getProducts,
+  reloadAndDismissDialog,
   routeApiToStub,
 } from './support/site.js';
 import {readAstronautPhoto} from '../phone/support/photos.js';
@@ -86,7 +87,7 @@ test('explains a denied camera and still offers a file', async ({
 
   await getButton(page, 'Take selfie').click();
 
-  await expect(page.getByText('Camera access is off.')).toBeVisible();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
   await expect(getButton(page, 'Choose photo')).toBeEnabled();
 });
 
@@ -100,4 +101,42 @@ test('retries after a server error', async ({page, stub}) => {
   await getButton(page, 'Retry').click();
 
   await expect(page.getByText('Your palette')).toBeVisible();
+});
+
+test('shows an unsaved result again on Back', async ({page}) => {
+  await page.getByLabel('Name (optional)').fill('Mom');
+  await choosePhoto(page, readAstronautPhoto());
+  await getButton(page, 'Shop these colors').click();
+
+  await page.goBack();
+
+  await expect(getButton(page, 'Save')).toBeEnabled();
+  await expect(page.getByText('Mom', {exact: true})).toBeVisible();
+});
+
+test('starts a new analysis once the result is saved', async ({page}) => {
+  await page.getByLabel('Name (optional)').fill('Mom');
+  await choosePhoto(page, readAstronautPhoto());
+  await getButton(page, 'Save').click();
+  await getLink(page, 'Profiles').click();
+
+  await getLink(page, 'New analysis').click();
+
+  await expect(page.getByLabel('Name (optional)')).toBeEmpty();
+});
+
+test('asks before a reload discards an unsaved result', async ({page}) => {
+  await choosePhoto(page, readAstronautPhoto());
+  await page.getByText('Your palette').waitFor();
+
+  const dialogType = await reloadAndDismissDialog(page);
+
+  expect(dialogType).toBe('beforeunload');
+});
+
+test('moves the focus to the result', async ({page}) => {
+  await choosePhoto(page, readAstronautPhoto());
+  await page.getByText('Your palette').waitFor();
+
+  await expect(page.locator('main:focus-within')).toBeVisible();
 });

@@ -67,3 +67,14 @@ test('clears the history after a confirmation', async ({page}) => {
 
   await expect(page.getByText('No searches yet')).toBeVisible();
 });
+
+test('keeps the focus in the page after clearing the history', async ({
+  page,
+}) => {
+  await getLink(page, 'History').click();
+  await getButton(page, 'Clear all').press('Enter');
+
+  await getButton(page, 'Clear history').press('Enter');
+
+  await expect(page.locator('main:focus-within')).toBeVisible();
+});

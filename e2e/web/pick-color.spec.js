@@ -1,7 +1,7 @@
 import {choosePhoto, createSplitImage, getButton} from './support/site.js';
 import {expect, test} from '../support/fixtures.js';
 
-const getHexField = page => page.getByLabel('Hex color');
+const getHexField = page => page.getByLabel('Hex code');
 
 async function clickAtFraction(locator, xFraction, yFraction) {
   const {width, height} = await locator.boundingBox();
@@ -113,5 +113,22 @@ test('explains a file that is not an image', async ({page}) => {
 
   await choosePhoto(page, Buffer.from('not an image'));
 
-  await expect(page.getByText('We couldn’t open that photo.')).toBeVisible();
+  await expect(page.getByText('We couldn’t open that photo')).toBeVisible();
+});
+
+test('samples a new photo at its center', async ({page}) => {
+  const redHalf = {left: 0, top: 0, width: 300, height: 300};
+
+  await openPhoto(page, createSplitImage(800, 600).extract(redHalf).png());
+
+  await expect(getHexField(page)).toHaveValue('#CC3333');
+});
+
+test('shows the photo again on Back', async ({page}) => {
+  const photo = await openPhoto(page, createSplitImage(800, 600).png());
+  await getButton(page, 'Shop this color').click();
+
+  await page.goBack();
+
+  await expect(photo).toBeVisible();
 });

@@ -52,3 +52,29 @@ test('shows a change made in another tab', async ({page, context}) => {
 
   await expect(getButton(page, 'Shop Summer me')).toBeVisible();
 });
+
+test('titles the results with the profile’s name', async ({page}) => {
+  await getButton(page, 'Shop Me').click();
+
+  await expect(page.getByRole('heading', {name: 'My colors'})).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('reads the profiles again on return from the back/forward cache', async ({
+  page,
+}) => {
+  await getButton(page, 'Shop Me').waitFor();
+
+  // Playwright turns that cache off. A page's own write fires no storage event, like a missed one.
+  await page.evaluate(() => {
+    const key = 'huelark/state/profiles';
+    localStorage.setItem(
+      key,
+      localStorage.getItem(key).replace('"Me"', '"Mom"'),
+    );
+    dispatchEvent(new PageTransitionEvent('pageshow', {persisted: true}));
+  });
+
+  await expect(getButton(page, 'Shop Mom')).toBeVisible();
+});

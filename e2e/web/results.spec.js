@@ -139,3 +139,60 @@ test('explains a rate limit', async ({page, stub}) => {
 
   await expect(page.getByRole('alert')).toContainText('a lot of requests');
 });
+
+test('explains a rate-limited page', async ({page, stub}) => {
+  await routeApiToStub(page, stub);
+  await openResults(page, '3366CC-CC9933');
+  await stub.setMode('rate_limited');
+  const section = getSection(page, '#3366CC');
+
+  await getButton(section, 'More in this color').click();
+
+  await expect(section.getByText('a lot of requests')).toBeVisible();
+});
+
+test('widens a chip without products to all categories', async ({
+  page,
+  context,
+}) => {
+  await context.route(/products.*categories=shoes/, route =>
+    route.fulfill({
+      json: {sections: [{colorHex: '#3366CC', products: [], nextPage: null}]},
+    }),
+  );
+  await openResults(page, '3366CC');
+  await getButton(page, 'Shoes').click();
+
+  await getButton(page, 'Search all categories').click();
+
+  await expect(getProducts(page).first()).toBeVisible();
+});
+
+test('closes the Harmonies dialog when its own color is chosen', async ({
+  page,
+  isMobile,
+}) => {
+  test.skip(!isMobile, 'A desktop shows the harmonies beside the grid.');
+  await openResults(page, '3366CC');
+  await getButton(page, 'Harmonies').click();
+
+  await getLink(page.getByRole('dialog'), 'Shop Cobalt blue').first().click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('reloads a failed image when the network returns', async ({
+  page,
+  context,
+}) => {
+  await context.route('**/images/**', route => route.abort());
+  await openResults(page, '3366CC');
+  const image = getProducts(page).first().locator('img');
+  await image.waitFor({state: 'detached'});
+  await context.setOffline(true);
+  await context.unrouteAll();
+
+  await context.setOffline(false);
+
+  await expect(image).toHaveJSProperty('complete', true);
+});

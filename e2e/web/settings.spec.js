@@ -1,4 +1,10 @@
-import {getButton, getLink, getProducts, openResults} from './support/site.js';
+import {
+  getButton,
+  getLink,
+  getProducts,
+  openResults,
+  reloadAndDismissDialog,
+} from './support/site.js';
 import {expect, test} from '../support/fixtures.js';
 
 test('leaves a disabled store out of the results', async ({page}) => {
@@ -27,4 +33,23 @@ test('sends feedback written offline when the network returns', async ({
   await context.setOffline(false);
 
   await expect(page.getByText('Sent. Thank you!')).toBeVisible();
+});
+
+test('keeps typed feedback during a visit to another page', async ({page}) => {
+  await page.goto('/settings');
+  await page.getByLabel('Your feedback').fill('More yarn');
+  await getLink(page, 'History').click();
+
+  await getLink(page, 'Settings').click();
+
+  await expect(page.getByLabel('Your feedback')).toHaveValue('More yarn');
+});
+
+test('asks before a reload discards typed feedback', async ({page}) => {
+  await page.goto('/settings');
+  await page.getByLabel('Your feedback').pressSequentially('More yarn');
+
+  const dialogType = await reloadAndDismissDialog(page);
+
+  expect(dialogType).toBe('beforeunload');
 });

@@ -24,7 +24,7 @@ export async function shopHex(page, hex) {
     .getByRole('banner')
     .getByRole('link', {name: 'Pick a color'})
     .click();
-  await page.getByLabel('Hex color').fill(hex);
+  await page.getByLabel('Hex code').fill(hex);
   await getButton(page, 'Shop this color').click();
 }
 
@@ -52,4 +52,13 @@ export function routeApiToStub(page, stub) {
       return route.continue({url: stub.url + pathname + search});
     },
   );
+}
+
+/** Starts a reload, cancels the dialog that it opens, and returns that dialog's type. */
+export async function reloadAndDismissDialog(page) {
+  const pendingDialog = page.waitForEvent('dialog');
+  await page.evaluate(() => setTimeout(() => location.reload()));
+  const dialog = await pendingDialog;
+  await dialog.dismiss();
+  return dialog.type();
 }

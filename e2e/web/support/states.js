@@ -86,6 +86,10 @@ async function openPhotoTab({page}) {
 /** Every state of the web version, for the screenshots and the accessibility checks. */
 export const WEB_STATES = {
   start: visitPath('/', 'Start with a color'),
+  async 'start-returning'({page}) {
+    await openResults(page, PALETTE_LINK);
+    await visitPath('/', 'Continue with')({page});
+  },
   results: ({page}) => openResults(page, '3366CC'),
   'results-white': ({page}) => openResults(page, 'FFFFFF'),
   'results-palette': ({page}) => openResults(page, PALETTE_LINK),
@@ -101,10 +105,16 @@ export const WEB_STATES = {
     'error',
     visitPath('/c/3366CC', 'We couldn’t load products'),
   ),
+  async 'results-failed-page'({page}) {
+    await page.context().route(/products.*page=2/, route => route.abort());
+    await openResults(page, '3366CC');
+    await getProducts(page).last().scrollIntoViewIfNeeded();
+    await page.getByText('We couldn’t load more').scrollIntoViewIfNeeded();
+  },
   async 'results-offline'({page}) {
     await openResults(page, 'B04E22');
     await page.context().setOffline(true);
-    await expectText(page, 'Offline.');
+    await expectText(page, 'Showing saved results');
   },
   async 'results-broken-images'({page}) {
     await page.context().route('**/images/**', route => route.abort());
@@ -115,7 +125,7 @@ export const WEB_STATES = {
   'pick-wheel': visitPath('/pick', 'Cobalt blue'),
   async 'pick-invalid'({page}) {
     await page.goto('/pick');
-    await page.getByLabel('Hex color').fill('#12345');
+    await page.getByLabel('Hex code').fill('#12345');
   },
   'pick-photo-empty': openPhotoTab,
   async 'pick-photo'({page}) {
@@ -155,6 +165,6 @@ export const WEB_STATES = {
   settings: visitPath('/settings', 'Northgate'),
   'settings-error': visitInStubMode(
     'error',
-    visitPath('/settings', 'We couldn’t load the stores'),
+    visitPath('/settings', 'We couldn’t load stores and categories'),
   ),
 };

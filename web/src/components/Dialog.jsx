@@ -1,11 +1,15 @@
 import {X} from 'lucide-react';
 import {useEffect, useId, useRef} from 'react';
 
+import Button from './Button';
 import styles from './Dialog.module.css';
 import IconButton from './IconButton';
 
-/** A modal that is open while mounted: a bottom sheet on a phone, and centered otherwise. */
-export default function Dialog({title, onClose, children}) {
+/**
+ * A modal that is open while mounted: a bottom sheet on a phone, and centered otherwise.
+ * `dismissLabel` adds a last button that closes it.
+ */
+export default function Dialog({title, dismissLabel, onClose, children}) {
   const dialogRef = useRef(null);
   const titleId = useId();
 
@@ -37,6 +41,11 @@ export default function Dialog({title, onClose, children}) {
           </IconButton>
         </div>
         {children}
+        {dismissLabel && (
+          <Button onClick={closeDialog} variant="secondary">
+            {dismissLabel}
+          </Button>
+        )}
       </div>
     </dialog>
   );

@@ -9,6 +9,17 @@
   font-weight: 400;
 }
 
+.notice p {
+  flex: 1;
+  color: var(--color-text-secondary);
+}
+.notice button {
+  align-self: center;
+}
+
 .notice strong {
+  display: block;
+  margin-bottom: 2px;
+  color: var(--color-text);
   font-weight: 600;
 }

@@ -8,13 +8,13 @@ import styles from './PhotoSource.module.css';
 import {createPhoto} from '../services/photos';
 
 const CAMERA_DENIED_NOTICE = {
-  title: 'Camera access is off.',
-  children:
+  title: 'Camera access is off',
+  message:
     'Allow the camera in your browser’s settings for this site, or choose a photo instead.',
 };
 const CAMERA_UNAVAILABLE_NOTICE = {
-  title: 'The camera isn’t available.',
-  children: 'Try again, or choose a photo instead.',
+  title: 'The camera isn’t available',
+  message: 'Try again, or choose a photo instead.',
 };
 
 /** Gets a photo from a file, a drop or the camera. `onPhoto` takes ownership of it. */

@@ -3,8 +3,12 @@ import {COLORS, STATE_DRAWING} from '@huelark/core/theme/tokens';
 const {cardAngles, tintOpacities, brightColors, mutedColors} = STATE_DRAWING;
 
 /** A fan deck of three paint cards, with a Lucide icon on a badge. */
-export default function StateDrawing({icon: Icon, isMuted}) {
-  const cardColors = isMuted ? mutedColors : brightColors;
+export default function StateDrawing({
+  icon: Icon,
+  isMuted,
+  colors = brightColors,
+}) {
+  const cardColors = isMuted ? mutedColors : colors;
 
   return (
     <svg aria-hidden height={132} viewBox="0 0 168 132" width={168}>

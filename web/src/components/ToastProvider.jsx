@@ -2,12 +2,14 @@ import {useEffect, useState} from 'react';
 
 import styles from './ToastProvider.module.css';
 import {ToastContext} from './useShowToast';
+import useFocusRecovery from '../navigation/useFocusRecovery';
 
 const MESSAGE_DURATION_MS = 4_000;
 const ACTION_DURATION_MS = 10_000;
 
 export default function ToastProvider({children}) {
   const [toast, setToast] = useState(null);
+  useFocusRecovery(toast?.onAction);
 
   useEffect(() => {
     const durationMs = toast?.onAction

@@ -1,5 +1,6 @@
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {startRandomSearch} from '@huelark/core/history/thunks';
+import {TOOL_TEXT} from '@huelark/core/search/text';
 import {RefreshCw} from 'lucide-react';
 import {useSelector} from 'react-redux';
 import {Link} from 'wouter';
@@ -41,18 +42,18 @@ export default function Header() {
             className={styles.tool}
             onClick={() => showSearch(startRandomSearch())}>
             <RefreshCw size={22} />
-            <span>Random color</span>
+            <span>{TOOL_TEXT.random.title}</span>
           </Pressable>
           <Pressable
             className={styles.tool}
             disabled={!isOnline}
             href="/analyze">
             <DottedRingIcon />
-            <span>Find my colors</span>
+            <span>{TOOL_TEXT.analyze.title}</span>
           </Pressable>
           <Pressable className={styles.tool} href="/pick">
             <HueRingIcon />
-            <span>Pick a color</span>
+            <span>{TOOL_TEXT.pickColor.title}</span>
           </Pressable>
         </div>
       </div>

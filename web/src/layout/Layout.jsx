@@ -10,6 +10,7 @@ import {useLocation} from 'wouter';
 import Header from './Header';
 import styles from './Layout.module.css';
 import Notice from '../components/Notice';
+import useFocusRecovery from '../navigation/useFocusRecovery';
 
 export default function Layout({children}) {
   const mainRef = useRef(null);
@@ -23,17 +24,7 @@ export default function Layout({children}) {
     return () => window.removeEventListener('pushState', scrollToTop);
   }, []);
 
-  // A link that leaves with its page would drop the keyboard focus on the body.
-  const previousPathRef = useRef(path);
-  useEffect(() => {
-    if (
-      path !== previousPathRef.current &&
-      document.activeElement === document.body
-    ) {
-      mainRef.current.focus({preventScroll: true});
-    }
-    previousPathRef.current = path;
-  }, [path]);
+  useFocusRecovery(path);
 
   return (
     <>
@@ -45,7 +36,7 @@ export default function Layout({children}) {
       <Header />
       <main className={styles.main} ref={mainRef} tabIndex={-1}>
         {hasStorageError && (
-          <Notice icon={HardDrive}>{STORAGE_ERROR_MESSAGE}</Notice>
+          <Notice icon={HardDrive} message={STORAGE_ERROR_MESSAGE} />
         )}
         {children}
       </main>

@@ -17,8 +17,9 @@ export const services = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async key => localStorage.removeItem(key),
     subscribe: (key, listener) =>
-      subscribeToEvents(['storage'], event => {
-        if (event.key === key) {
+      // A page in the back/forward cache gets no storage events, so it reads again on return.
+      subscribeToEvents(['storage', 'pageshow'], event => {
+        if (event.key === key || event.persisted) {
           listener(key);
         }
       }),

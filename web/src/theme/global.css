@@ -10,7 +10,6 @@
   --page-margin: var(--space-md);
   --hairline: inset 0 0 0 1px var(--color-swatch-hairline);
   scroll-padding: calc(var(--header-height) + 60px) 0 var(--tab-bar-height);
-  scrollbar-gutter: stable;
 }
 
 @media (min-width: 720px) {
@@ -23,6 +22,8 @@
 
 body {
   margin: 0;
+  /* A permanent scrollbar keeps short and long pages at one width. */
+  overflow-y: scroll;
   background: var(--color-surface);
   color: var(--color-text);
   font: var(--font-body);
@@ -30,8 +31,10 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
-body:has(dialog[open]) {
-  overflow: hidden;
+@media (pointer: coarse) {
+  body:has(dialog[open]) {
+    overflow: hidden;
+  }
 }
 
 h1,

@@ -3,7 +3,11 @@ import {
   selectAnalysisJob,
 } from '@huelark/core/analysis/slice';
 import {SWATCH_OPTIONS} from '@huelark/core/analysis/swatchOptions';
-import {formatSeason, SEASONS, SWATCHES} from '@huelark/core/analysis/text';
+import {
+  ADJUSTMENT_TABS,
+  formatSeason,
+  SEASONS,
+} from '@huelark/core/analysis/text';
 import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
@@ -14,21 +18,16 @@ import Dialog from '../../components/Dialog';
 import PaletteStrip from '../../components/PaletteStrip';
 import SegmentedControl from '../../components/SegmentedControl';
 
-const TABS = [
-  ...SWATCHES.map(({field, name}) => ({slug: field, name})),
-  {slug: 'season', name: 'Season'},
-];
-
 /** Corrects a swatch or chooses a season. The server recomputes the result at each choice. */
-export default function AdjustDialog({measuredResult, onClose}) {
+export default function AdjustDialog({onClose}) {
   const dispatch = useDispatch();
-  const {result, adjustmentStatus, adjustmentErrorCode} =
+  const {result, measuredResult, adjustmentStatus, adjustmentErrorCode} =
     useSelector(selectAnalysisJob);
   const [field, setField] = useState('skinHex');
   const adjustField = value => dispatch(adjustmentRequested({[field]: value}));
 
   return (
-    <Dialog onClose={onClose} title="Adjust">
+    <Dialog dismissLabel="Done" onClose={onClose} title="Adjust">
       <h3 aria-live="polite">
         {adjustmentStatus === 'loading'
           ? 'Updating…'
@@ -45,7 +44,7 @@ export default function AdjustDialog({measuredResult, onClose}) {
       <SegmentedControl
         label="What to adjust"
         onChange={setField}
-        options={TABS}
+        options={ADJUSTMENT_TABS}
         value={field}
       />
       {field === 'season' ? (

@@ -7,8 +7,13 @@ import {
   SUBJECTS,
 } from '@huelark/core/analysis/text';
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
-import {MAX_LABEL_LENGTH} from '@huelark/core/profiles/thunks';
-import {Check, ShieldCheck, WifiOff} from 'lucide-react';
+import {selectProfiles} from '@huelark/core/profiles/slice';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_PROFILE_COUNT,
+  PROFILE_LIMIT_MESSAGE,
+} from '@huelark/core/profiles/thunks';
+import {Check, Lock, Palette, WifiOff} from 'lucide-react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import styles from './AnalysisForm.module.css';
@@ -22,6 +27,8 @@ import TextField from '../../components/TextField';
 export default function AnalysisForm({person, onPersonChange}) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
+  const isAtProfileLimit =
+    useSelector(selectProfiles).length >= MAX_PROFILE_COUNT;
 
   return (
     <div className={layout.columns}>
@@ -38,7 +45,7 @@ export default function AnalysisForm({person, onPersonChange}) {
         onPhoto={photo => dispatch(analysisStarted(photo))}>
         <div className={layout.column}>
           <SegmentedControl
-            label="Whose colors"
+            label="Who is it for?"
             onChange={subject => onPersonChange({...person, subject})}
             options={SUBJECTS}
             value={person.subject}
@@ -50,6 +57,7 @@ export default function AnalysisForm({person, onPersonChange}) {
             onChange={event =>
               onPersonChange({...person, label: event.target.value})
             }
+            placeholder="Shown in Profiles"
             value={person.label}
           />
           <ul aria-label="Photo tips" className={styles.tips}>
@@ -61,14 +69,23 @@ export default function AnalysisForm({person, onPersonChange}) {
             ))}
           </ul>
           <p className={styles.consent}>
-            <ShieldCheck size={18} />
+            <Lock size={18} />
             {CONSENT_NOTE}
           </p>
         </div>
         {!isOnline && (
-          <Notice icon={WifiOff} title="Offline.">
-            Analysis is available when you’re back online.
-          </Notice>
+          <Notice
+            icon={WifiOff}
+            message="Analyze needs a connection."
+            title="Offline"
+          />
+        )}
+        {isAtProfileLimit && (
+          <Notice
+            icon={Palette}
+            message={PROFILE_LIMIT_MESSAGE}
+            title="No room to save another"
+          />
         )}
       </PhotoSource>
     </div>

@@ -1,4 +1,5 @@
 import {analysisReset} from '@huelark/core/analysis/slice';
+import {getResultHeadings} from '@huelark/core/analysis/text';
 import {
   saveAnalysis,
   selectIsAnalysisSaved,
@@ -26,9 +27,9 @@ export default function AnalysisResult({result, person}) {
   const isSaved = useSelector(selectIsAnalysisSaved);
   const showSearch = useShowSearch();
   const showToast = useShowToast();
-  const [measuredResult] = useState(result);
   const [isAdjusting, setIsAdjusting] = useState(false);
-  const owner = person.subject === 'self' ? 'Your' : 'Their';
+  const {seasonCaption, paletteTitle} = getResultHeadings(person);
+  const warningMessages = listWarningMessages(result.warnings);
 
   function saveResult() {
     const hasSaved = dispatch(saveAnalysis(person));
@@ -41,21 +42,23 @@ export default function AnalysisResult({result, person}) {
     <div className={layout.columns}>
       <div>
         <SeasonCard
-          caption={`${owner} season`}
+          caption={seasonCaption}
           onAdjust={() => setIsAdjusting(true)}
           result={result}
         />
-        {listWarningMessages(result.warnings).map(message => (
-          <Notice icon={Info} key={message}>
-            {message}
-          </Notice>
-        ))}
+        {warningMessages.length > 0 && (
+          <Notice
+            icon={Info}
+            message={warningMessages.join(' ')}
+            title="About this photo"
+          />
+        )}
         <Button onClick={() => dispatch(analysisReset())} variant="text">
           Try another photo
         </Button>
       </div>
       <div className={layout.column}>
-        <h2>{owner} palette</h2>
+        <h2>{paletteTitle}</h2>
         <ShadeGrid
           shades={result.palette.map(colorHex => ({
             colorHex,
@@ -72,12 +75,7 @@ export default function AnalysisResult({result, person}) {
           </Button>
         </div>
       </div>
-      {isAdjusting && (
-        <AdjustDialog
-          measuredResult={measuredResult}
-          onClose={() => setIsAdjusting(false)}
-        />
-      )}
+      {isAdjusting && <AdjustDialog onClose={() => setIsAdjusting(false)} />}
     </div>
   );
 }

@@ -1,20 +1,44 @@
 import {analysisReset, selectAnalysisJob} from '@huelark/core/analysis/slice';
-import {useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {selectIsAnalysisSaved} from '@huelark/core/analysis/thunks';
+import {TOOL_TEXT} from '@huelark/core/search/text';
+import {useEffect} from 'react';
+import {useSelector, useStore} from 'react-redux';
 
 import AnalysisFailure from './AnalysisFailure';
 import AnalysisForm from './AnalysisForm';
 import AnalysisProgress from './AnalysisProgress';
 import AnalysisResult from './AnalysisResult';
+import useFocusRecovery from '../../navigation/useFocusRecovery';
 import usePageTitle from '../../navigation/usePageTitle';
+import useRetainedState, {
+  clearRetainedState,
+} from '../../navigation/useRetainedState';
+import useUnloadWarning from '../../navigation/useUnloadWarning';
+
+const PERSON_KEY = 'analysisPerson';
+const DEFAULT_PERSON = {subject: 'self', label: ''};
+
+const selectHasUnsavedResult = state =>
+  selectAnalysisJob(state).status === 'done' && !selectIsAnalysisSaved(state);
 
 export default function AnalyzePage() {
-  const dispatch = useDispatch();
+  const store = useStore();
   const job = useSelector(selectAnalysisJob);
-  const [person, setPerson] = useState({subject: 'self', label: ''});
-  usePageTitle('Find my colors');
+  const [person, setPerson] = useRetainedState(PERSON_KEY, DEFAULT_PERSON);
+  usePageTitle(TOOL_TEXT.analyze.title);
+  useFocusRecovery(job.status);
+  useUnloadWarning(useSelector(selectHasUnsavedResult));
 
-  useEffect(() => () => dispatch(analysisReset()), [dispatch]);
+  // Leaving cancels the upload and releases the photo. An unsaved result stays for a return.
+  useEffect(
+    () => () => {
+      if (!selectHasUnsavedResult(store.getState())) {
+        store.dispatch(analysisReset());
+        clearRetainedState(PERSON_KEY);
+      }
+    },
+    [store],
+  );
 
   useEffect(() => {
     if (job.status !== 'idle') {

@@ -5,31 +5,20 @@ import {
 } from '@huelark/core/analysis/text';
 import {getColorName} from '@huelark/core/color/names';
 
+import PaletteFan from './PaletteFan';
 import styles from './SeasonCard.module.css';
 import Button from '../../components/Button';
 import Swatch from '../../components/Swatch';
 
-function createPaletteRing(palette) {
-  const step = 100 / palette.length;
-  const stops = palette.map(
-    (colorHex, index) => `${colorHex} ${index * step}% ${(index + 1) * step}%`,
-  );
-  return `conic-gradient(${stops})`;
-}
-
 export default function SeasonCard({caption, result, onAdjust}) {
   return (
     <div className={styles.card}>
-      <div
-        className={styles.ring}
-        style={{background: createPaletteRing(result.palette)}}>
-        <Swatch colorHex={result.skinHex} size="52%" />
-      </div>
+      <PaletteFan colors={result.palette} skinHex={result.skinHex} />
       <div>
         <p className={styles.caption}>{caption}</p>
         <h1>{formatSeason(result.subSeason)}</h1>
       </div>
-      <p className={styles.reason}>{describeResult(result)}</p>
+      <p className="secondary">{describeResult(result)}</p>
       <div className={styles.swatches}>
         {SWATCHES.map(({field, name}) => (
           <div

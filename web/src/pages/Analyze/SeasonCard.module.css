@@ -1,24 +1,18 @@
 .card {
   display: grid;
-  grid-template-columns: auto 1fr;
-  gap: var(--space-sm) var(--space-md);
-  align-items: center;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--space-sm);
   padding: clamp(16px, 2.2vw, 32px);
   padding-bottom: clamp(8px, 1.6vw, 24px);
   border-radius: var(--radius-sheet);
   background: var(--color-tile);
+  text-align: center;
+  overflow-wrap: anywhere;
 }
 
-.ring {
-  display: grid;
-  place-items: center;
-  width: clamp(72px, 10vw, 144px);
-  aspect-ratio: 1;
-  border-radius: 50%;
-  box-shadow: var(--hairline);
-}
-.ring span {
-  outline: 4px solid var(--color-tile);
+.card > svg {
+  justify-self: center;
+  width: clamp(208px, 22vw, 300px);
 }
 
 .caption {
@@ -27,16 +21,13 @@
   letter-spacing: 0.05em;
   text-transform: uppercase;
 }
-.reason {
-  composes: secondary from global;
-  grid-column: 1 / -1;
-}
 
 .swatches {
   display: flex;
   flex-wrap: wrap;
-  grid-column: 1 / -1;
   gap: 0 var(--space-sm);
+  padding-top: var(--space-xs);
+  border-top: 1px solid var(--color-swatch-hairline);
   font: var(--font-card-title);
   font-weight: 500;
 }

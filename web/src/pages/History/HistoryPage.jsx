@@ -3,6 +3,10 @@ import {
   selectHistoryEntries,
 } from '@huelark/core/history/selectors';
 import {historyCleared} from '@huelark/core/history/slice';
+import {
+  CLEAR_HISTORY_TEXT,
+  EMPTY_HISTORY_TEXT,
+} from '@huelark/core/history/text';
 import {History} from 'lucide-react';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
@@ -13,19 +17,21 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Page from '../../components/Page';
 import StateMessage from '../../components/StateMessage';
+import useFocusRecovery from '../../navigation/useFocusRecovery';
 
 export default function HistoryPage() {
   const dispatch = useDispatch();
   const entries = useSelector(selectHistoryEntries);
   const [isConfirming, setIsConfirming] = useState(false);
+  useFocusRecovery(entries.length);
 
   if (entries.length === 0) {
     return (
       <Page title="History" width="narrow">
         <StateMessage
           icon={History}
-          message="The colors you shop appear here."
-          title="No searches yet">
+
+          {...EMPTY_HISTORY_TEXT}>
           <Button href="/pick">Pick a color</Button>
         </StateMessage>
       </Page>
@@ -58,13 +64,12 @@ export default function HistoryPage() {
       ))}
       {isConfirming && (
         <Dialog
+          dismissLabel="Cancel"
           onClose={() => setIsConfirming(false)}
-          title="Clear all history?">
-          <p className="secondary">
-            This can’t be undone. Your saved palettes stay.
-          </p>
+          title={CLEAR_HISTORY_TEXT.title}>
+          <p className="secondary">{CLEAR_HISTORY_TEXT.message}</p>
           <Button onClick={clearHistory} variant="destructive">
-            Clear history
+            {CLEAR_HISTORY_TEXT.confirmLabel}
           </Button>
         </Dialog>
       )}

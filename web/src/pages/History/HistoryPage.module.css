@@ -3,6 +3,9 @@
 }
 .day h2 {
   margin-bottom: var(--space-xxs);
-  color: var(--color-text-secondary);
-  font: var(--font-card-title);
+  color: var(--color-caption);
+  font: var(--font-caption);
+  font-weight: 600;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
 }

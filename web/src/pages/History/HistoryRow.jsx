@@ -1,5 +1,6 @@
 import {formatTime} from '@huelark/core/format/date';
 import {getEntryTitle} from '@huelark/core/history/selectors';
+import {describeSearchColors} from '@huelark/core/history/text';
 import {reopenSearch} from '@huelark/core/history/thunks';
 import {createSharePath} from '@huelark/core/links/shareLink';
 import {ChevronRight} from 'lucide-react';
@@ -30,9 +31,7 @@ export default function HistoryRow({entry}) {
         </span>
         <span className={styles.text}>
           <strong>{getEntryTitle(entry)}</strong>
-          <span className="caption">
-            {search.colors.length === 1 ? search.colors[0] : 'Palette'}
-          </span>
+          <span className="caption">{describeSearchColors(search)}</span>
         </span>
         <time className="caption" dateTime={search.createdAt}>
           {formatTime(search.createdAt)}

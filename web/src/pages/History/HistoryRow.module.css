@@ -20,8 +20,10 @@
   min-width: 0;
 }
 .text strong {
-  overflow: hidden;
   font-weight: 600;
+}
+.text > * {
+  overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }

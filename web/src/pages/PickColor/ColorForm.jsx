@@ -31,7 +31,7 @@ export default function ColorForm({pickedColor}) {
         autoComplete="off"
         error={isHexValid ? null : HEX_ERROR_MESSAGE}
         isLabelHidden
-        label="Hex color"
+        label="Hex code"
         onChange={event => changeHexText(event.target.value)}
         spellCheck={false}
         value={hexText}

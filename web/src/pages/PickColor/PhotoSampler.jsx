@@ -1,5 +1,4 @@
 import {clamp} from '@huelark/core/picker/clamp';
-import {sampleColor} from '@huelark/core/picker/sampling';
 import {
   createFittedViewport,
   getPixelSize,
@@ -22,10 +21,9 @@ const ZOOM_STEP_FACTOR = 2;
 const ORIGIN = {x: 0, y: 0};
 const NO_TRANSFORM = {from: ORIGIN, to: ORIGIN, zoomFactor: 1};
 
-/** Shows `bitmap`, an ImageData, and reports the color at the picked pixel. */
-export default function PhotoSampler({bitmap, onPick}) {
+/** Shows `bitmap`, an ImageData, and calls `onPick` with each newly picked pixel. */
+export default function PhotoSampler({bitmap, pixel, isLoupeShown, onPick}) {
   const [viewSize, observeView] = useElementSize();
-  const [pixel, setPixel] = useState(null);
   const [zoomedViewport, setZoomedViewport] = useState(null);
   const drawBitmap = useCallback(
     canvas => {
@@ -47,7 +45,6 @@ export default function PhotoSampler({bitmap, onPick}) {
     layout,
   );
   const viewCenter = {x: layout.viewWidth / 2, y: layout.viewHeight / 2};
-  const activePixel = pixel ?? mapPointToPixel(viewCenter, viewport, layout);
 
   function applyTransform(transform) {
     setZoomedViewport(previous =>
@@ -63,22 +60,17 @@ export default function PhotoSampler({bitmap, onPick}) {
     });
   }
 
-  function pickPixel(nextPixel) {
-    setPixel(nextPixel);
-    onPick(sampleColor(bitmap, nextPixel));
-  }
-
   function stepPixel({x, y}) {
     const nextPixel = {
-      x: clamp(activePixel.x + x, 0, bitmap.width - 1),
-      y: clamp(activePixel.y + y, 0, bitmap.height - 1),
+      x: clamp(pixel.x + x, 0, bitmap.width - 1),
+      y: clamp(pixel.y + y, 0, bitmap.height - 1),
     };
-    pickPixel(nextPixel);
+    onPick(nextPixel);
     centerPixel(nextPixel, 1);
   }
 
   const pointerHandlers = usePhotoPointers({
-    onPick: point => pickPixel(mapPointToPixel(point, viewport, layout)),
+    onPick: point => onPick(mapPointToPixel(point, viewport, layout)),
     onTransform: applyTransform,
   });
 
@@ -103,7 +95,7 @@ export default function PhotoSampler({bitmap, onPick}) {
           }}
           width={bitmap.width}
         />
-        {pixel && (
+        {isLoupeShown && (
           <Loupe
             bitmap={bitmap}
             layout={layout}
@@ -122,13 +114,13 @@ export default function PhotoSampler({bitmap, onPick}) {
         <IconButton
           disabled={viewport.zoom === 1}
           label="Zoom out"
-          onClick={() => centerPixel(activePixel, 1 / ZOOM_STEP_FACTOR)}>
+          onClick={() => centerPixel(pixel, 1 / ZOOM_STEP_FACTOR)}>
           <ZoomOut size={22} />
         </IconButton>
         <IconButton
           disabled={viewport.zoom === MAX_ZOOM}
           label="Zoom in"
-          onClick={() => centerPixel(activePixel, ZOOM_STEP_FACTOR)}>
+          onClick={() => centerPixel(pixel, ZOOM_STEP_FACTOR)}>
           <ZoomIn size={22} />
         </IconButton>
       </div>

@@ -1,3 +1,4 @@
+import {sampleColor} from '@huelark/core/picker/sampling';
 import {ImageOff, Pipette} from 'lucide-react';
 import {useState} from 'react';
 
@@ -5,11 +6,17 @@ import PhotoSampler from './PhotoSampler';
 import Notice from '../../components/Notice';
 import PhotoSource from '../../components/PhotoSource';
 import StateMessage from '../../components/StateMessage';
+import useRetainedState from '../../navigation/useRetainedState';
 import {drawDownscaled} from '../../services/photos';
 
-export default function PhotoTab({onPick}) {
-  const [photo, setPhoto] = useState(null);
+export default function PhotoTab({colorHex, onPick}) {
+  const [photo, setPhoto] = useRetainedState('pickColorPhoto', null);
   const [hasFailed, setHasFailed] = useState(false);
+
+  function samplePhoto(nextPhoto) {
+    setPhoto(nextPhoto);
+    onPick(sampleColor(nextPhoto.bitmap, nextPhoto.pixel));
+  }
 
   async function loadPhoto({blob, uri}) {
     try {
@@ -17,7 +24,11 @@ export default function PhotoTab({onPick}) {
       const bitmap = canvas
         .getContext('2d')
         .getImageData(0, 0, canvas.width, canvas.height);
-      setPhoto({id: uri, bitmap});
+      const pixel = {
+        x: Math.floor(bitmap.width / 2),
+        y: Math.floor(bitmap.height / 2),
+      };
+      samplePhoto({id: uri, bitmap, pixel});
       setHasFailed(false);
     } catch {
       setHasFailed(true);
@@ -29,7 +40,13 @@ export default function PhotoTab({onPick}) {
   return (
     <PhotoSource onPhoto={loadPhoto}>
       {photo ? (
-        <PhotoSampler bitmap={photo.bitmap} key={photo.id} onPick={onPick} />
+        <PhotoSampler
+          bitmap={photo.bitmap}
+          isLoupeShown={sampleColor(photo.bitmap, photo.pixel) === colorHex}
+          key={photo.id}
+          onPick={pixel => samplePhoto({...photo, pixel})}
+          pixel={photo.pixel}
+        />
       ) : (
         <StateMessage
           icon={Pipette}
@@ -38,9 +55,11 @@ export default function PhotoTab({onPick}) {
         />
       )}
       {hasFailed && (
-        <Notice icon={ImageOff} title="We couldn’t open that photo.">
-          Choose a JPEG, PNG or WebP file.
-        </Notice>
+        <Notice
+          icon={ImageOff}
+          message="Choose a JPEG, PNG or WebP file."
+          title="We couldn’t open that photo"
+        />
       )}
     </PhotoSource>
   );

@@ -1,5 +1,4 @@
 import {selectCurrentSearch} from '@huelark/core/history/selectors';
-import {useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import ColorForm from './ColorForm';
@@ -10,6 +9,7 @@ import styles from './PickColorPage.module.css';
 import usePickedColor from './usePickedColor';
 import Page from '../../components/Page';
 import SegmentedControl from '../../components/SegmentedControl';
+import useRetainedState from '../../navigation/useRetainedState';
 
 const DEFAULT_COLOR = '#3366CC';
 const TABS = [
@@ -20,8 +20,8 @@ const TABS = [
 export default function PickColorPage() {
   const search = useSelector(selectCurrentSearch);
   const pickedColor = usePickedColor(search?.colors[0] ?? DEFAULT_COLOR);
-  const [tab, setTab] = useState('wheel');
-  const {hsv, changeHsv, changeHexText} = pickedColor;
+  const [tab, setTab] = useRetainedState('pickColorTab', 'wheel');
+  const {colorHex, hsv, changeHsv, changeHexText} = pickedColor;
 
   return (
     <Page title="Pick a color">
@@ -33,14 +33,14 @@ export default function PickColorPage() {
             options={TABS}
             value={tab}
           />
-          {/* Both tabs stay mounted, so that a photo survives a visit to the wheel. */}
-          <div hidden={tab !== 'wheel'}>
-            <ColorWheel hsv={hsv} onChange={changeHsv} />
-            <ColorSliders hsv={hsv} onChange={changeHsv} />
-          </div>
-          <div hidden={tab !== 'photo'}>
-            <PhotoTab onPick={changeHexText} />
-          </div>
+          {tab === 'wheel' ? (
+            <div>
+              <ColorWheel hsv={hsv} onChange={changeHsv} />
+              <ColorSliders hsv={hsv} onChange={changeHsv} />
+            </div>
+          ) : (
+            <PhotoTab colorHex={colorHex} onPick={changeHexText} />
+          )}
         </div>
         <ColorForm pickedColor={pickedColor} />
       </div>

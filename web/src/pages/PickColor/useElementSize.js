@@ -1,20 +1,12 @@
 import {useCallback, useState} from 'react';
 
-/** Returns an element's last non-zero size, or null before it has one, and its ref callback. */
+/** Returns an element's size, or null before it has one, and its ref callback. */
 export default function useElementSize() {
   const [size, setSize] = useState(null);
 
   const observeElement = useCallback(element => {
-    const observer = new ResizeObserver(
-      ([
-        {
-          contentRect: {width, height},
-        },
-      ]) => {
-        if (width > 0) {
-          setSize({width, height});
-        }
-      },
+    const observer = new ResizeObserver(([entry]) =>
+      setSize(entry.contentRect),
     );
     observer.observe(element);
     return () => observer.disconnect();

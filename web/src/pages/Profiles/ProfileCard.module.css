@@ -30,15 +30,13 @@
   display: flex;
   align-items: center;
   min-height: 68px;
-  padding: 0 var(--space-xxs) 0 var(--space-sm);
+  padding: var(--space-xs) var(--space-xxs) var(--space-xs) var(--space-sm);
 }
 .text {
   flex: 1;
   min-width: 0;
 }
 .label {
-  overflow: hidden;
   font: var(--font-price);
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  overflow-wrap: anywhere;
 }

@@ -1,5 +1,6 @@
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {profileDeleted, selectProfiles} from '@huelark/core/profiles/slice';
+import {EMPTY_PROFILES_TEXT} from '@huelark/core/profiles/text';
 import {
   PROFILE_LIMIT_MESSAGE,
   saveProfile,
@@ -40,8 +41,8 @@ export default function ProfilesPage() {
       <Page title="Profiles">
         <StateMessage
           icon={Palette}
-          message="Find the colors that suit you or a friend, and keep them here."
-          title="No saved palettes yet">
+
+          {...EMPTY_PROFILES_TEXT}>
           <Button disabled={!isOnline} href="/analyze">
             Find my colors
           </Button>

@@ -1,14 +1,12 @@
 .dots {
-  position: sticky;
-  top: var(--header-height);
-  z-index: 1;
+  position: relative;
   display: flex;
-  margin: 0 calc(-1 * var(--page-margin));
-  padding: var(--space-xxs) calc(var(--page-margin) - var(--space-xs));
+  flex: 1;
+  padding: var(--space-xxs) var(--space-xxl) var(--space-xxs) 0;
   overflow-x: auto;
-  border-bottom: 1px solid var(--color-divider);
-  background: var(--color-surface);
   scrollbar-width: none;
+  /* The fade shows that the row scrolls. */
+  mask-image: linear-gradient(to left, transparent, black var(--space-xxl));
 }
 
 .dots [aria-current='true'] span {

@@ -5,7 +5,7 @@ import styles from './ColorLinks.module.css';
 import IconButton from '../../components/IconButton';
 import Swatch from '../../components/Swatch';
 
-export default function ColorLinks({colors}) {
+export default function ColorLinks({colors, onShop}) {
   return (
     <ul className={styles.links}>
       {/* Clamping can repeat a shade, so the index is the key. */}
@@ -13,7 +13,8 @@ export default function ColorLinks({colors}) {
         <li key={index}>
           <IconButton
             href={createSharePath([colorHex])}
-            label={`Shop ${getColorName(colorHex)}`}>
+            label={`Shop ${getColorName(colorHex)}`}
+            onClick={onShop}>
             <Swatch colorHex={colorHex} size={44} />
           </IconButton>
         </li>

@@ -1,20 +1,20 @@
 import {getColorName} from '@huelark/core/color/names';
-import {listAlternativeColors} from '@huelark/core/color/scheme';
-import {refreshRequested} from '@huelark/core/search/slice';
-import {CloudOff, SearchX} from 'lucide-react';
-import {useDispatch} from 'react-redux';
 
-import ColorLinks from './ColorLinks';
 import styles from './ColorSection.module.css';
 import MoreProducts from './MoreProducts';
+import NoProducts from './NoProducts';
 import ProductGrid from './ProductGrid';
+import SearchError from './SearchError';
 import {getSectionId} from './useVisibleColor';
 import Button from '../../components/Button';
-import StateMessage from '../../components/StateMessage';
 import Swatch from '../../components/Swatch';
 
-export default function ColorSection({section, isLast, onShowHarmonies}) {
-  const dispatch = useDispatch();
+export default function ColorSection({
+  section,
+  isInPalette,
+  isLast,
+  onShowHarmonies,
+}) {
   const {colorHex, status, products, hasMore} = section;
   const name = getColorName(colorHex);
 
@@ -35,28 +35,9 @@ export default function ColorSection({section, isLast, onShowHarmonies}) {
           </Button>
         </div>
       </div>
-      {status === 'failed' && (
-        <StateMessage
-          heading="h3"
-          icon={CloudOff}
-          isError
-          message="It will load when you’re back online."
-          title="We couldn’t load this color">
-          <Button
-            onClick={() => dispatch(refreshRequested())}
-            variant="secondary">
-            Retry
-          </Button>
-        </StateMessage>
-      )}
+      {status === 'failed' && <SearchError isCompact />}
       {status === 'ready' && products.length === 0 && (
-        <StateMessage
-          heading="h3"
-          icon={SearchX}
-          message="Try a related color."
-          title="No products close to this color">
-          <ColorLinks colors={listAlternativeColors(colorHex)} />
-        </StateMessage>
+        <NoProducts colorHex={colorHex} isCompact={isInPalette} />
       )}
       <ProductGrid isLoading={status === 'loading'} products={products} />
       {hasMore && <MoreProducts loadsOnScroll={isLast} section={section} />}

@@ -16,6 +16,7 @@ export default function FilterChips() {
   const department = useSelector(selectDepartment);
   const categories = useSelector(selectEnabledCategories);
   const activeCategory = useSelector(selectActiveCategory);
+  const chips = categories.length > 0 ? [ALL_CATEGORIES, ...categories] : [];
 
   return (
     <div aria-label="Filters" className={styles.chips} role="group">
@@ -34,7 +35,7 @@ export default function FilterChips() {
         </select>
         <ChevronDown size={16} />
       </div>
-      {[ALL_CATEGORIES, ...categories].map(({slug, name}) => (
+      {chips.map(({slug, name}) => (
         <button
           aria-pressed={slug === activeCategory}
           className={styles.chip}

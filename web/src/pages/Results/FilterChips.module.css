@@ -38,6 +38,9 @@
   padding-right: var(--space-xs);
   border-right: 1px solid var(--color-divider);
 }
+.department:last-child {
+  border-color: transparent;
+}
 .department select {
   padding-right: var(--space-xxl);
 }
@@ -47,6 +50,13 @@
   right: 18px;
   translate: 0 -50%;
   pointer-events: none;
+}
+
+/* A mouse cannot swipe a row that has no scrollbar. */
+@media (pointer: fine) {
+  .chips {
+    flex-wrap: wrap;
+  }
 }
 
 @media (pointer: coarse) {

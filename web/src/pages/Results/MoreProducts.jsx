@@ -1,4 +1,6 @@
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {nextPageRequested} from '@huelark/core/search/slice';
+import {SEARCH_ERROR_TITLES} from '@huelark/core/search/text';
 import {useEffect, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 
@@ -11,11 +13,11 @@ const PRELOAD_MARGIN = '0px 0px 150% 0px';
 const LABELS = {
   idle: 'More in this color',
   loading: 'Loading more…',
-  failed: 'Couldn’t load more. Retry',
+  failed: 'Retry',
 };
 
 export default function MoreProducts({
-  section: {colorHex, pagingStatus},
+  section: {colorHex, pagingStatus, pagingErrorCode},
   loadsOnScroll,
 }) {
   const dispatch = useDispatch();
@@ -36,6 +38,12 @@ export default function MoreProducts({
 
   return (
     <div className={styles.more} ref={containerRef}>
+      {pagingStatus === 'failed' && (
+        <div role="alert">
+          <h3>{SEARCH_ERROR_TITLES.page}</h3>
+          <p className="secondary">{getRequestErrorMessage(pagingErrorCode)}</p>
+        </div>
+      )}
       <Button
         onClick={() => dispatch(nextPageRequested(colorHex))}
         variant="secondary">

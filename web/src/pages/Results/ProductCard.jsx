@@ -3,7 +3,7 @@ import {getMatchLabel} from '@huelark/core/color/matchLabel';
 import {formatPrice} from '@huelark/core/format/price';
 import {isWebUrl} from '@huelark/core/links/webUrl';
 import {ImageOff} from 'lucide-react';
-import {memo, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 
 import styles from './ProductCard.module.css';
 import Swatch from '../../components/Swatch';
@@ -16,6 +16,15 @@ function ProductCard({product}) {
     imageStatus === 'loaded'
       ? undefined
       : applyOpacity(product.colorHex, PLACEHOLDER_OPACITY);
+
+  useEffect(() => {
+    if (imageStatus !== 'failed') {
+      return undefined;
+    }
+    const reloadImage = () => setImageStatus('loading');
+    window.addEventListener('online', reloadImage);
+    return () => window.removeEventListener('online', reloadImage);
+  }, [imageStatus]);
 
   return (
     <li className={styles.item}>

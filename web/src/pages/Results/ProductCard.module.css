@@ -4,10 +4,12 @@
 
 .card {
   display: grid;
-  grid-template: 'tile tile' auto 'title title' auto 'retailer match' 1fr 'price price' auto / minmax(
+  grid-template:
+    'tile tile' auto 'title title' auto 'retailer match' 1fr 'price price' auto / minmax(
       0,
       1fr
-    ) auto;
+    )
+    auto;
   gap: 2px var(--space-xxs);
   align-items: start;
   height: 100%;

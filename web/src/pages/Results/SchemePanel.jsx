@@ -9,7 +9,7 @@ import ColorLinks from './ColorLinks';
 import styles from './SchemePanel.module.css';
 import Button from '../../components/Button';
 
-export default function SchemePanel({colorHex}) {
+export default function SchemePanel({colorHex, onShop}) {
   const scheme = createScheme(colorHex);
 
   return (
@@ -25,11 +25,14 @@ export default function SchemePanel({colorHex}) {
               <h3>{title}</h3>
               <p className="caption">{subtitle}</p>
             </div>
-            <Button href={createSharePath([...new Set(colors)])} variant="text">
+            <Button
+              href={createSharePath([...new Set(colors)])}
+              onClick={onShop}
+              variant="text">
               Shop group
             </Button>
           </div>
-          <ColorLinks colors={colors} />
+          <ColorLinks colors={colors} onShop={onShop} />
         </div>
       ))}
       {scheme.isGray && <p className="caption">{GRAY_NOTE}</p>}

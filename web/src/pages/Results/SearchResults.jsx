@@ -1,48 +1,68 @@
-import {getColorName} from '@huelark/core/color/names';
+import {getHarmoniesTitle} from '@huelark/core/search/text';
 import {useState} from 'react';
 
 import ColorDots from './ColorDots';
 import ColorSection from './ColorSection';
 import FilterChips from './FilterChips';
 import SchemePanel from './SchemePanel';
+import SearchError from './SearchError';
 import styles from './SearchResults.module.css';
 import useVisibleColor from './useVisibleColor';
 import Dialog from '../../components/Dialog';
+import useFocusRecovery from '../../navigation/useFocusRecovery';
 
-export default function SearchResults({colors, sections}) {
-  const visibleColor = useVisibleColor(colors);
+export default function SearchResults({title, colors, sections}) {
+  const hasFailed = sections.every(section => section.status === 'failed');
+  const visibleColor = useVisibleColor(colors, !hasFailed);
   const [harmoniesColor, setHarmoniesColor] = useState(null);
+  const closeHarmonies = () => setHarmoniesColor(null);
   const isPalette = colors.length > 1;
+  useFocusRecovery(hasFailed);
 
   return (
     <>
-      {isPalette && <ColorDots colors={colors} visibleColor={visibleColor} />}
-      <FilterChips />
-      <div className={styles.columns}>
-        {/* First in the tab order, because the grid keeps growing. */}
-        <aside
-          aria-label="Harmonies"
-          className={styles.harmonies}
-          data-palette={isPalette}>
-          <h2>Goes well with {getColorName(visibleColor).toLowerCase()}</h2>
-          <SchemePanel colorHex={visibleColor} />
-        </aside>
-        <div className={styles.sections}>
-          {sections.map(section => (
-            <ColorSection
-              isLast={section === sections.at(-1)}
-              key={section.colorHex}
-              onShowHarmonies={setHarmoniesColor}
-              section={section}
-            />
-          ))}
+      {isPalette ? (
+        <div className={styles.paletteBar}>
+          <h1>{title}</h1>
+          {!hasFailed && (
+            <ColorDots colors={colors} visibleColor={visibleColor} />
+          )}
         </div>
-      </div>
+      ) : (
+        <h1 className="visually-hidden">{title}</h1>
+      )}
+      {/* The chips stay beside an error, since another chip's results can be cached. */}
+      <FilterChips />
+      {hasFailed ? (
+        <SearchError />
+      ) : (
+        <div className={styles.columns}>
+          {/* First in the tab order, because the grid keeps growing. */}
+          <aside
+            aria-label="Harmonies"
+            className={styles.harmonies}
+            data-palette={isPalette}>
+            <h2>{getHarmoniesTitle(visibleColor)}</h2>
+            <SchemePanel colorHex={visibleColor} />
+          </aside>
+          <div className={styles.sections}>
+            {sections.map(section => (
+              <ColorSection
+                isInPalette={isPalette}
+                isLast={section === sections.at(-1)}
+                key={section.colorHex}
+                onShowHarmonies={setHarmoniesColor}
+                section={section}
+              />
+            ))}
+          </div>
+        </div>
+      )}
       {harmoniesColor && (
         <Dialog
-          onClose={() => setHarmoniesColor(null)}
-          title={`Goes well with ${getColorName(harmoniesColor).toLowerCase()}`}>
-          <SchemePanel colorHex={harmoniesColor} />
+          onClose={closeHarmonies}
+          title={getHarmoniesTitle(harmoniesColor)}>
+          <SchemePanel colorHex={harmoniesColor} onShop={closeHarmonies} />
         </Dialog>
       )}
     </>

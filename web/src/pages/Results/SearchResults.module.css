@@ -1,3 +1,25 @@
+.paletteBar {
+  position: sticky;
+  top: var(--header-height);
+  z-index: 1;
+  display: flex;
+  gap: clamp(8px, 1.6vw, 20px);
+  align-items: center;
+  min-height: 53px;
+  margin: 0 calc(-1 * var(--page-margin));
+  padding-left: var(--page-margin);
+  border-bottom: 1px solid var(--color-divider);
+  background: var(--color-surface);
+}
+.paletteBar h1 {
+  max-width: 40%;
+  overflow: hidden;
+  font: var(--font-price);
+  letter-spacing: -0.015em;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .columns {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

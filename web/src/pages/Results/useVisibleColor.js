@@ -8,10 +8,13 @@ export function getSectionId(colorHex) {
 }
 
 /** Returns the color whose section is being read. */
-export default function useVisibleColor(colors) {
+export default function useVisibleColor(colors, hasSections) {
   const [visibleColor, setVisibleColor] = useState(colors[0]);
 
   useEffect(() => {
+    if (!hasSections) {
+      return undefined;
+    }
     const observer = new IntersectionObserver(
       entries => {
         const sectionId = entries.findLast(entry => entry.isIntersecting)
@@ -28,7 +31,7 @@ export default function useVisibleColor(colors) {
       observer.observe(document.getElementById(getSectionId(colorHex)));
     }
     return () => observer.disconnect();
-  }, [colors]);
+  }, [colors, hasSections]);
 
   return visibleColor;
 }

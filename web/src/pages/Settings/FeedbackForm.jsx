@@ -12,14 +12,18 @@ import {useDispatch, useSelector} from 'react-redux';
 import styles from './FeedbackForm.module.css';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
+import useRetainedState from '../../navigation/useRetainedState';
+import useUnloadWarning from '../../navigation/useUnloadWarning';
 
 export default function FeedbackForm() {
   const dispatch = useDispatch();
   const queuedCount = useSelector(selectFeedbackQueue).length;
   const isOnline = useSelector(selectIsOnline);
-  const [text, setText] = useState('');
+  const [text, setText] = useRetainedState('feedbackText', '');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isStatusShown = queuedCount > 0 || (hasSubmitted && text === '');
+  const hasText = normalizeFeedback(text) !== '';
+  useUnloadWarning(hasText);
 
   function submitFeedback(event) {
     event.preventDefault();
@@ -42,7 +46,7 @@ export default function FeedbackForm() {
         value={text}
       />
       <div className={styles.footer}>
-        <Button disabled={normalizeFeedback(text) === ''} type="submit">
+        <Button disabled={!hasText} type="submit">
           Send feedback
         </Button>
         <p role="status">

@@ -10,3 +10,9 @@
   font: var(--font-card-title);
   font-weight: 500;
 }
+
+@media (max-width: 719px) {
+  .footer button {
+    width: 100%;
+  }
+}

@@ -1,28 +1,26 @@
 import {
-  filterOptionsRequested,
-  selectFilterOptionsStatus,
-} from '@huelark/core/settings/filterOptionsSlice';
-import {
   selectCategoryToggles,
   selectRetailerToggles,
 } from '@huelark/core/settings/selectors';
+import {
+  describeToggles,
+  LAST_CATEGORY_MESSAGE,
+  LAST_RETAILER_MESSAGE,
+} from '@huelark/core/settings/text';
 import {toggleCategory, toggleRetailer} from '@huelark/core/settings/thunks';
-import {CloudOff} from 'lucide-react';
 import {useDispatch, useSelector} from 'react-redux';
 
+import MissingOptions from './MissingOptions';
 import Section from './Section';
 import SwitchList from './SwitchList';
-import Button from '../../components/Button';
-import StateMessage from '../../components/StateMessage';
 import useShowToast from '../../components/useShowToast';
 
+/** The store and category filters. Stored options stay usable without the server. */
 export default function FilterSections() {
   const dispatch = useDispatch();
-  const status = useSelector(selectFilterOptionsStatus);
   const retailers = useSelector(selectRetailerToggles);
   const categories = useSelector(selectCategoryToggles);
   const showToast = useShowToast();
-  const isLoading = status === 'loading' && categories.length === 0;
 
   function dispatchToggle(toggleThunk, refusalMessage) {
     if (!dispatch(toggleThunk)) {
@@ -30,49 +28,32 @@ export default function FilterSections() {
     }
   }
 
-  if (status === 'failed' && categories.length === 0) {
-    return (
-      <StateMessage
-        icon={CloudOff}
-        isError
-        message="Check your connection and try again."
-        title="We couldn’t load the stores">
-        <Button
-          onClick={() => dispatch(filterOptionsRequested())}
-          variant="secondary">
-          Retry
-        </Button>
-      </StateMessage>
-    );
-  }
-
   return (
     <>
-      <Section
-        description="Results come from the stores that are on."
-        title="Stores">
-        <SwitchList
-          isLoading={isLoading}
-          onToggle={slug =>
-            dispatchToggle(toggleRetailer(slug), 'Keep at least one store on.')
-          }
-          toggles={retailers}
-        />
-      </Section>
-      <Section
-        description="Turn off what you never shop for."
-        title="Categories">
-        <SwitchList
-          isLoading={isLoading}
-          onToggle={slug =>
-            dispatchToggle(
-              toggleCategory(slug),
-              'Keep at least one category on.',
-            )
-          }
-          toggles={categories}
-        />
-      </Section>
+      {retailers.length > 0 ? (
+        <Section description={describeToggles(retailers)} title="Stores">
+          <SwitchList
+            onToggle={slug =>
+              dispatchToggle(toggleRetailer(slug), LAST_RETAILER_MESSAGE)
+            }
+            toggles={retailers}
+          />
+        </Section>
+      ) : (
+        <Section title="Stores">
+          <MissingOptions />
+        </Section>
+      )}
+      {categories.length > 0 && (
+        <Section description={describeToggles(categories)} title="Categories">
+          <SwitchList
+            onToggle={slug =>
+              dispatchToggle(toggleCategory(slug), LAST_CATEGORY_MESSAGE)
+            }
+            toggles={categories}
+          />
+        </Section>
+      )}
     </>
   );
 }

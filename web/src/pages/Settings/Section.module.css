@@ -8,6 +8,9 @@
   padding: clamp(20px, 2.4vw, 32px) 0;
   border-top: 1px solid var(--color-divider);
 }
+.content > [role='status'] {
+  margin: 0;
+}
 .description {
   composes: secondary from global;
   margin-top: 2px;

@@ -5,7 +5,10 @@ const SKELETON_COUNT = 6;
 export default function SwitchList({toggles, isLoading, onToggle}) {
   if (isLoading) {
     return (
-      <div aria-label="Loading" className={styles.list} role="progressbar">
+      <div
+        aria-label="Loading stores"
+        className={styles.list}
+        role="progressbar">
         {Array.from({length: SKELETON_COUNT}, (_, index) => (
           <div className={styles.skeleton} key={index} />
         ))}

@@ -1,8 +1,10 @@
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {startRandomSearch} from '@huelark/core/history/thunks';
+import {START_TEXT, TOOL_TEXT} from '@huelark/core/search/text';
 import {RefreshCw} from 'lucide-react';
 import {useSelector} from 'react-redux';
 
+import ContinueLink from './ContinueLink';
 import styles from './StartPage.module.css';
 import StartPictures from './StartPictures';
 import ToolButton from './ToolButton';
@@ -22,33 +24,30 @@ export default function StartPage() {
     <div className={styles.page}>
       <StartPictures />
       <div className={styles.intro}>
-        <h1>Start with a color</h1>
-        <p className="secondary">
-          See it in clothes, nail polish and fabric from many stores at once.
-        </p>
+        <h1>{START_TEXT.title}</h1>
+        <p className="secondary">{START_TEXT.message}</p>
+        <ContinueLink />
         <div className={styles.tools}>
           <ToolButton
             description={
               isOnline
-                ? 'From a selfie, or a friend’s photo'
-                : 'Available when you’re back online'
+                ? TOOL_TEXT.analyze.description
+                : TOOL_TEXT.analyze.offlineDescription
             }
             disabled={!isOnline}
             href="/analyze"
             icon={<DottedRingIcon size={26} />}
-            title="Find my colors"
+            title={TOOL_TEXT.analyze.title}
           />
           <ToolButton
-            description="On the wheel, or from any photo"
             href="/pick"
             icon={<HueRingIcon size={26} />}
-            title="Pick a color"
+            {...TOOL_TEXT.pickColor}
           />
           <ToolButton
-            description="A new shade every time"
             icon={<RefreshCw />}
             onClick={shopRandomColor}
-            title="Random color"
+            {...TOOL_TEXT.random}
           />
         </div>
         <Button onClick={shopRandomColor}>Surprise me</Button>
