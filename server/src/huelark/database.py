@@ -13,6 +13,7 @@ from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 from huelark.config import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 3
+POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 # Linux otherwise retransmits for 15 minutes to a host that vanished, as in a failover.
 TCP_TIMEOUT_MILLISECONDS = 30_000
@@ -45,6 +46,10 @@ class Base(DeclarativeBase):
 def get_engine() -> Engine:
     return create_engine(
         get_settings().database_url,
+        pool_size=POOL_SIZE,
+        # Overflow connections close after each use: under load, 3 requests in 10 opened one.
+        max_overflow=0,
+        pool_use_lifo=True,
         pool_pre_ping=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         connect_args={

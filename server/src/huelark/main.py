@@ -46,6 +46,8 @@ def create_app() -> FastAPI:
         title="Huelark API",
         summary="Shop by color across many stores.",
         version=version("huelark"),
+        # Swagger UI would load its scripts from a CDN.
+        docs=None,
         lifespan=manage_resources,
         generate_unique_id_function=lambda route: route.name,
         responses=document_errors(

@@ -10,9 +10,10 @@ from huelark import rate_limit
 from huelark.errors import RateLimitedError
 from huelark.feedback.models import Feedback
 from huelark.rate_limit import RateLimiter
-from tests.analysis.photos import encode_image, load_portrait, upload_photo
+from tests.analysis.photos import load_portrait, upload_photo
 from tests.api_server import find_free_port
 from tests.faults.tcp_proxy import run_tcp_proxy
+from tests.images.encoding import encode_image
 
 ONE_PER_MINUTE = limits.parse("1/minute")
 

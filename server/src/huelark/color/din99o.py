@@ -16,7 +16,7 @@ HUE_ROTATION = np.exp(1j * np.radians(26))
 
 
 def convert_lightness_to_din99o(lightness: FloatArray) -> FloatArray:
-    return LIGHTNESS_SCALE * np.log1p(LIGHTNESS_COMPRESSION * lightness)
+    return np.asarray(LIGHTNESS_SCALE * np.log1p(LIGHTNESS_COMPRESSION * lightness))
 
 
 def convert_lab_to_din99o(lab: FloatArray) -> FloatArray:
