@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './mouseDrag';
 import './phoneFrame';
 
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';

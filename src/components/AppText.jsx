@@ -6,6 +6,8 @@ import {MAX_FONT_SCALE, textStyles} from '../theme/theme';
 export default function AppText({variant = 'body', color, style, ...props}) {
   return (
     <Text
+      // React Native maps `aria-live` for View, but not for Text.
+      accessibilityLiveRegion={props['aria-live']}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[variant], color && {color}, style]}
       {...props}

@@ -1,7 +1,9 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
+import {SheetCountContext} from './SheetCountContext';
 import ToastOutlet from './ToastOutlet';
 import {CurrentToastContext} from './ToastProvider';
 
@@ -12,11 +14,28 @@ import {CurrentToastContext} from './ToastProvider';
 export default function OverlayHost({children}) {
   const isFocused = useIsFocused();
   const toast = useContext(CurrentToastContext);
+  const [sheetCount, setSheetCount] = useState(0);
 
   return (
     <>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetCountContext value={setSheetCount}>
+        <BottomSheetModalProvider>
+          <View
+            // Otherwise a change of the next prop would reparent every native child.
+            collapsable={false}
+            importantForAccessibility={
+              sheetCount > 0 ? 'no-hide-descendants' : 'auto'
+            }
+            style={styles.screen}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+      </SheetCountContext>
       {isFocused && toast && <ToastOutlet key={toast.id} toast={toast} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+});

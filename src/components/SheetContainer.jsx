@@ -1,7 +1,20 @@
+import {useContext, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-/** `aria-modal` hides only its siblings from VoiceOver, so it wraps the whole sheet. */
+import {SheetCountContext} from './SheetCountContext';
+
+/**
+ * Keeps a screen reader inside an open sheet. VoiceOver skips the siblings of
+ * an `aria-modal` view; for TalkBack, `OverlayHost` hides the screen.
+ */
 export default function SheetContainer({children}) {
+  const setSheetCount = useContext(SheetCountContext);
+
+  useEffect(() => {
+    setSheetCount(count => count + 1);
+    return () => setSheetCount(count => count - 1);
+  }, [setSheetCount]);
+
   return (
     <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
       {children}
