@@ -68,10 +68,6 @@ export const textStyles = {
     {fontSize: 13, lineHeight: 18, fontWeight: 400},
     {color: colors.caption},
   ),
-  swatchLabel: createTextStyle(
-    {fontSize: 11, lineHeight: 14, fontWeight: 400},
-    {letterSpacing: -0.1},
-  ),
   overline: createTextStyle(
     {fontSize: 11, lineHeight: 16, fontWeight: 600},
     {color: colors.caption, letterSpacing: 0.6, textTransform: 'uppercase'},

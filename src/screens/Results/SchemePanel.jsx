@@ -30,11 +30,7 @@ export default function SchemePanel({baseHex, onShopColors}) {
               onPress={() => onShopColors(group.colors)}
             />
           </View>
-          <ColorLinks
-            colorHexes={group.colors}
-            columnCount={scheme.shades.length}
-            onShopColors={onShopColors}
-          />
+          <ColorLinks colorHexes={group.colors} onShopColors={onShopColors} />
         </View>
       ))}
       {scheme.isGray && (
