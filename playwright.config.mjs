@@ -60,6 +60,11 @@ export default defineConfig({
   })),
   projects: [
     {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      use: createPhoneOptions(390, 844),
+    },
+    {
       name: 'e2e-phone',
       testDir: 'e2e/phone',
       use: createPhoneOptions(390, 844),
