@@ -80,12 +80,10 @@ def _resolve_inversion(pixels: NDArray[np.uint8], models: FaceModels, face: Land
     The mesh model fits an upright mesh to an upside-down face, but almost always orients a sideways
     one correctly. Two sideways crops vote, and the box detector breaks a tie.
     """
-    first_fit = _refit_face(pixels, models, face, roll_offset=90)
-    if not is_inverted(first_fit, face):
-        return face
-    if is_inverted(_refit_face(pixels, models, face, roll_offset=-90), face):
-        return first_fit
-    return max(face, first_fit, key=lambda fit: _score_upright_crop(pixels, models, fit))
+    fits = [_refit_face(pixels, models, face, roll_offset) for roll_offset in (90, -90)]
+    if is_inverted(fits[0], fits[1]):
+        fits.sort(key=lambda fit: _score_upright_crop(pixels, models, fit), reverse=True)
+    return fits[0] if is_inverted(fits[0], face) else face
 
 
 def _refit_face(
