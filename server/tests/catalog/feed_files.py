@@ -31,8 +31,8 @@ class FeedContents:
     def skips(self):
         return [(row.location, row.reason) for row in self.skipped_rows]
 
-    def record_row(self):
-        self.row_count += 1
+    def record_rows(self, row_count):
+        self.row_count += row_count
 
     def record_skip(self, row):
         self.skipped_rows.append(row)
@@ -44,7 +44,7 @@ def read_feed_bytes(data, feed_format=FeedFormat.GOOGLE, options=STORE_OPTIONS):
         file.write(data)
         with read_feed(Path(file.name), feed_format, options, contents) as index:
             contents.colorways = [colorway for colorway, _ in index.iterate_colorways()]
-            contents.images = list(index.iterate_images())
+            contents.images = list(index.iterate_pending_images())
     return contents
 
 

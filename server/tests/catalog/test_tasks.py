@@ -55,8 +55,8 @@ def run_process(*command):
     )
 
 
-def queue_sync():
-    return UUID(run_process(*CLI_COMMAND, "catalog", "sync", "acme").stdout.strip())
+def queue_sync(*options):
+    return UUID(run_process(*CLI_COMMAND, "catalog", "sync", "acme", *options).stdout.strip())
 
 
 def wait_for_job(find_job):
@@ -95,6 +95,16 @@ def test_the_daily_task_syncs_each_retailer_on_a_worker(store, retailer, load_pr
 
     assert job.status is JobStatus.SUCCEEDED
     assert list(load_products()) == ["Shirt a"]
+
+
+def test_a_queued_sync_passes_allow_shrink_to_the_worker(store, sync_feed):
+    sync_feed(create_feed(*map(create_row, range(30))))
+    store.routes["/feed.tsv"] = create_feed(create_row(0))
+
+    with run_worker():
+        job = wait_for_job_id(queue_sync("--allow-shrink"))
+
+    assert job.removed_count == 29
 
 
 def test_a_killed_worker_leaves_the_catalog_searchable_and_the_next_sync_completes(

@@ -8,7 +8,7 @@ MAX_FEED_PAGE_BYTES = 32 * MIB
 MAX_IMAGE_BYTES = 20 * MIB
 # One line of a delimited feed, or one of its cells.
 MAX_LINE_LENGTH = 4 * MIB
-# One XML item, with whatever lies between it and the item before.
+# One XML item, with the bytes between it and the previous item.
 MAX_XML_ITEM_BYTES = 4 * MIB
 
 # URLs are indexed, and a PostgreSQL B-tree entry holds at most 2,704 bytes.

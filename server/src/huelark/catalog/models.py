@@ -27,7 +27,7 @@ class Retailer(Base):
 
 
 class ImageColor(Base):
-    """A measured image. It outlives a failed sync, so that no image is downloaded twice."""
+    """A measured image. It persists after a failed sync, so that no image is downloaded twice."""
 
     __tablename__ = "image_colors"
 

@@ -1,10 +1,10 @@
 """Queries on retailers, sync jobs and measured image colors."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, delete, exists, func, literal, select, text, update
+from sqlalchemy import delete, exists, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -15,6 +15,7 @@ from huelark.products.models import Product
 
 # Long enough for a sold-out product to return without a second download.
 RETENTION_PERIOD = timedelta(days=30)
+IMAGE_COLOR_BATCH_SIZE = 5000
 INTERRUPTED_JOB_ERROR = "The process that ran the sync stopped before it finished."
 
 SYNC_LOCK_IS_FREE = text("""
@@ -71,14 +72,15 @@ def fail_interrupted_jobs(session: Session) -> None:
     )
 
 
-def find_image_colors(session: Session, retailer_id: int, urls: list[str]) -> dict[str, str]:
-    rows = session.execute(
-        select(ImageColor.image_url, ImageColor.color_hex).where(
-            ImageColor.retailer_id == retailer_id,
-            ImageColor.image_url == any_(literal(urls, ARRAY(Text))),
-        )
+def iterate_image_colors(session: Session, retailer_id: int) -> Iterator[tuple[str, str]]:
+    """Stream (URL, #RRGGBB). `session` must not commit before the last row."""
+    query = (
+        select(ImageColor.image_url, ImageColor.color_hex)
+        .where(ImageColor.retailer_id == retailer_id)
+        .execution_options(yield_per=IMAGE_COLOR_BATCH_SIZE)
     )
-    return {row.image_url: row.color_hex for row in rows}
+    with session.connection().execute(query) as rows:
+        yield from rows
 
 
 def save_image_colors(session: Session, retailer_id: int, colors_by_url: Mapping[str, str]) -> None:
@@ -86,8 +88,7 @@ def save_image_colors(session: Session, retailer_id: int, colors_by_url: Mapping
         {"retailer_id": retailer_id, "image_url": url, "color_hex": color_hex}
         for url, color_hex in colors_by_url.items()
     ]
-    if rows:
-        session.execute(insert(ImageColor).on_conflict_do_nothing(), rows)
+    session.execute(insert(ImageColor).on_conflict_do_nothing(), rows)
 
 
 def delete_expired_records(session: Session, retailer_id: int) -> None:

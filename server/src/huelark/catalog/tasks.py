@@ -18,8 +18,8 @@ SYNC_TIME_LIMIT_SECONDS = 12 * 60 * 60
 
 
 @celery_app.task(time_limit=SYNC_TIME_LIMIT_SECONDS)
-def sync_retailer(job_id: str) -> None:
-    run_sync_job(UUID(job_id))
+def sync_retailer(job_id: str, *, allow_shrink: bool = False) -> None:
+    run_sync_job(UUID(job_id), allow_shrink=allow_shrink)
 
 
 @celery_app.task
@@ -30,12 +30,12 @@ def sync_all_retailers() -> None:
                 queue_sync_job(session, retailer.id)
 
 
-def queue_sync_job(session: Session, retailer_id: int) -> SyncJob:
+def queue_sync_job(session: Session, retailer_id: int, *, allow_shrink: bool = False) -> SyncJob:
     job = repository.create_job(session, retailer_id)
     # A worker can receive the message at once, so the job is committed first.
     session.commit()
     try:
-        sync_retailer.delay(str(job.id))
+        sync_retailer.delay(str(job.id), allow_shrink=allow_shrink)
     except OperationalError:
         job.status = JobStatus.FAILED
         job.error = "Redis is unreachable at REDIS_URL. Start it, or pass --inline."

@@ -43,6 +43,15 @@ def test_a_failed_inline_sync_exits_with_its_cause(run_cli, retailer):
     assert "answered HTTP 404" in result.stderr
 
 
+def test_allow_shrink_accepts_a_much_smaller_feed(run_cli, sync_feed, store):
+    sync_feed(create_feed(*map(create_row, range(30))))
+    store.routes["/feed.tsv"] = create_feed(create_row(0))
+
+    result = run_cli("catalog", "sync", "acme", "--inline", "--allow-shrink")
+
+    assert "29 removed" in result.stdout
+
+
 def test_queueing_without_redis_suggests_inline(run_cli, retailer):
     result = run_cli("catalog", "sync", "acme")
 

@@ -58,6 +58,7 @@ def test_refuses_a_slug_that_exists(add_retailer):
         ({"currency": "dollars"}, "'dollars' is not a three-letter"),
         ({"source": "ftp://feeds.example/SECRET"}, "not a valid http or https URL"),
         ({"source": "feeds.example/apikey/SECRET"}, "neither a file nor"),
+        ({"source": "user:SECRET@feeds.example/feed.csv"}, "A relative path starts at /"),
         ({"site_url": "shop.example"}, "'shop.example' is not a valid"),
         ({"format": "shopify-csv", "currency": "usd"}, "pass --site-url"),
     ],

@@ -3,7 +3,7 @@ from io import BytesIO
 
 import pytest
 
-from huelark.catalog.downloads.feed_sources import derive_site_url, download_feed
+from huelark.catalog.downloads.feed_sources import derive_base_urls, download_feed
 from huelark.catalog.errors import FeedError
 from huelark.catalog.feeds.records import FeedFormat
 from tests.catalog.feed_files import create_shopify_product, load_fixture, read_feed_bytes
@@ -113,9 +113,15 @@ def test_fails_when_woocommerce_serves_fewer_pages_than_it_announced(store, read
         (FeedFormat.SHOPIFY, "https://a.example", "https://a.example/"),
         (FeedFormat.SHOPIFY, "https://a.example/en-gb/products.json", "https://a.example/en-gb/"),
         (FeedFormat.SHOPIFY, "https://a.example/collections/all", "https://a.example/"),
-        (FeedFormat.GOOGLE, "https://u:pw@a.example/f.xml?key=1", "https://a.example/f.xml"),
+        (FeedFormat.GOOGLE, "https://u:pw@a.example/f.xml?key=1", "https://a.example/"),
         (FeedFormat.AWIN, "https://a.example/apikey/1/", None),
     ],
 )
 def test_derives_the_site_url_from_the_source(feed_format, source_url, expected_url):
-    assert derive_site_url(feed_format, source_url) == expected_url
+    assert derive_base_urls(feed_format, source_url).site_url == expected_url
+
+
+def test_resolves_images_against_the_feed_without_its_credentials_and_query():
+    base_urls = derive_base_urls(FeedFormat.GOOGLE, "https://u:pw@a.example/feeds/f.xml?key=1")
+
+    assert base_urls.image_base_url == "https://a.example/feeds/f.xml"

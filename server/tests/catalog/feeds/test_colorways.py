@@ -47,7 +47,7 @@ def test_keeps_unnamed_colors_of_a_style_apart_by_their_images():
 
 
 @pytest.mark.parametrize("item_group_id", ["tee", ""])
-def test_external_id_survives_a_new_title_a_new_image_and_a_sold_out_size(item_group_id):
+def test_external_id_is_stable_after_a_new_title_a_new_image_and_a_sold_out_size(item_group_id):
     before = {"item_group_id": item_group_id, "title": "Tee", "image_link": "/1.png"}
     after = {"item_group_id": item_group_id, "title": "New tee", "image_link": "/2.png"}
 

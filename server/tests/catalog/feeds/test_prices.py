@@ -23,6 +23,10 @@ from huelark.catalog.feeds.records import InvalidItemError, SkipReason
         ("£12.99", "12.99", "GBP"),
         ("$12.99", "12.99", "CAD"),
         ("199,- NOK", "199", "NOK"),
+        ("49,90 zł", "49.9", "PLN"),
+        ("49,90 lei", "49.9", "RON"),
+        ("A$30", "30", "AUD"),
+        ("Now £12.99", "12.99", "GBP"),
         (".99", "0.99", "CAD"),
         ("1,299 USD", "1299", "USD"),
         ("12.900 CLP", "12900", "CLP"),
@@ -43,9 +47,10 @@ def test_rejects_text_that_is_not_one_amount(text):
         select_price(text, "", "USD")
 
 
-def test_rejects_a_dot_that_can_mark_thousands_or_decimals():
-    with pytest.raises(InvalidItemError, match=r"'1\.299' is ambiguous"):
-        select_price("1.299 EUR", "", "")
+@pytest.mark.parametrize("text", ["1.299 EUR", "1.299 USD", "12,990 EUR", "12,500 KWD"])
+def test_rejects_a_separator_that_can_mark_thousands_or_decimals(text):
+    with pytest.raises(InvalidItemError, match="is ambiguous"):
+        select_price(text, "", "")
 
 
 @pytest.mark.parametrize("text", ["", "0", "0.00 USD", "0,00"])
@@ -62,7 +67,8 @@ def test_does_not_guess_the_currency_of_a_dollar_sign():
 
 
 @pytest.mark.parametrize(
-    ("sale_price", "expected_amount"), [("15.00", 15), ("0.00 EUR", 20), ("25.00 EUR", 20)]
+    ("sale_price", "expected_amount"),
+    [("15.00", 15), ("0.00 EUR", 20), ("25.00 EUR", 20), ("19.00 GBP", 20)],
 )
 def test_uses_the_sale_price_only_when_it_is_a_reduction(sale_price, expected_amount):
     assert select_price("20.00 EUR", sale_price, "USD") == (expected_amount, "EUR")

@@ -7,7 +7,7 @@ from contextlib import suppress
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from huelark.catalog.errors import FeedError
@@ -17,7 +17,13 @@ from huelark.catalog.feeds.urls import resolve_url
 from huelark.catalog.limits import MAX_PRICE_AMOUNT, MAX_URL_BYTES
 from tests.catalog.feed_files import create_feed, create_row, load_fixture, read_feed_bytes
 
-seeded = settings(derandomize=True, database=None, deadline=None, max_examples=150)
+seeded = settings(
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=150,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 
 FORMATS_BY_FIXTURE = {
     "google.tsv": FeedFormat.GOOGLE,
@@ -31,7 +37,8 @@ FORMATS_BY_FIXTURE = {
 DOCUMENT_FIXTURES = [name for name in FORMATS_BY_FIXTURE if name.endswith((".xml", ".json"))]
 
 amounts = st.decimals(min_value="0.01", max_value="99999999.99", places=2)
-titles = st.lists(st.text("abcé日\"',;|<>\\", min_size=1, max_size=8), min_size=1, max_size=4).map(
+# The letters form no HTML formatting tag, which the reader removes from titles.
+titles = st.lists(st.text("xyzé日\"',;|<>\\", min_size=1, max_size=8), min_size=1, max_size=4).map(
     " ".join
 )
 # Includes NUL and lone surrogates, which JSON can escape.
@@ -57,12 +64,14 @@ def assert_storable(contents):
         assert b"\x00" not in str(row).encode()
 
 
-def list_slots(value):
+def list_json_positions(value):
     """Return (container, key) for every value nested in a JSON document."""
-    keys = (
-        range(len(value)) if isinstance(value, list) else value if isinstance(value, dict) else []
-    )
-    return [slot for key in keys for slot in [(value, key), *list_slots(value[key])]]
+    if not isinstance(value, list | dict):
+        return []
+    keys = range(len(value)) if isinstance(value, list) else value
+    return [
+        position for key in keys for position in [(value, key), *list_json_positions(value[key])]
+    ]
 
 
 @seeded
@@ -116,12 +125,14 @@ def test_each_style_and_color_is_listed_once_at_its_lowest_price(variants):
         for index, (style, color, amount) in enumerate(variants)
     ]
     # A later entry replaces an earlier one, so descending order leaves the lowest.
-    lowest = {(style, color): amount for style, color, amount in sorted(variants, reverse=True)}
+    lowest_prices = {
+        (style, color): amount for style, color, amount in sorted(variants, reverse=True)
+    }
 
     listings = read_feed_bytes(create_feed(*rows)).listings
 
     actual = [((item.title, item.color_name), item.price_amount) for item in listings]
-    assert sorted(actual) == sorted(lowest.items())
+    assert sorted(actual) == sorted(lowest_prices.items())
 
 
 @pytest.mark.parametrize("name", FORMATS_BY_FIXTURE)
@@ -146,8 +157,8 @@ def test_corrupt_bytes_give_storable_products_or_a_feed_error(name, data):
 @given(st.data())
 def test_any_json_value_gives_storable_products_or_a_feed_error(name, data):
     document = json.loads(load_fixture(name))
-    slots = list_slots(document)
-    container, key = slots[data.draw(st.integers(0, len(slots) - 1))]
+    positions = list_json_positions(document)
+    container, key = positions[data.draw(st.integers(0, len(positions) - 1))]
     container[key] = data.draw(json_texts | json_values)
 
     with suppress(FeedError):

@@ -13,6 +13,8 @@ BASE_URL = "https://shop.example/feeds/feed.xml"
         ("/a.jpg", "https://shop.example/a.jpg"),
         ("//cdn.example/a.jpg", "https://cdn.example/a.jpg"),
         ("www.shop.example/a", "https://www.shop.example/a"),
+        ("shop.example/a", "https://shop.example/a"),
+        ("a.jpg", "https://shop.example/feeds/a.jpg"),
         ("http://cdn.example:80/a.jpg", "https://cdn.example/a.jpg"),
         ("HTTPS://CDN.example/A.jpg", "https://cdn.example/A.jpg"),
         ("https://cdn.example/a?w=1&amp;h=2&copy=3", "https://cdn.example/a?w=1&h=2&copy=3"),

@@ -13,6 +13,7 @@ from tests.catalog.feed_files import (
     create_row,
     create_shopify_product,
 )
+from tests.catalog.store_server import Response
 
 RED = "#C01820"
 BLUE = "#2040B0"
@@ -119,6 +120,41 @@ def test_retries_a_failed_image_in_the_next_sync(sync_feed, store):
     store.routes["/late.png"] = create_product_image(BLUE)
 
     assert sync_feed(feed).added_count == 1
+
+
+@pytest.mark.parametrize(
+    "response", [Response(status=403), b"<html>Maintenance</html>"], ids=["status", "html"]
+)
+def test_keeps_the_previous_image_and_color_when_a_new_image_fails(
+    sync_feed, load_products, store, response
+):
+    sync_feed(create_feed(create_colorway("Red")))
+    expected_products = load_products()
+    store.routes["/new.png"] = response
+
+    job = sync_feed(create_feed(create_colorway("Red", "/new.png")))
+
+    assert load_products() == expected_products
+    assert job.warnings == [
+        "Products that keep their previous image because the new one failed: 1."
+    ]
+
+
+def test_updates_the_price_of_a_product_whose_new_image_fails(sync_feed, load_products):
+    sync_feed(create_feed(create_colorway("Red")))
+
+    sync_feed(create_feed(create_colorway("Red", "/missing.png", price="9.00 USD")))
+
+    assert load_products()["Red tee"].price_amount == 9
+
+
+def test_assigns_a_known_shared_image_without_downloading_it(sync_feed, load_products, store):
+    feed = create_feed(*map(create_colorway, ["Blue", "Red"]))
+    sync_feed(feed)
+
+    sync_feed(feed)
+
+    assert (list(load_products()), store.count_requests("/red.png")) == (["Red tee"], 1)
 
 
 def test_keeps_the_catalog_when_most_images_fail(sync_feed, load_products):

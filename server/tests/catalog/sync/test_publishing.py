@@ -14,6 +14,7 @@ from tests.products.factories import create_retailer
 
 FEED = create_feed(create_row("a"), create_row("b"), create_row("c"))
 CHANGED_FEED = create_feed(create_row("d"), create_row("b", price="15.50 USD"), create_row("a"))
+LARGE_FEED = create_feed(*map(create_row, range(30)))
 
 
 def test_makes_products_searchable_by_color(sync_feed, committing_client):
@@ -45,17 +46,16 @@ def test_counts_added_updated_and_removed_products(sync_feed):
 
 def test_keeps_product_ids_across_syncs(sync_feed, load_products):
     sync_feed(FEED)
-    before = load_products()
+    previous_products = load_products()
 
     sync_feed(CHANGED_FEED)
 
-    after = load_products()
-    assert [after[t].id for t in ("Shirt a", "Shirt b")] == [
-        before[t].id for t in ("Shirt a", "Shirt b")
-    ]
+    products = load_products()
+    assert products["Shirt a"].id == previous_products["Shirt a"].id
+    assert products["Shirt b"].id == previous_products["Shirt b"].id
 
 
-def test_leaves_other_retailers_alone(sync_feed, store, committing_session):
+def test_does_not_change_other_retailers(sync_feed, store, committing_session):
     other_retailer = create_retailer(committing_session, "other")
     other_retailer.feed_source = f"{store.url}/other.tsv"
     store.routes["/other.tsv"] = FEED
@@ -115,6 +115,32 @@ def test_rolls_back_when_publishing_fails_midway(
     assert load_products() == expected_products
     job = repository.find_latest_job(committing_session, retailer.id)
     assert job.error == "Unexpected RuntimeError. The log has its traceback."
+
+
+def test_keeps_the_catalog_when_the_feed_is_truncated_between_rows(sync_feed, load_products):
+    sync_feed(LARGE_FEED)
+
+    job = sync_feed(create_feed(*map(create_row, range(14))))
+
+    assert job.error.startswith("The catalog would shrink from 30 products to 14")
+    assert len(load_products()) == 30
+
+
+def test_accepts_a_feed_with_half_of_the_products(sync_feed):
+    sync_feed(LARGE_FEED)
+
+    assert sync_feed(create_feed(*map(create_row, range(15)))).removed_count == 15
+
+
+def test_keeps_the_path_of_the_source_out_of_product_links(
+    retailer, store, create_job, load_products
+):
+    retailer.feed_source = f"{store.url}/apikey/SECRET/feed.tsv"
+    store.routes["/apikey/SECRET/feed.tsv"] = create_feed(create_row("a", link="products/a"))
+
+    run_sync_job(create_job().id)
+
+    assert load_products()["Shirt a"].product_url == f"{store.url}/products/a"
 
 
 def test_warns_when_most_products_disappear(sync_feed):

@@ -19,8 +19,6 @@ from huelark.catalog.commands.parameters import (
 )
 from huelark.catalog.feeds.reader import read_feed
 from huelark.catalog.feeds.records import FeedFormat, FeedOptions, Listing, SkippedRow
-from huelark.catalog.image_color.extraction import extract_product_color
-from huelark.images.decoding import ImageTooLargeError, InvalidImageError
 from huelark.products.taxonomy import Category
 
 
@@ -29,8 +27,8 @@ class SkipPrinter:
         self.row_count = 0
         self.skipped_counts: Counter[str] = Counter()
 
-    def record_row(self) -> None:
-        self.row_count += 1
+    def record_rows(self, row_count: int) -> None:
+        self.row_count += row_count
 
     def record_skip(self, row: SkippedRow) -> None:
         self.skipped_counts[row.reason] += 1
@@ -53,7 +51,9 @@ def check_feed(
         for colorway, _ in index.iterate_colorways():
             print(_format_listing(colorway.listing))
         product_count = index.count_colorways()
-        shared_image_count = sum(len(image.color_names) > 1 for image in index.iterate_images())
+        shared_image_count = sum(
+            len(image.color_names) > 1 for image in index.iterate_pending_images()
+        )
 
     skipped_count = printer.skipped_counts.total()
     merged_count = printer.row_count - product_count - skipped_count
@@ -75,6 +75,10 @@ def extract_colors(
     category: Annotated[Category | None, typer.Option(help="The kind of product.")] = None,
 ) -> None:
     """Print the measured color of each product image as `file,#RRGGBB`."""
+    # Imported here, so that the other commands start without OpenCV and SciPy.
+    from huelark.catalog.image_color.extraction import extract_product_color
+    from huelark.images.decoding import ImageTooLargeError, InvalidImageError
+
     writer = csv.writer(sys.stdout, lineterminator="\n")
     has_failures = False
     for file in files:

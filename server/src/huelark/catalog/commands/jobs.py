@@ -16,8 +16,6 @@ from huelark.catalog.commands.parameters import SlugArgument, parse_site_url
 from huelark.catalog.errors import CatalogError
 from huelark.catalog.models import JobStatus
 from huelark.catalog.schemas import JobProgress
-from huelark.catalog.sync.runner import run_sync_job
-from huelark.catalog.tasks import queue_sync_job
 from huelark.config import get_settings
 from huelark.database import create_session
 
@@ -30,20 +28,27 @@ def sync_catalog(
     inline: Annotated[
         bool, typer.Option("--inline", help="Run in this process, without Redis or a worker.")
     ] = False,
+    allow_shrink: Annotated[
+        bool, typer.Option("--allow-shrink", help="Accept a feed that halves the catalog.")
+    ] = False,
 ) -> None:
     """Queue a sync of a retailer's products and print the job's id."""
+    # Imported here, so that the other commands start without Celery, OpenCV and SciPy.
+    from huelark.catalog.sync.runner import run_sync_job
+    from huelark.catalog.tasks import queue_sync_job
+
     with create_session() as session:
         retailer = repository.get_retailer(session, slug)
         if not inline:
             if get_settings().redis_url is None:
                 raise CatalogError("REDIS_URL is not set. Set it, or pass --inline.")
-            typer.echo(queue_sync_job(session, retailer.id).id)
+            typer.echo(queue_sync_job(session, retailer.id, allow_shrink=allow_shrink).id)
             return
         job_id = repository.create_job(session, retailer.id).id
         session.commit()
 
     with show_progress_bar() as update_bar:
-        job = run_sync_job(job_id, update_bar)
+        job = run_sync_job(job_id, update_bar, allow_shrink=allow_shrink)
     if job is None:
         raise CatalogError(f"Retailer {slug!r} was removed before the sync started.")
     has_failed = job.status is JobStatus.FAILED

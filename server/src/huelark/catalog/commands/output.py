@@ -24,6 +24,7 @@ def exit_on_error() -> Iterator[None]:
     except CatalogError as error:
         message = str(error)
     except ValidationError as error:
+        # Raised by Settings, whose field names are the environment variables in lower case.
         first_error = error.errors()[0]
         message = f"{str(first_error['loc'][0]).upper()}: {first_error['msg']}."
     except OperationalError as error:

@@ -40,10 +40,10 @@ def parse_source(value: str) -> str:
         return str(_parse_http_url(value))
     path = Path(value).expanduser()
     if not path.is_file():
-        # The value may be a URL with a key and without its scheme.
-        visible_value = value if path.parent.is_dir() else f"{path.parts[0]}/..."
+        # The value is not printed, because it may be a URL with a key and without its scheme.
         raise typer.BadParameter(
-            f"{visible_value.partition('?')[0]!r} is neither a file nor an http or https URL."
+            "It is neither a file nor an http or https URL. "
+            f"A relative path starts at {Path.cwd()}."
         )
     # The worker has another working directory.
     return str(path.absolute())

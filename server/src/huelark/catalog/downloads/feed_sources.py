@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from itertools import count
 from pathlib import Path
 from tempfile import NamedTemporaryFile
-from typing import Any, BinaryIO
+from typing import IO, Any, NamedTuple
 
 import httpx
 
@@ -38,8 +38,13 @@ class FeedDownload:
     warnings: list[str] = field(default_factory=list)
 
 
+class BaseUrls(NamedTuple):
+    site_url: str | None
+    image_base_url: str | None
+
+
 def download_feed(
-    downloader: Downloader, feed_format: FeedFormat, source_url: str, output: BinaryIO
+    downloader: Downloader, feed_format: FeedFormat, source_url: str, output: IO[bytes]
 ) -> FeedDownload:
     if feed_format is FeedFormat.SHOPIFY:
         return _download_shopify_pages(downloader, httpx.URL(source_url), output)
@@ -50,19 +55,22 @@ def download_feed(
     return FeedDownload()
 
 
-def derive_site_url(feed_format: FeedFormat, source_url: str) -> str | None:
-    """Return the base of relative links for a retailer that has no site URL."""
+def derive_base_urls(feed_format: FeedFormat, source_url: str) -> BaseUrls:
+    """Return the bases of relative links for a retailer that has no site URL."""
+    if feed_format in (FeedFormat.AWIN, FeedFormat.SHOPIFY_CSV):
+        # These files are served by a network or a file host rather than by the store.
+        return BaseUrls(None, None)
     # Links are public, so the parts of the source that can hold a key are removed.
     url = httpx.URL(source_url).copy_with(userinfo=b"", query=None, fragment=None)
     if feed_format is FeedFormat.SHOPIFY:
         store_path = re.sub(r"(/collections/[^/]+)?(/[^/]+\.json)?/?$", "", url.path)
-        return str(url.copy_with(path=f"{store_path}/"))
-    # These files are served by a network or a file host rather than by the store.
-    return None if feed_format in (FeedFormat.AWIN, FeedFormat.SHOPIFY_CSV) else str(url)
+        return BaseUrls(str(url.copy_with(path=f"{store_path}/")), None)
+    # Images can be in the feed's directory. Product pages are not, and the path can hold a key.
+    return BaseUrls(str(url.copy_with(path="/")), str(url))
 
 
 def _download_shopify_pages(
-    downloader: Downloader, url: httpx.URL, output: BinaryIO
+    downloader: Downloader, url: httpx.URL, output: IO[bytes]
 ) -> FeedDownload:
     if not url.path.endswith(".json"):
         url = url.copy_with(path=url.path.rstrip("/") + "/products.json")
@@ -86,7 +94,7 @@ def _download_shopify_pages(
     return download
 
 
-def _download_woocommerce_pages(downloader: Downloader, url: httpx.URL, output: BinaryIO) -> None:
+def _download_woocommerce_pages(downloader: Downloader, url: httpx.URL, output: IO[bytes]) -> None:
     if "wc/store" not in f"{url.path}{url.params.get('rest_route')}" and ".json" not in url.path:
         url = url.copy_with(path=url.path.rstrip("/") + WOOCOMMERCE_PRODUCTS_PATH)
     url = url.copy_set_param("per_page", WOOCOMMERCE_PAGE_SIZE)
@@ -149,7 +157,7 @@ def _read_page(path: Path, page_number: int, list_key: str | None) -> list[dict[
     return products
 
 
-def _append_page(output: BinaryIO, page: object) -> None:
+def _append_page(output: IO[bytes], page: object) -> None:
     output.write(json.dumps(page).encode() + b"\n")
     if output.tell() > MAX_FEED_BYTES:
         raise FeedError(f"The feed is larger than {MAX_FEED_BYTES:,} bytes.")

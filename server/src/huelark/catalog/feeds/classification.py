@@ -3,7 +3,7 @@
 import html
 import re
 from collections.abc import Mapping
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Generic, TypeVar
 
 from huelark.catalog.feeds import keywords
@@ -19,7 +19,7 @@ PATH_SEPARATOR_PATTERN = re.compile(r">|~~| / ")
 TITLE_QUALIFIER_PATTERN = re.compile(r"\s(?:with|for|in|[-–|])\s|[,(]", re.IGNORECASE)
 ORIGIN_PATTERN = re.compile(r"^(https?:)?//[^/]*")
 MATERIAL_CATEGORIES = (Category.FABRIC, Category.YARN)
-# Their subcategories borrow the words of others: "Yarn > Sock", "Shoes > Dress".
+# Their subcategories reuse other categories' keywords: "Yarn > Sock", "Shoes > Dress".
 DOMINANT_CATEGORIES = (*MATERIAL_CATEGORIES, Category.SHOES)
 # "Baby yarn" and "Boy Brow" are not for a department.
 UNGENDERED_CATEGORIES = (*MATERIAL_CATEGORIES, Category.NAIL_POLISH, Category.MAKEUP, Category.HOME)
@@ -82,23 +82,37 @@ def classify_department(
     item: FeedItem, category: Category, default: Department | None
 ) -> Department | None:
     """Return None for an item that is unisex, or that has no department and no default."""
-    stated = _find_audiences(f"{item.age_group} {item.gender}")
-    genders, age_groups = stated & GENDERS, stated & AGE_GROUPS
-    if category not in UNGENDERED_CATEGORIES and not (genders and age_groups):
-        described = _find_described_audiences(item)
-        genders = genders or described & GENDERS
-        age_groups = age_groups or described & AGE_GROUPS
+    stated_audiences = _find_audiences(f"{item.age_group} {item.gender}")
+    described_audiences: frozenset[Audience] = frozenset()
+    if category not in UNGENDERED_CATEGORIES:
+        # Without its query, the link is the same for all variants of a style, so the cache hits.
+        link = item.product_url.partition("?")[0]
+        described_audiences = _find_described_audiences(
+            item.product_types, item.tags, item.title, link
+        )
+    return _select_department(stated_audiences, described_audiences, default)
 
+
+@cache
+def _select_department(
+    stated_audiences: frozenset[Audience],
+    described_audiences: frozenset[Audience],
+    default: Department | None,
+) -> Department | None:
+    genders = stated_audiences & GENDERS or described_audiences & GENDERS
+    age_groups = stated_audiences & AGE_GROUPS or described_audiences & AGE_GROUPS
     if age_groups == {Audience.KIDS}:
         return Department.KIDS
     return DEPARTMENTS_BY_GENDERS.get(genders) if genders else default
 
 
-def _find_described_audiences(item: FeedItem) -> frozenset[Audience]:
+@lru_cache(maxsize=4096)
+def _find_described_audiences(
+    product_types: tuple[str, ...], tags: str, title: str, link: str
+) -> frozenset[Audience]:
     """Return the audiences of the first text, or segment of a path, that names any."""
     # Many stores name the department only in the link: /products/mens-oxford-shirt.
-    link_path = ORIGIN_PATTERN.sub("", item.product_url.partition("?")[0])
-    texts = (*item.product_types, item.tags, item.title, link_path)
+    texts = (*product_types, tags, title, ORIGIN_PATTERN.sub("", link))
     segments = ">".join(texts).split(">")
     audiences = next(filter(None, map(_find_audiences, segments)), frozenset())
     # "Women's baby cable sweater" is for an adult.

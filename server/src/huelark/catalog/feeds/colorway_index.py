@@ -17,6 +17,8 @@ from huelark.catalog.feeds.records import (
     ImageOutcome,
     Listing,
     ProductImage,
+    SkippedRow,
+    SkipReason,
 )
 from huelark.catalog.feeds.text import clean_text
 from huelark.catalog.feeds.validation import normalize_title
@@ -31,7 +33,7 @@ CREATE_TABLES = """
     PRAGMA cache_size = -16384; -- KiB
     CREATE TABLE variants (
         id INTEGER PRIMARY KEY,
-        item_id TEXT UNIQUE,
+        item_id TEXT,
         group_key TEXT NOT NULL,
         has_stable_group_key INTEGER NOT NULL,
         image_url TEXT NOT NULL,
@@ -42,23 +44,26 @@ CREATE_TABLES = """
         location TEXT, title TEXT, price_amount TEXT, currency TEXT, product_url TEXT,
         category TEXT, department TEXT, color_name TEXT
     );
+    CREATE TABLE known_colors (url TEXT PRIMARY KEY, color_hex TEXT NOT NULL) WITHOUT ROWID;
     CREATE TABLE image_outcomes (
         url TEXT PRIMARY KEY, color_hex TEXT, color_name TEXT, skip_reason TEXT, skip_detail TEXT
-    );
+    ) WITHOUT ROWID;
 """
-GROUPING_COLUMNS = """
-    item_id, group_key, has_stable_group_key, image_url, has_variant_image, color_key,
-    feed_color_hex
+INSERT_VARIANT = "INSERT INTO variants VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)"
+UNLISTED_VALUES = (None,) * 8
+# Of the variants with one id, the first listed one stays.
+DELETE_DUPLICATE_VARIANTS = """
+    CREATE TABLE duplicates AS
+    SELECT id, location, item_id FROM (
+        SELECT id, location, item_id,
+            row_number() OVER (PARTITION BY item_id ORDER BY title IS NULL, id) AS duplicate_rank
+        FROM variants
+        WHERE item_id IN (SELECT item_id FROM variants GROUP BY item_id HAVING count(*) > 1)
+    )
+    WHERE duplicate_rank > 1;
+    DELETE FROM variants WHERE id IN (SELECT id FROM duplicates);
 """
-INSERT_UNLISTED_VARIANT = f"""
-    INSERT OR IGNORE INTO variants ({GROUPING_COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?)
-"""
-INSERT_VARIANT = f"""
-    INSERT OR IGNORE INTO variants (
-        {GROUPING_COLUMNS},
-        location, title, price_amount, currency, product_url, category, department, color_name
-    ) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
-"""
+SELECT_DUPLICATES = "SELECT location, item_id FROM duplicates WHERE location NOT NULL ORDER BY id"
 GROUP_VARIANTS = """
     CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, colorway_key TEXT);
     INSERT INTO colorways
@@ -90,6 +95,18 @@ GROUP_VARIANTS = """
     GROUP BY image_url
     HAVING count(variant_id) > 0;
 """
+# Most images are known and have at most one color name. They need no step in Python.
+INSERT_KNOWN_OUTCOMES = """
+    INSERT INTO image_outcomes (url, color_hex, color_name)
+    SELECT url, color_hex, json_extract(color_keys, '$[0]')
+    FROM images JOIN known_colors ON url = image_url
+    WHERE json_array_length(color_keys) <= 1
+"""
+SELECT_PENDING_IMAGES = """
+    SELECT image_url, title, category, color_keys, color_hex
+    FROM images LEFT JOIN known_colors ON url = image_url
+    WHERE color_hex IS NULL OR json_array_length(color_keys) > 1
+"""
 SELECT_COLORWAYS = """
     SELECT colorway_key, location, feed_color_hex,
         title, price_amount, currency, image_url, product_url, category, department,
@@ -113,37 +130,40 @@ class ColorwayIndex:
     def close(self) -> None:
         self._connection.close()
 
-    def add_variant(self, item: FeedItem, listing: Listing) -> bool:
-        """Return False, adding nothing, if a listed variant already has the item's id."""
-        row = (
-            *_create_grouping_values(item, listing.title, listing.color_name, listing.image_url),
-            item.location,
-            listing.title,
-            str(listing.price_amount),
-            listing.currency,
-            listing.product_url,
-            listing.category.value,
-            listing.department and listing.department.value,
-            listing.color_name,
-        )
-        if self._connection.execute(INSERT_VARIANT, row).rowcount:
-            return True
-        # The id is taken. A skipped row gives it up; a listed one does not.
-        self._connection.execute(
-            "DELETE FROM variants WHERE item_id = ? AND title IS NULL", (row[0],)
-        )
-        return bool(self._connection.execute(INSERT_VARIANT, row).rowcount)
+    def add_variants(self, variants: Iterable[tuple[FeedItem, Listing]]) -> None:
+        rows = [
+            (
+                *_create_grouping_values(
+                    item, listing.title, listing.color_name, listing.image_url
+                ),
+                item.location,
+                listing.title,
+                str(listing.price_amount),
+                listing.currency,
+                listing.product_url,
+                str(listing.category),
+                str(listing.department or ""),
+                listing.color_name,
+            )
+            for item, listing in variants
+        ]
+        self._connection.executemany(INSERT_VARIANT, rows)
 
     def add_unlisted_variant(self, item: FeedItem, image_url: str) -> None:
-        """Remember a skipped variant: a shared image may show its color and not a listed one."""
+        """Record a skipped variant: a shared image may show its color and not a listed one."""
         values = _create_grouping_values(
             item, normalize_title(item), clean_text(item.color_name), image_url
         )
-        self._connection.execute(INSERT_UNLISTED_VARIANT, values)
+        self._connection.execute(INSERT_VARIANT, values + UNLISTED_VALUES)
 
     def group_variants(self) -> None:
         """Represent each colorway by its cheapest variant, preferring one with its own image."""
-        self._connection.executescript(GROUP_VARIANTS)
+        self._connection.executescript(DELETE_DUPLICATE_VARIANTS + GROUP_VARIANTS)
+
+    def iterate_duplicate_rows(self) -> Iterator[SkippedRow]:
+        for location, item_id in self._connection.execute(SELECT_DUPLICATES):
+            detail = f"an earlier item has the id {item_id[:60]!r}"
+            yield SkippedRow(location, SkipReason.DUPLICATE_ID, detail)
 
     def count_colorways(self) -> int:
         return int(self._connection.execute("SELECT count(*) FROM colorways").fetchone()[0])
@@ -151,10 +171,16 @@ class ColorwayIndex:
     def count_images(self) -> int:
         return int(self._connection.execute("SELECT count(*) FROM images").fetchone()[0])
 
-    def iterate_images(self) -> Iterator[ProductImage]:
-        """Yield each image that a colorway needs measured."""
-        for url, title, category, color_keys in self._connection.execute("SELECT * FROM images"):
-            yield ProductImage(url, title, Category(category), json.loads(color_keys))
+    def add_known_colors(self, colors: Iterable[tuple[str, str]]) -> int:
+        """Add earlier syncs' (URL, #RRGGBB). Return the count of images that this resolves."""
+        self._connection.executemany("INSERT INTO known_colors VALUES (?, ?)", colors)
+        return self._connection.execute(INSERT_KNOWN_OUTCOMES).rowcount
+
+    def iterate_pending_images(self) -> Iterator[ProductImage]:
+        """Yield each image that needs measuring, or a choice among several color names."""
+        rows = self._connection.execute(SELECT_PENDING_IMAGES)
+        for url, title, category, color_keys, color_hex in rows:
+            yield ProductImage(url, title, Category(category), json.loads(color_keys), color_hex)
 
     def add_image_outcomes(self, outcomes: Iterable[ImageOutcome]) -> None:
         self._connection.executemany("INSERT INTO image_outcomes VALUES (?, ?, ?, ?, ?)", outcomes)
@@ -172,7 +198,7 @@ class ColorwayIndex:
                 image_url,
                 product_url,
                 Category(category),
-                department and Department(department),
+                Department(department) if department else None,
                 color_name,
             )
             # The hash gives untrusted text of any length a fixed size.
@@ -182,8 +208,8 @@ class ColorwayIndex:
 
 def _create_grouping_values(
     item: FeedItem, title: str, color_name: str, image_url: str
-) -> tuple[str | None, str, bool, str, bool, str, str | None]:
-    """Return the values of GROUPING_COLUMNS."""
+) -> tuple[str | None, str, int, str, int, str, str | None]:
+    """Return the columns of `variants` from `item_id` to `feed_color_hex`."""
     color_key = color_name.lower()
     # Without a style id or a color name, the title or the image identifies the colorway. Those
     # change over time, so such a colorway takes its external id from its items' ids.
@@ -192,9 +218,10 @@ def _create_grouping_values(
     return (
         item.item_id or None,
         KEY_SEPARATOR.join(group_values),
-        has_stable_group_key,
+        # sqlite3 binds int and str directly. For a bool or an enum it looks for an adapter first.
+        int(has_stable_group_key),
         image_url,
-        item.has_variant_image,
+        int(item.has_variant_image),
         color_key,
         color_name.upper() if FEED_COLOR_PATTERN.fullmatch(color_name) else None,
     )

@@ -6,6 +6,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from io import TextIOWrapper
+from operator import itemgetter
 from typing import BinaryIO
 
 from huelark.catalog.errors import FeedError
@@ -56,16 +57,17 @@ def read_delimited_rows(
         if pattern.match(seek_to_content(file)):
             raise FeedError(f"The feed is {syntax}, but its format expects delimited text.")
 
-    empty_row = dict.fromkeys(columns, "")
     with _open_lines(file) as lines:
         header = _find_header(lines, columns, required_fields)
+        # A field without a column reads index -1, the empty cell that is appended to each row.
+        select_cells = itemgetter(*(header.indexes_by_field.get(field, -1) for field in columns))
         for row in _read_cells(lines, header):
             if isinstance(row, SkippedRow):
                 yield row
                 continue
             location, cells = row
-            values = {field: cells[i].strip() for field, i in header.indexes_by_field.items()}
-            yield location, empty_row | values
+            cells.append("")
+            yield location, dict(zip(columns, map(str.strip, select_cells(cells)), strict=True))
 
 
 @contextmanager
@@ -82,18 +84,20 @@ def _open_lines(file: BinaryIO) -> Iterator[LineReader]:
 
 
 def _find_header(lines: LineReader, columns: Columns, required_fields: Sequence[str]) -> Header:
-    missing_fields = list(required_fields)
+    fewest_missing_fields = list(required_fields)
     for line in lines:
         for delimiter in DELIMITERS:
             header = _parse_header(line, delimiter, columns)
-            missing = [field for field in required_fields if field not in header.indexes_by_field]
-            if not missing:
+            missing_fields = [
+                name for name in required_fields if name not in header.indexes_by_field
+            ]
+            if not missing_fields:
                 return header
-            missing_fields = min(missing_fields, missing, key=len)
+            fewest_missing_fields = min(fewest_missing_fields, missing_fields, key=len)
         if lines.line_number == MAX_HEADER_LINE_NUMBER:
             break
 
-    column_names = ", ".join(repr(columns[field][0]) for field in missing_fields)
+    column_names = ", ".join(repr(columns[field][0]) for field in fewest_missing_fields)
     raise FeedError(
         f"No header in the first {MAX_HEADER_LINE_NUMBER} lines has the required columns; "
         f"missing: {column_names}. Check the feed's format."
@@ -141,12 +145,16 @@ def _read_cells(lines: LineReader, header: Header) -> Iterator[tuple[str, list[s
         if not any(map(str.strip, cells)):
             continue
         location = f"line {line_number}"
+        if len(cells) == header.column_count:
+            yield location, cells
+            continue
+
         cell_counts = f"{len(cells)} cells, but the header has {header.column_count}"
         if any(map(str.strip, cells[header.column_count :])):
             yield SkippedRow(location, SkipReason.MALFORMED_ROW, f"the row has {cell_counts}")
             continue
         if len(cells) < header.column_count:
-            # Some exporters omit trailing empty cells, so a short row alone proves nothing.
+            # Some exporters omit trailing empty cells, so a short row is not always truncated.
             if not has_short_rows and not lines.line.endswith(("\n", "\r")):
                 raise FeedError(
                     f"The feed is truncated: its last row, {location}, has {cell_counts}."

@@ -35,7 +35,9 @@ def open_feed_file(
         try:
             file: BinaryIO = stack.enter_context(path.open("rb"))
         except OSError as error:
-            raise FeedError(f"Cannot open the feed file {path}: {error.strerror}.") from None
+            raise FeedError(
+                f"Cannot open the feed file {path.absolute()}: {error.strerror}."
+            ) from None
 
         if seek_to_content(file).startswith((GZIP_SIGNATURE, ZIP_SIGNATURE)):
             archive, file = file, stack.enter_context(TemporaryFile())

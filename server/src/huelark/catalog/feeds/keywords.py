@@ -3,12 +3,12 @@
 Entries are separated by commas. Each also matches with "s" or "es" appended.
 """
 
-from enum import Enum, auto
+from enum import StrEnum, auto
 
 from huelark.products.taxonomy import Category
 
 
-class Audience(Enum):
+class Audience(StrEnum):
     """A gender or an age group. Together they determine the department."""
 
     WOMEN = auto()

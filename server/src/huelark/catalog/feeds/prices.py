@@ -5,13 +5,11 @@ from decimal import Decimal
 from functools import lru_cache
 from typing import NamedTuple
 
-from price_parser.parser import parse_number
-
 from huelark.catalog.feeds.records import InvalidItemError, SkipReason
 from huelark.catalog.limits import MAX_PRICE_AMOUNT
 
-# price-parser finds a number in any text: it reads "-5" as 5 and "10-20" as 10. These patterns
-# admit only one well-formed number with an optional currency on either side.
+# One well-formed number with an optional currency on either side. The price-parser library is too
+# lenient for this: it reads "-5" as 5 and "10-20" as 10.
 PRICE_PATTERN = re.compile(
     r"(?P<prefix>[^\d()−+-]{0,8}?)(?P<number>[.,]?[0-9]([0-9.,'’\s]{0,24}[0-9])?)"
     r"(?P<suffix>([.,]-)?[^\d()%−+-]{0,8})"
@@ -23,10 +21,17 @@ NUMBER_PATTERN = re.compile(
 THOUSANDS_OR_DECIMALS_PATTERN = re.compile(r"[1-9][0-9]{0,2}(?P<separator>[.,])[0-9]{3}")
 CURRENCY_CODE_PATTERN = re.compile(r"\b[A-Z]{3}\b")
 # "$", "kr" and "¥" are absent because several currencies use each.
-CURRENCIES_BY_SYMBOL = {"€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "US$": "USD"}
+CURRENCIES_BY_SYMBOL = {
+    "€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "ZŁ": "PLN", "KČ": "CZK", "LEI": "RON",
+    "US$": "USD", "A$": "AUD", "AU$": "AUD", "CA$": "CAD", "NZ$": "NZD", "R$": "BRL",
+}  # fmt: skip
+# Three-letter words that stores write beside a price, as in "Now $12".
+NON_CURRENCY_WORDS = frozenset({"INC", "NET", "NOW", "PER", "RRP", "TTC", "VAT", "WAS"})
 # ISO 4217 minor units. Other currencies have two.
 THREE_DECIMAL_CURRENCIES = frozenset({"BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"})
 ZERO_DECIMAL_CURRENCIES = frozenset({"CLP", "ISK", "JPY", "KRW", "PYG", "UGX", "VND", "XAF", "XOF"})
+# Stores in these currencies can write a decimal comma, so "1,299" is ambiguous.
+DECIMAL_COMMA_CURRENCIES = frozenset({"BRL", "CZK", "DKK", "EUR", "NOK", "PLN", "RON", "SEK"})
 
 
 class Price(NamedTuple):
@@ -34,11 +39,12 @@ class Price(NamedTuple):
     currency: str
 
 
+@lru_cache(maxsize=16_384)
 def select_price(price_text: str, sale_price_text: str, default_currency: str) -> Price:
     """Return the sale price if it is lower than the regular price, else the regular price."""
-    price = parse_price(price_text, default_currency)
-    sale_price = parse_price(sale_price_text, price.currency if price else default_currency)
-    if sale_price and (price is None or sale_price.amount < price.amount):
+    price = _parse_price(price_text, default_currency)
+    sale_price = _parse_price(sale_price_text, price.currency if price else default_currency)
+    if sale_price and (price is None or _is_reduction(sale_price, price)):
         price = sale_price
 
     if price is None:
@@ -54,8 +60,11 @@ def select_price(price_text: str, sale_price_text: str, default_currency: str) -
     return price
 
 
-@lru_cache(maxsize=4096)
-def parse_price(text: str, default_currency: str) -> Price | None:
+def _is_reduction(sale_price: Price, price: Price) -> bool:
+    return price.currency in ("", sale_price.currency) and sale_price.amount < price.amount
+
+
+def _parse_price(text: str, default_currency: str) -> Price | None:
     """Return None for an empty or zero price."""
     if not text:
         return None
@@ -72,17 +81,19 @@ def parse_price(text: str, default_currency: str) -> Price | None:
 
 
 def _find_currency(text: str) -> str | None:
-    if code := CURRENCY_CODE_PATTERN.search(text.upper()):
-        return code[0]
-    return CURRENCIES_BY_SYMBOL.get(text.strip())
+    words = [word for word in text.upper().split() if word not in NON_CURRENCY_WORDS]
+    label = " ".join(words)
+    if label in CURRENCIES_BY_SYMBOL:
+        return CURRENCIES_BY_SYMBOL[label]
+    code = CURRENCY_CODE_PATTERN.search(label)
+    return code[0] if code else None
 
 
 def _parse_amount(number: str, currency: str) -> Decimal | None:
     if match := THOUSANDS_OR_DECIMALS_PATTERN.fullmatch(number):
         return _parse_three_digit_suffix(number, match["separator"], currency)
     if match := NUMBER_PATTERN.fullmatch(number):
-        unused_separator = "," if match["group"] == "." else "."
-        return parse_number(re.sub(r"['’\s]", "", number), match["decimal"] or unused_separator)
+        return Decimal(number.replace(match["group"] or "", "").replace(",", "."))
     return None
 
 
@@ -91,7 +102,9 @@ def _parse_three_digit_suffix(number: str, separator: str, currency: str) -> Dec
     if currency in THREE_DECIMAL_CURRENCIES:
         if separator == ".":
             return Decimal(number)
-    elif separator == "," or currency in ZERO_DECIMAL_CURRENCIES:
+    elif currency in ZERO_DECIMAL_CURRENCIES or (
+        separator == "," and currency not in DECIMAL_COMMA_CURRENCIES
+    ):
         return Decimal(number.replace(separator, ""))
     raise InvalidItemError(
         SkipReason.INVALID_PRICE,

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import closing, contextmanager, suppress
+from itertools import islice
 from pathlib import Path
 from typing import BinaryIO, Protocol
 
@@ -15,12 +16,10 @@ from huelark.catalog.feeds.parsers.shopify_csv import parse_shopify_csv_feed
 from huelark.catalog.feeds.parsers.woocommerce import parse_woocommerce_feed
 from huelark.catalog.feeds.records import (
     FeedFormat,
-    FeedItem,
     FeedOptions,
     InvalidItemError,
     ParsedRow,
     SkippedRow,
-    SkipReason,
 )
 from huelark.catalog.feeds.validation import create_listing, resolve_image_url
 
@@ -33,10 +32,12 @@ PARSERS: dict[FeedFormat, Callable[[BinaryIO], Iterator[ParsedRow]]] = {
 }
 # These formats have neither a currency nor product links.
 SHOPIFY_FORMATS = (FeedFormat.SHOPIFY, FeedFormat.SHOPIFY_CSV)
+# Running each step over a batch takes less CPU time than running all steps for each row.
+BATCH_SIZE = 100
 
 
 class FeedObserver(Protocol):
-    def record_row(self) -> None: ...
+    def record_rows(self, row_count: int) -> None: ...
 
     def record_skip(self, row: SkippedRow) -> None: ...
 
@@ -47,20 +48,19 @@ def read_feed(
 ) -> Iterator[ColorwayIndex]:
     """Raise FeedError, before yielding anything, if the file is unusable or has no items."""
     with closing(ColorwayIndex()) as index:
-        has_rows = False
         with open_feed_file(path) as file:
-            for row in PARSERS[feed_format](file):
-                if not has_rows:
-                    # Checked after the first row, so that a wrong format is reported first.
-                    validate_feed_options(feed_format, options)
-                    has_rows = True
-                observer.record_row()
-                skipped_row = _add_item(index, row, options) if isinstance(row, FeedItem) else row
-                if skipped_row:
-                    observer.record_skip(skipped_row)
-        if not has_rows:
-            raise FeedError("The feed has no items.")
+            rows = PARSERS[feed_format](file)
+            batch = list(islice(rows, BATCH_SIZE))
+            if not batch:
+                raise FeedError("The feed has no items.")
+            # Checked after the first rows, so that a wrong format is reported first.
+            validate_feed_options(feed_format, options)
+            while batch:
+                _add_rows(index, batch, options, observer)
+                batch = list(islice(rows, BATCH_SIZE))
         index.group_variants()
+        for skipped_row in index.iterate_duplicate_rows():
+            observer.record_skip(skipped_row)
         yield index
 
 
@@ -74,15 +74,19 @@ def validate_feed_options(feed_format: FeedFormat, options: FeedOptions) -> None
         )
 
 
-def _add_item(index: ColorwayIndex, item: FeedItem, options: FeedOptions) -> SkippedRow | None:
-    try:
-        listing = create_listing(item, options)
-    except InvalidItemError as error:
-        with suppress(InvalidItemError):
-            index.add_unlisted_variant(item, resolve_image_url(item, options))
-        return SkippedRow(item.location, error.reason, str(error))
-
-    if index.add_variant(item, listing):
-        return None
-    detail = f"an earlier item has the id {item.item_id[:60]!r}"
-    return SkippedRow(item.location, SkipReason.DUPLICATE_ID, detail)
+def _add_rows(
+    index: ColorwayIndex, rows: list[ParsedRow], options: FeedOptions, observer: FeedObserver
+) -> None:
+    variants = []
+    for row in rows:
+        if isinstance(row, SkippedRow):
+            observer.record_skip(row)
+            continue
+        try:
+            variants.append((row, create_listing(row, options)))
+        except InvalidItemError as error:
+            observer.record_skip(SkippedRow(row.location, error.reason, str(error)))
+            with suppress(InvalidItemError):
+                index.add_unlisted_variant(row, resolve_image_url(row, options))
+    index.add_variants(variants)
+    observer.record_rows(len(rows))

@@ -18,13 +18,15 @@ class FeedFormat(StrEnum):
 
 @dataclass(frozen=True)
 class FeedOptions:
-    """Values that the operator supplies because a feed can omit them."""
+    """Values that a feed can omit."""
 
     currency: str | None = None
     # The base of relative links.
     site_url: str | None = None
     default_category: Category | None = None
     default_department: Department | None = None
+    # The base of relative image links when it differs from `site_url`.
+    image_base_url: str | None = None
 
 
 @dataclass(slots=True, kw_only=True)
@@ -83,6 +85,8 @@ class ProductImage(NamedTuple):
     category: Category
     # The colors that the image may show, in lower case, including those that are sold out.
     color_names: list[str]
+    # Set when an earlier sync measured the image.
+    known_color_hex: str | None
 
 
 class ImageOutcome(NamedTuple):

@@ -43,7 +43,7 @@ def create_listing(item: FeedItem, options: FeedOptions) -> Listing:
 def resolve_image_url(item: FeedItem, options: FeedOptions) -> str:
     if not item.image_url:
         raise InvalidItemError(SkipReason.MISSING_IMAGE, "the image link is empty")
-    return resolve_url(item.image_url, options.site_url, "image link")
+    return resolve_url(item.image_url, options.image_base_url or options.site_url, "image link")
 
 
 def normalize_title(item: FeedItem) -> str:

@@ -40,8 +40,8 @@ def _iterate_item_elements(file: BinaryIO) -> Iterator[etree._Element]:
             last_item_offset = file.tell()
             # The parser builds the whole tree unless finished items are deleted.
             item.clear()
-            while item.getprevious() is not None:
-                del item.getparent()[0]
+            if (parent := item.getparent()) is not None:
+                del parent[: parent.index(item)]
         if file.tell() - last_item_offset > MAX_XML_ITEM_BYTES:
             raise FeedError(f"The feed has over {MAX_XML_ITEM_BYTES:,} bytes without an <item>.")
     parser.close()
@@ -52,7 +52,7 @@ def _validate_root(file: BinaryIO) -> None:
     dtd = root.getroottree().docinfo.internalDTD
     if dtd is not None and dtd.entities():
         raise FeedError("The feed declares XML entities, which are not allowed.")
-    root_name = root.tag.rpartition("}")[2]
+    root_name = str(root.tag).rpartition("}")[2]
     if root_name not in ROOT_ELEMENT_NAMES:
         raise FeedError(f"The feed's root element is <{root_name}>; expected <rss> or <feed>.")
 

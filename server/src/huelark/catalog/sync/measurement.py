@@ -32,7 +32,7 @@ THREAD_COUNT = 12
 DECODING_SEMAPHORE = BoundedSemaphore(2)
 # Colors are saved after each batch, so an interrupted sync repeats at most this many downloads.
 BATCH_SIZE = 250
-# Below this count, failed downloads are more likely dead links than an outage.
+# Below this count, failed downloads are more likely broken links than an outage.
 MIN_OUTAGE_IMAGE_COUNT = 10
 
 
@@ -44,18 +44,22 @@ def measure_images(
     progress: ProgressRecorder,
 ) -> None:
     """Add an outcome to `index` for each of its images, downloading only the new ones."""
+    progress.record_images(
+        index.add_known_colors(repository.iterate_image_colors(session, retailer_id))
+    )
     failed_download_count = 0
     failure_detail = ""
-    images = index.iterate_images()
+    images = index.iterate_pending_images()
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         while batch := list(islice(images, BATCH_SIZE)):
-            urls = [image.url for image in batch]
-            colors = repository.find_image_colors(session, retailer_id, urls)
-            known_images = [image for image in batch if image.url in colors]
-            outcomes = [_create_outcome(image, colors[image.url]) for image in known_images]
+            outcomes = [
+                _create_outcome(image, image.known_color_hex)
+                for image in batch
+                if image.known_color_hex
+            ]
             progress.record_images(len(outcomes))
 
-            new_images = [image for image in batch if image.url not in colors]
+            new_images = [image for image in batch if not image.known_color_hex]
             new_colors = {}
             for outcome in executor.map(partial(_measure_image, downloader), new_images):
                 outcomes.append(outcome)
@@ -81,8 +85,8 @@ def measure_images(
 
 def iterate_products(
     index: ColorwayIndex, progress: ProgressRecorder
-) -> Iterator[tuple[Colorway, str]]:
-    """Yield each colorway that has a color, with its #RRGGBB. Record the others as skipped."""
+) -> Iterator[tuple[Colorway, str | None]]:
+    """Yield each colorway with its #RRGGBB, or with None if its image failed. Record skips."""
     for colorway, image in index.iterate_colorways():
         color_name = colorway.listing.color_name
         if colorway.feed_color_hex:
@@ -90,6 +94,7 @@ def iterate_products(
         elif image.color_hex is None:
             reason = SkipReason(str(image.skip_reason))
             progress.record_skip(SkippedRow(colorway.location, reason, image.skip_detail))
+            yield colorway, None
         elif color_name and color_name.lower() != image.color_name:
             detail = f"several colors share its image, which is not known to show {color_name!r}"
             progress.record_skip(SkippedRow(colorway.location, SkipReason.SHARED_IMAGE, detail))

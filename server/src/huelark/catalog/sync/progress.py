@@ -32,8 +32,8 @@ class ProgressRecorder:
         self._job.phase = phase
         self.save()
 
-    def record_row(self) -> None:
-        self._row_count += 1
+    def record_rows(self, row_count: int) -> None:
+        self._row_count += row_count
         self._save_if_due()
 
     def record_images(self, image_count: int) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Any, NamedTuple, cast
 
 import psycopg
-from sqlalchemy import CursorResult, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from huelark.catalog.feeds.records import Colorway
@@ -18,6 +18,14 @@ CREATE_STAGING_TABLE = f"""
     CREATE TEMPORARY TABLE staged ON COMMIT DROP AS
     SELECT external_id, {COLUMNS} FROM products WITH NO DATA
 """
+# A listed product stays when its new image fails, so that an outage does not remove it.
+RESTORE_PREVIOUS_IMAGES = """
+    UPDATE staged SET image_url = products.image_url, color_hex = products.color_hex
+    FROM products
+    WHERE staged.color_hex IS NULL
+        AND retailer_id = :retailer_id AND products.external_id = staged.external_id
+"""
+DELETE_UNMEASURED_PRODUCTS = "DELETE FROM staged WHERE color_hex IS NULL"
 DELETE_PRODUCTS = """
     DELETE FROM products
     WHERE retailer_id = :retailer_id
@@ -43,14 +51,22 @@ INSERT_PRODUCTS = f"""
 """
 
 
+class StagedCounts(NamedTuple):
+    product_count: int
+    # Products that keep their previous image and color.
+    previous_image_count: int
+
+
 class ProductChanges(NamedTuple):
     added_count: int
     updated_count: int
     removed_count: int
 
 
-def stage_products(session: Session, products: Iterable[tuple[Colorway, str]]) -> int:
-    """Copy colorways and their colors to a temporary table, and return their count."""
+def stage_products(
+    session: Session, retailer_id: int, products: Iterable[tuple[Colorway, str | None]]
+) -> StagedCounts:
+    """Copy colorways and their colors to a temporary table. A color is None if its image failed."""
     session.execute(text(CREATE_STAGING_TABLE))
     connection = cast("psycopg.Connection[Any]", session.connection().connection.driver_connection)
     with connection.cursor() as cursor:
@@ -70,22 +86,25 @@ def stage_products(session: Session, products: Iterable[tuple[Colorway, str]]) -
                         color_hex,
                     )
                 )
-        product_count = cursor.rowcount
+        copied_count = cursor.rowcount
     # Autovacuum does not analyze temporary tables.
     session.execute(text("ANALYZE staged (external_id)"))
-    return product_count
+    previous_image_count = _execute_statement(session, RESTORE_PREVIOUS_IMAGES, retailer_id)
+    unmeasured_count = _execute_statement(session, DELETE_UNMEASURED_PRODUCTS, retailer_id)
+    return StagedCounts(copied_count - unmeasured_count, previous_image_count)
 
 
 def publish_staged_products(session: Session, retailer_id: int) -> ProductChanges:
-    def execute_statement(statement: str) -> int:
-        result = session.execute(text(statement), {"retailer_id": retailer_id})
-        return cast("CursorResult[Any]", result).rowcount
-
     # With the default of 4 MB, the joins and sorts of a large catalog spill to disk.
     session.execute(text("SET LOCAL work_mem = '64MB'"))
-    removed_count = execute_statement(DELETE_PRODUCTS)
-    updated_count = execute_statement(UPDATE_PRODUCTS)
-    added_count = execute_statement(INSERT_PRODUCTS)
+    removed_count = _execute_statement(session, DELETE_PRODUCTS, retailer_id)
+    updated_count = _execute_statement(session, UPDATE_PRODUCTS, retailer_id)
+    added_count = _execute_statement(session, INSERT_PRODUCTS, retailer_id)
     if added_count or updated_count or removed_count:
         rebuild_color_groups(session, retailer_id)
     return ProductChanges(added_count, updated_count, removed_count)
+
+
+def _execute_statement(session: Session, statement: str, retailer_id: int) -> int:
+    """Return the count of affected rows."""
+    return session.connection().execute(text(statement), {"retailer_id": retailer_id}).rowcount

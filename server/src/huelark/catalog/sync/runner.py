@@ -13,7 +13,7 @@ from sqlalchemy.orm import Session
 
 from huelark.catalog import repository
 from huelark.catalog.downloads.downloader import Downloader, create_downloader
-from huelark.catalog.downloads.feed_sources import derive_site_url, download_feed
+from huelark.catalog.downloads.feed_sources import derive_base_urls, download_feed
 from huelark.catalog.errors import CatalogError, FeedError
 from huelark.catalog.feeds.colorway_index import ColorwayIndex
 from huelark.catalog.feeds.reader import read_feed
@@ -30,8 +30,13 @@ from huelark.products.color_index import analyze_search_tables
 
 logger = logging.getLogger(__name__)
 
+# A small store can lose half of its products to ordinary sales.
+MAX_UNCHECKED_SHRINK_COUNT = 10
 
-def run_sync_job(job_id: UUID, listener: ProgressListener | None = None) -> SyncJob | None:
+
+def run_sync_job(
+    job_id: UUID, listener: ProgressListener | None = None, *, allow_shrink: bool = False
+) -> SyncJob | None:
     """Run a queued job and return it with its outcome, or None if its retailer was removed."""
     with (
         # Advisory locks belong to a connection, so the session keeps this one across commits.
@@ -43,7 +48,7 @@ def run_sync_job(job_id: UUID, listener: ProgressListener | None = None) -> Sync
         job = repository.find_job(session, job_id)
         session.commit()
         if job is not None and job.status is JobStatus.QUEUED:
-            RetailerSync(session, job, downloader, listener).run()
+            RetailerSync(session, job, downloader, listener, allow_shrink=allow_shrink).run()
         return job
 
 
@@ -54,11 +59,14 @@ class RetailerSync:
         job: SyncJob,
         downloader: Downloader,
         listener: ProgressListener | None,
+        *,
+        allow_shrink: bool,
     ) -> None:
         self._session = session
         self._job = job
         self._retailer = session.get_one(Retailer, job.retailer_id)
         self._downloader = downloader
+        self._allow_shrink = allow_shrink
         self._progress = ProgressRecorder(session, job, listener)
 
     def run(self) -> None:
@@ -119,15 +127,23 @@ class RetailerSync:
                     f"The store served prices in {currency}, not {options.currency}."
                 )
             self._job.warnings = download.warnings
-            site_url = options.site_url or derive_site_url(feed_format, source)
-            yield Path(file.name), replace(options, currency=currency, site_url=site_url)
+            if options.site_url is None:
+                site_url, image_base_url = derive_base_urls(feed_format, source)
+                options = replace(options, site_url=site_url, image_base_url=image_base_url)
+            yield Path(file.name), replace(options, currency=currency)
 
     def _publish_products(self, index: ColorwayIndex) -> None:
         """Commit the products, the search index and the job's outcome in one transaction."""
         session, job = self._session, self._job
-        job.product_count = stage_products(session, iterate_products(index, self._progress))
-        if job.product_count == 0:
-            raise FeedError("The feed has no usable products.")
+        staged = stage_products(session, job.retailer_id, iterate_products(index, self._progress))
+        self._validate_product_count(staged.product_count)
+        job.product_count = staged.product_count
+        if staged.previous_image_count:
+            job.warnings = [
+                *job.warnings,
+                "Products that keep their previous image because the new one failed: "
+                f"{staged.previous_image_count:,}.",
+            ]
 
         changes = publish_staged_products(session, job.retailer_id)
         job.added_count, job.updated_count, job.removed_count = changes
@@ -139,6 +155,19 @@ class RetailerSync:
         if any(changes):
             analyze_search_tables(session)
             session.commit()
+
+    def _validate_product_count(self, product_count: int) -> None:
+        """Detect a partial export, or a file truncated between rows. Both parse without error."""
+        if product_count == 0:
+            raise FeedError("The feed has no usable products.")
+        listed_count = repository.count_products(self._session, self._retailer.id)
+        max_shrink_count = max(listed_count / 2, MAX_UNCHECKED_SHRINK_COUNT)
+        if listed_count - product_count > max_shrink_count and not self._allow_shrink:
+            raise FeedError(
+                f"The catalog would shrink from {listed_count:,} products to {product_count:,}, "
+                "so the feed may be incomplete. To accept it, run "
+                f"`huelark catalog sync {self._retailer.slug} --allow-shrink`."
+            )
 
     def _fail_job(self, error: str) -> None:
         self._session.rollback()
