@@ -6,7 +6,7 @@ import {renderRoute} from '../src/testing/renderRoute';
 async function shopTypedColor() {
   const app = await renderRoute('Pick Color');
   fireEvent.changeText(screen.getByLabelText('Hex code'), '#1a2b3c');
-  await app.press('Shop this color');
+  await app.pressByName('Shop this color');
   return app;
 }
 

@@ -7,8 +7,8 @@ const [A, B, C, D] = ['#AA3333', '#33AA33', '#3333AA', '#AAAA33'];
 
 async function searchThreeColorsAndSwipeBackTwice() {
   const app = await renderSearch([A]);
-  await app.search([B]);
-  await app.search([C]);
+  await app.searchColors([B]);
+  await app.searchColors([C]);
   await swipeHistory('right');
   await swipeHistory('right');
   return app;
@@ -29,9 +29,9 @@ test('shows B after a left swipe from A', async () => {
 });
 
 test('ignores a left swipe after a new search D', async () => {
-  const {search} = await searchThreeColorsAndSwipeBackTwice();
+  const {searchColors} = await searchThreeColorsAndSwipeBackTwice();
   await swipeHistory('left');
-  await search([D]);
+  await searchColors([D]);
 
   await swipeHistory('left');
 

@@ -8,7 +8,7 @@ async function analyzeRefusedPhoto(code) {
   const app = await renderRoute('Analyze');
   app.api.handlers['/analysis'] = () =>
     createJsonResponse({code, message: code}, {status: 422});
-  await app.press('Choose photo');
+  await app.pressByName('Choose photo');
   return app;
 }
 
@@ -25,9 +25,9 @@ test.each(['no_face', 'multi_face'])(
 );
 
 test('creates no profile from a photo with no face', async () => {
-  const {press, user} = await analyzeRefusedPhoto('no_face');
+  const {pressByName, user} = await analyzeRefusedPhoto('no_face');
 
-  await press('Close');
+  await pressByName('Close');
   await user.press(screen.getByText('Profiles'));
 
   expect(screen.getByText('No saved palettes yet')).toBeOnTheScreen();

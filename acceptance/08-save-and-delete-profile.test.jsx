@@ -8,11 +8,11 @@ const PROFILE_NAME = /^Me, Deep Autumn/;
 async function saveAndShopSelfie() {
   const app = await renderRoute('Analyze');
   await app.user.type(screen.getByLabelText('Name (optional)'), 'Me');
-  await app.press('Take selfie');
+  await app.pressByName('Take selfie');
   fireEvent(screen.getByTestId('camera'), 'ready');
-  await app.press('Take photo');
-  await app.press('Save');
-  await app.press('Shop these colors');
+  await app.pressByName('Take photo');
+  await app.pressByName('Save');
+  await app.pressByName('Shop these colors');
   await app.user.press(screen.getByText('Profiles'));
   return app;
 }

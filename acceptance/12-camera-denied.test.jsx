@@ -5,7 +5,7 @@ import {renderRoute} from '../src/testing/renderRoute';
 async function denyCamera() {
   const app = await renderRoute('Analyze');
   app.services.permissions.requestCamera.mockResolvedValue('denied');
-  await app.press('Take selfie');
+  await app.pressByName('Take selfie');
   return app;
 }
 
@@ -17,17 +17,17 @@ test('explains why the camera is needed', async () => {
 });
 
 test('links to the system settings', async () => {
-  const {press, services} = await denyCamera();
+  const {pressByName, services} = await denyCamera();
 
-  await press('Open Settings');
+  await pressByName('Open Settings');
 
   expect(services.permissions.openSettings).toHaveBeenCalledTimes(1);
 });
 
 test('still analyzes a chosen photo', async () => {
-  const {press} = await denyCamera();
+  const {pressByName} = await denyCamera();
 
-  await press('Choose photo');
+  await pressByName('Choose photo');
 
   expect(screen.getByRole('heading', {name: 'Deep Autumn'})).toBeOnTheScreen();
 });

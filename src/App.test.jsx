@@ -8,7 +8,7 @@ import {createFakeServices} from './testing/createFakeServices';
 import {renderApp} from './testing/renderApp';
 import {TEST_CONFIG} from './testing/renderWithProviders';
 
-test('keeps the splash screen up while stored state loads', async () => {
+test('keeps the splash screen visible while stored state loads', async () => {
   const services = createFakeServices();
   services.storage.getItem = () => new Promise(() => {});
 
@@ -19,7 +19,7 @@ test('keeps the splash screen up while stored state loads', async () => {
   expect(screen.queryByText('Start with a color')).not.toBeOnTheScreen();
 });
 
-test('hides the splash screen once the first screen is up', async () => {
+test('hides the splash screen once the first screen has rendered', async () => {
   const {services} = await renderApp();
 
   expect(services.splashScreen.hide).toHaveBeenCalledTimes(1);

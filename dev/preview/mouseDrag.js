@@ -1,4 +1,4 @@
-// A finger that drags never also taps, and never picks up a picture. This makes
+// A finger that drags never also taps, and never starts an image drag. This makes
 // the mouse behave the same, so that it can swipe across product cards.
 const MAX_CLICK_DISTANCE_PX = 10;
 

@@ -61,15 +61,38 @@ test('keeps a saved profile after a restart', async ({page}) => {
   await expect(page.getByText('Eileen')).toBeVisible();
 });
 
+test('saves a shopped palette from Results', async ({page}) => {
+  await page.getByRole('radio', {name: 'A friend'}).tap();
+  await page.getByLabel('Name (optional)').fill('Eileen');
+  await analyzePhoto(page, portrait);
+  await getButton(page, 'Shop these colors').tap();
+
+  await getButton(page, 'Save palette').tap();
+
+  await page.getByRole('tab', {name: 'Profiles'}).tap();
+  await expect(page.getByRole('button', {name: /^Eileen,/})).toBeVisible();
+});
+
+test('closes an unsaved result after Discard', async ({page}) => {
+  await analyzePhoto(page, portrait);
+  await expect(getButton(page, 'Save')).toBeVisible();
+  await getButton(page, 'Close').tap();
+  await waitUntilStable(getButton(page, 'Discard'));
+
+  await getButton(page, 'Discard').tap();
+
+  await expect(page.getByText('Start with a color')).toBeVisible();
+});
+
 test('asks for one clear face when the photo has none', async ({page}) => {
-  const flag = sharp(portrait).extract({
+  const facelessCrop = sharp(portrait).extract({
     left: 0,
     top: 0,
     width: 120,
     height: 512,
   });
 
-  await analyzePhoto(page, await flag.toBuffer());
+  await analyzePhoto(page, await facelessCrop.toBuffer());
 
   await expect(
     page.getByText('Use a photo with one clear face.'),

@@ -14,13 +14,17 @@ async function openProfiles(page, profiles = [createProfile({label: 'Mom'})]) {
   await page.getByRole('tab', {name: 'Profiles'}).tap();
 }
 
-test('deletes a profile with a swipe and restores it with Undo', async ({
-  page,
-}) => {
+test('deletes a profile with a swipe', async ({page}) => {
   await openProfiles(page);
 
   await drag(page, await getCenter(getCard(page)), {x: -170});
+
   await expect(page.getByText('No saved palettes yet')).toBeVisible();
+});
+
+test('restores a swiped card to its position on Undo', async ({page}) => {
+  await openProfiles(page);
+  await drag(page, await getCenter(getCard(page)), {x: -170});
 
   await getButton(page, 'Undo').tap();
 
@@ -40,9 +44,7 @@ test('keeps a profile after a short swipe', async ({page}) => {
   await expect.poll(getCardX).toBeCloseTo(center.x, 0);
 });
 
-test('scrolls a long list by touch, and back to the top from the logo', async ({
-  page,
-}) => {
+test('scrolls to the top when the logo is tapped', async ({page}) => {
   const profiles = Array.from({length: 20}, (_, index) =>
     createProfile({id: `${index}`, label: `Friend ${index}`}),
   );
@@ -59,15 +61,12 @@ test('scrolls a long list by touch, and back to the top from the logo', async ({
   await expect(title).not.toBeInViewport();
   // A tap during the fling only stops it.
   await scrollEndPromise;
-  await page
-    .getByRole('button', {name: /scroll to top/})
-
-    .tap();
+  await page.getByRole('button', {name: /scroll to top/}).tap();
 
   await expect(title).toBeInViewport();
 });
 
-test('renames a profile in place', async ({page}) => {
+test('renames a profile inline', async ({page}) => {
   await openProfiles(page);
   await getButton(page, 'Rename Mom').tap();
 

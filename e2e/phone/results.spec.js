@@ -28,7 +28,7 @@ test('loads the next page before the end is on screen', async ({page}) => {
   await openResults(page, '3366CC');
   const secondPage = waitForProducts(page, 'page=2');
 
-  // Leaves one and a half screens below the fold.
+  // Leaves one and a half screens below the viewport.
   await getList(page).evaluate(list => {
     list.scrollTop = list.scrollHeight - 2.5 * list.clientHeight;
   });
@@ -108,7 +108,7 @@ test('shops a complement from the Harmonies sheet', async ({page}) => {
 test.describe('with reduced motion', () => {
   test.use({contextOptions: {reducedMotion: 'reduce'}});
 
-  test('shows still skeletons', async ({page, stub}) => {
+  test('shows static skeletons', async ({page, stub}) => {
     await stub.setMode('timeout');
 
     await launchSearch(page, '3366CC', stub.url);

@@ -1,7 +1,13 @@
 import {emulateSafeArea, scaleText} from '../phone/support/device.js';
 import {choosePhoto, readAstronautPhoto} from '../phone/support/photos.js';
-import {waitUntilStable} from '../phone/support/shop.js';
+import {
+  getButton,
+  getProducts,
+  waitUntilStable,
+} from '../phone/support/shop.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
+
+const SLOW_UPLOAD_BYTES_PER_SECOND = 4_000;
 
 const photo = readAstronautPhoto();
 
@@ -35,6 +41,47 @@ test('denied camera', async ({context, page, saveScreenshot}) => {
   await page.getByRole('button', {name: 'Take selfie'}).tap();
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await saveScreenshot('analyze-camera-denied');
+});
+
+test('denied photo library', async ({page, saveScreenshot}) => {
+  // A browser never denies its file chooser, so this rejects as the phone's adapter does.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.click = () => {
+      throw Object.assign(new Error('Denied'), {code: 'permission_denied'});
+    };
+  });
+  await getButton(page, 'Choose photo').tap();
+  await expect(page.getByText('Photo access is off')).toBeVisible();
+  await saveScreenshot('analyze-library-denied');
+});
+
+test('upload', async ({context, page, saveScreenshot}) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: SLOW_UPLOAD_BYTES_PER_SECOND,
+  });
+  await choosePhoto(page, photo);
+  await expect(page.getByText(/^\d\d% sent/)).toBeVisible();
+  await saveScreenshot('analyze-uploading');
+});
+
+test('unsaved result', async ({page, saveScreenshot}) => {
+  await page.getByRole('radio', {name: 'A friend'}).tap();
+  await page.getByLabel('Name (optional)').fill('Mom');
+  await choosePhoto(page, photo);
+  await getButton(page, 'Start over').tap();
+  await waitUntilStable(getButton(page, 'Discard'));
+  await saveScreenshot('analyze-unsaved');
+
+  await page.getByRole('dialog').getByLabel('Close').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await getButton(page, 'Shop these colors').tap();
+  await expect(getProducts(page).first()).toBeVisible();
+  await saveScreenshot('results-unsaved-palette');
 });
 
 test('progress and failures', async ({page, saveScreenshot, stub}) => {

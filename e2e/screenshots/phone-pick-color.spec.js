@@ -53,6 +53,16 @@ test('photo', async ({page, request, saveScreenshot, stub}) => {
   await saveScreenshot('pick-color-photo-large-text');
 });
 
+test('photo loading', async ({page, saveScreenshot}) => {
+  await page.evaluate(() => {
+    window.createImageBitmap = () => new Promise(() => {});
+  });
+  await page.getByRole('tab', {name: 'Photo'}).tap();
+  await choosePhoto(page, Buffer.from('never decoded'));
+  await expect(page.getByLabel('Opening photo')).toBeVisible();
+  await saveScreenshot('pick-color-photo-loading');
+});
+
 test('camera', async ({context, page, saveScreenshot}) => {
   await context.grantPermissions([]);
   await page.getByRole('tab', {name: 'Photo'}).tap();

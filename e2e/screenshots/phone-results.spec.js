@@ -28,7 +28,7 @@ function editSections(page, editSection) {
   });
 }
 
-function scrollTo(page, locator) {
+function scrollUntilVisible(page, locator) {
   return expect(async () => {
     await setScrollTop(page, 100_000);
     await expect(locator).toBeInViewport({timeout: 500});
@@ -97,7 +97,7 @@ test('extreme colors', async ({page, saveScreenshot}) => {
   await saveScreenshot('results-black-harmonies');
 });
 
-test('long text and a broken picture', async ({page, saveScreenshot}) => {
+test('long text and a broken image', async ({page, saveScreenshot}) => {
   await editSections(page, section => {
     Object.assign(section.products[0], {
       title:
@@ -118,7 +118,7 @@ test('long text and a broken picture', async ({page, saveScreenshot}) => {
 test('end of the list', async ({page, saveScreenshot}) => {
   await editSections(page, section => ({...section, nextPage: null}));
   await openResults(page, '3366CC');
-  await scrollTo(page, page.getByText('Opposite colors'));
+  await scrollUntilVisible(page, page.getByText('Opposite colors'));
   await saveScreenshot('results-scheme-panel');
 });
 
@@ -135,7 +135,7 @@ test('short and empty palette sections', async ({page, saveScreenshot}) => {
 test('failed page', async ({page, saveScreenshot}) => {
   await page.route(/page=2/, route => route.abort());
   await openResults(page, '3366CC');
-  await scrollTo(page, page.getByText('Opposite colors'));
+  await scrollUntilVisible(page, page.getByText('Opposite colors'));
   await getButton(page, 'Retry').scrollIntoViewIfNeeded();
   await saveScreenshot('results-failed-page');
 });

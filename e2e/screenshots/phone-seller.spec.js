@@ -12,7 +12,7 @@ import {STORES_URL} from '../support/urls.js';
 async function waitForListing(page) {
   await expect(page.getByLabel('Loading page')).toBeHidden();
   await waitUntilStable(getButton(page, 'Close'));
-  // Lazy pictures on the hidden Results screen would otherwise never finish loading.
+  // Lazy images on the hidden Results screen would otherwise never finish loading.
   await page
     .locator('img')
     .evaluateAll(images =>

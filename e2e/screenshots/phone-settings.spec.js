@@ -38,6 +38,15 @@ test('loading', async ({page, saveScreenshot, stub}) => {
   await saveScreenshot('settings-loading');
 });
 
+test('no stores', async ({page, saveScreenshot, stub}) => {
+  await page.route('**/retailers', async route =>
+    route.fulfill({response: await route.fetch(), json: {retailers: []}}),
+  );
+  await openSettings(page, stub);
+  await expect(page.getByText('No stores yet')).toBeVisible();
+  await saveScreenshot('settings-no-stores');
+});
+
 test('error and offline', async ({context, page, saveScreenshot, stub}) => {
   await stub.setMode('error');
   await openSettings(page, stub);

@@ -13,7 +13,7 @@ import {colors, radii, sizes, spacing} from '../theme/theme';
 
 const SHUTTER_SIZE = 72;
 
-/** A full-screen camera. `children` are drawn over the live picture. */
+/** A full-screen camera. `children` are drawn over the camera preview. */
 export default function CameraView({
   initialFacing,
   hint,

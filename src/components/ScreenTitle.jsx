@@ -7,7 +7,7 @@ import {sizes, spacing} from '../theme/theme';
 export default function ScreenTitle({title, action, style}) {
   return (
     <View style={[styles.row, style]}>
-      <AppText role="heading" style={styles.title} variant="screenTitle">
+      <AppText role="heading" style={styles.title} variant="title">
         {title}
       </AppText>
       {action}

@@ -16,7 +16,7 @@ import {spacing} from '../theme/theme';
  * A bottom sheet as tall as its content.
  *
  * `ref` has `open()` and `close(afterClose)`. `afterClose` runs once the sheet
- * is gone, which is when iOS can present a share sheet or a modal route.
+ * has closed, which is when iOS can present a share sheet or a modal route.
  * `children` render in a portal, outside the screen's navigation context.
  */
 export default function Sheet({ref, title, onDismiss, children}) {

@@ -22,7 +22,7 @@ test('closes with its Close button', async () => {
   expect(screen.queryByText('Options')).not.toBeOnTheScreen();
 });
 
-test('runs afterClose only once the sheet is gone', async () => {
+test('runs afterClose only once the sheet has closed', async () => {
   const {ref} = await renderOpenSheet();
   const afterClose = jest.fn(() => screen.queryByText('Options'));
 

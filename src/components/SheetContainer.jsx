@@ -5,7 +5,7 @@ import {SheetCountContext} from './SheetCountContext';
 
 /**
  * Keeps a screen reader inside an open sheet. VoiceOver skips the siblings of
- * an `aria-modal` view; for TalkBack, `OverlayHost` hides the screen.
+ * a modal view; for TalkBack, `OverlayHost` hides the screen.
  */
 export default function SheetContainer({children}) {
   const setSheetCount = useContext(SheetCountContext);
@@ -16,7 +16,10 @@ export default function SheetContainer({children}) {
   }, [setSheetCount]);
 
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+    // React Native maps `aria-modal` for Pressable, but not for View.
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}>
       {children}
     </View>
   );

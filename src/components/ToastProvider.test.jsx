@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {advanceTime, flushUpdates} from '../testing/advanceTime';
+import {getButton} from '../testing/queries';
 import {renderSearch} from '../testing/renderSearch';
-
-const getButton = name => screen.getByRole('button', {name});
 
 async function showLinkCopiedToast() {
   const app = await renderSearch(['#3366CC']);

@@ -1,12 +1,15 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
-/** Returns `showResults()`, which closes any modal and selects the Shop tab. */
+/** Returns `showResults(params)`, which closes any modal and selects the Shop tab. */
 export default function useShowResults() {
   const navigation = useNavigation();
 
   return useCallback(
-    () => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Shop'})),
+    params =>
+      navigation.dispatch(
+        StackActions.popTo('Tabs', {screen: 'Shop', params, merge: true}),
+      ),
     [navigation],
   );
 }

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 
 import {useServices} from '../services/ServicesContext';
 
-/** Keeps the splash screen up until stored state has loaded. */
+/** Keeps the splash screen visible until stored state has loaded. */
 export default function StoredStateGate({children}) {
   const {splashScreen} = useServices();
   const isReady = useSelector(selectIsStoreReady);

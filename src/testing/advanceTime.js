@@ -5,7 +5,7 @@ export function advanceTime(durationMs = 0) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-// React runs effects only when an `act` ends, so each link of a chain such as
+// React runs effects only when an `act` ends, so each stage of a sequence such as
 // "load state, mount the screen, measure the list, request a page" takes a step.
 const FLUSH_STEP_COUNT = 4;
 const FLUSH_STEP_MS = 25;

@@ -57,7 +57,7 @@ export function createFakeServices(api = createFakeApi()) {
     uploadPhoto: api.uploadPhoto,
     share: {shareLink: jest.fn(async () => {})},
     clipboard: {copyText: jest.fn()},
-    WebView: createFakeView('web-view', {goBack: jest.fn(), reload: jest.fn()}),
+    WebView: createFakeView('web-view', {goBack: jest.fn()}),
     openSellerApp: jest.fn(async () => false),
     links: createFakeLinks(),
     haptics: {playImpact: jest.fn()},

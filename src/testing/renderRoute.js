@@ -5,14 +5,14 @@ import {renderApp} from './renderApp';
 
 /**
  * Renders the app and opens a tab or a tool by the label of its button. Also
- * returns `press(name, role = 'button')`, which waits for the press's effects.
+ * returns `pressByName(name, role = 'button')`, which waits for the press's effects.
  */
 export async function renderRoute(label, options) {
   const app = await renderApp(options);
-  async function press(name, role = 'button') {
+  async function pressByName(name, role = 'button') {
     await app.user.press(screen.getByRole(role, {name}));
     await flushUpdates();
   }
-  await press(new RegExp(`^${label}`), /^(button|tab)$/);
-  return {...app, press};
+  await pressByName(new RegExp(`^${label}`), /^(button|tab)$/);
+  return {...app, pressByName};
 }

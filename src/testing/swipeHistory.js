@@ -9,7 +9,7 @@ import {advanceTime} from './advanceTime';
 
 const ANIMATION_MS = 500;
 
-/** Drags Results by `distance` points to the `'left'` or `'right'`, and lets go. */
+/** Drags Results by `distance` points to the `'left'` or `'right'`, and releases. */
 export async function swipeHistory(direction, distance = 200) {
   const translationX = direction === 'right' ? distance : -distance;
   act(() =>

@@ -47,10 +47,6 @@ const {title, heading, price, body, cardTitle, caption} = TEXT_STYLES;
 export const textStyles = {
   logo: createTextStyle(title, {letterSpacing: -1.2}),
   title: createTextStyle(title, {letterSpacing: -0.6}),
-  screenTitle: createTextStyle(
-    {fontSize: 21, lineHeight: 26, fontWeight: 600},
-    {letterSpacing: -0.3},
-  ),
   heading: createTextStyle(heading, {letterSpacing: -0.3}),
   button: createTextStyle(price, {letterSpacing: -0.1}),
   price: createTextStyle(price, {letterSpacing: -0.2}),

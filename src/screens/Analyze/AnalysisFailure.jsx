@@ -14,6 +14,7 @@ export default function AnalysisFailure({
   isOnline,
   onRetry,
   onReset,
+  photoButtons,
 }) {
   const {title, message, canRetry} = describeAnalysisError(errorCode);
   useAnnouncement(message);
@@ -31,14 +32,18 @@ export default function AnalysisFailure({
         />
       </ScrollView>
       <ModalFooter>
-        {canRetry && (
-          <Button disabled={!isOnline} label="Retry" onPress={onRetry} />
+        {canRetry ? (
+          <>
+            <Button disabled={!isOnline} label="Retry" onPress={onRetry} />
+            <Button
+              label="Try another photo"
+              onPress={onReset}
+              variant="secondary"
+            />
+          </>
+        ) : (
+          photoButtons
         )}
-        <Button
-          label="Try another photo"
-          onPress={onReset}
-          variant={canRetry ? 'secondary' : 'primary'}
-        />
       </ModalFooter>
     </>
   );

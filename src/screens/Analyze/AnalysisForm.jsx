@@ -1,47 +1,33 @@
 import {CONSENT_NOTE, SUBJECTS} from '@huelark/core/analysis/text';
-import {selectProfiles} from '@huelark/core/profiles/slice';
-import {
-  MAX_LABEL_LENGTH,
-  MAX_PROFILE_COUNT,
-  PROFILE_LIMIT_MESSAGE,
-} from '@huelark/core/profiles/thunks';
+import {MAX_LABEL_LENGTH} from '@huelark/core/profiles/thunks';
 import Lock from 'lucide-react-native/icons/lock';
-import Palette from 'lucide-react-native/icons/palette';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
-import {useSelector} from 'react-redux';
 
 import AnalysisIntro from './AnalysisIntro';
 import LightingTips from './LightingTips';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import ModalFooter from '../../components/ModalFooter';
-import Notice from '../../components/Notice';
 import PhotoSourceNotice from '../../components/PhotoSourceNotice';
 import SegmentedControl from '../../components/SegmentedControl';
 import TextField from '../../components/TextField';
 import {colors, spacing} from '../../theme/theme';
 
-const CAMERA_LABELS = {self: 'Take selfie', friend: 'Take photo'};
-
 export default function AnalysisForm({
   person,
   onPersonChange,
-  photoSource,
-  isOnline,
+  photoButtons,
+  photoErrorCode,
 }) {
-  const {errorCode, choosePhoto, openCamera} = photoSource;
   const scrollRef = useRef(null);
-  const isAtProfileLimit =
-    useSelector(selectProfiles).length >= MAX_PROFILE_COUNT;
 
   useEffect(() => {
-    if (errorCode) {
+    if (photoErrorCode) {
       scrollRef.current.scrollTo({y: 0});
     }
-  }, [errorCode]);
+  }, [photoErrorCode]);
 
   return (
     <>
@@ -50,17 +36,10 @@ export default function AnalysisForm({
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         ref={scrollRef}>
-        {errorCode ? (
-          <PhotoSourceNotice errorCode={errorCode} />
+        {photoErrorCode ? (
+          <PhotoSourceNotice errorCode={photoErrorCode} />
         ) : (
           <AnalysisIntro subject={person.subject} />
-        )}
-        {isAtProfileLimit && (
-          <Notice
-            icon={Palette}
-            message={PROFILE_LIMIT_MESSAGE}
-            title="No room to save another"
-          />
         )}
         <View style={styles.field}>
           <AppText variant="label">Who is it for?</AppText>
@@ -90,27 +69,13 @@ export default function AnalysisForm({
         <LightingTips />
       </KeyboardAwareScrollView>
       <ModalFooter>
-        <View style={styles.row}>
+        <View style={styles.consent}>
           <Icon color={colors.caption} icon={Lock} size={16} />
-          <AppText style={styles.fill} variant="caption">
+          <AppText style={styles.consentText} variant="caption">
             {CONSENT_NOTE}
           </AppText>
         </View>
-        <View style={styles.row}>
-          <Button
-            disabled={!isOnline}
-            label="Choose photo"
-            onPress={choosePhoto}
-            style={styles.button}
-            variant="secondary"
-          />
-          <Button
-            disabled={!isOnline}
-            label={CAMERA_LABELS[person.subject]}
-            onPress={openCamera}
-            style={styles.button}
-          />
-        </View>
+        {photoButtons}
       </ModalFooter>
     </>
   );
@@ -119,7 +84,6 @@ export default function AnalysisForm({
 const styles = StyleSheet.create({
   content: {gap: spacing.md, padding: spacing.md},
   field: {gap: spacing.xs},
-  row: {flexDirection: 'row', gap: spacing.xs},
-  fill: {flex: 1},
-  button: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs},
+  consent: {flexDirection: 'row', gap: spacing.xs},
+  consentText: {flex: 1},
 });

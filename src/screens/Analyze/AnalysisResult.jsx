@@ -1,51 +1,56 @@
+import {analysisReset} from '@huelark/core/analysis/slice';
 import {getResultHeadings} from '@huelark/core/analysis/text';
-import {
-  saveAnalysis,
-  selectIsAnalysisSaved,
-  shopAnalysis,
-} from '@huelark/core/analysis/thunks';
 import {listWarningMessages} from '@huelark/core/analysis/warnings';
 import {getColorName} from '@huelark/core/color/names';
-import {PROFILE_LIMIT_MESSAGE} from '@huelark/core/profiles/thunks';
+import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 
 import AdjustSheet from './AdjustSheet';
+import ReplaceProfileSheet from './ReplaceProfileSheet';
 import SeasonCard from './SeasonCard';
 import ShadeGrid from './ShadeGrid';
+import UnsavedResultSheet from './UnsavedResultSheet';
+import useResultActions from './useResultActions';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import ModalFooter from '../../components/ModalFooter';
+import ModalHeader from '../../components/ModalHeader';
 import Notice from '../../components/Notice';
-import useShowToast from '../../components/useShowToast';
-import useShowResults from '../../navigation/useShowResults';
 import {spacing} from '../../theme/theme';
+
+const TITLES = {self: 'Your colors', friend: 'Their colors'};
 
 export default function AnalysisResult({job, person}) {
   const {result} = job;
   const dispatch = useDispatch();
-  const showResults = useShowResults();
-  const showToast = useShowToast();
-  const isSaved = useSelector(selectIsAnalysisSaved);
+  const navigation = useNavigation();
   const adjustSheetRef = useRef(null);
+  const replaceSheetRef = useRef(null);
+  const unsavedSheetRef = useRef(null);
+  const {isSaved, saveResult, replaceProfile, shopResult, confirmDiscard} =
+    useResultActions({person, replaceSheetRef, unsavedSheetRef});
   const warningMessages = listWarningMessages(result.warnings);
   const {seasonCaption, paletteTitle} = getResultHeadings(person);
 
-  function saveResult() {
-    const wasSaved = dispatch(saveAnalysis(person));
-    showToast(wasSaved ? 'Saved to Profiles' : PROFILE_LIMIT_MESSAGE);
-  }
-
-  function shopResult() {
-    dispatch(shopAnalysis());
-    showResults();
-  }
-
   return (
     <>
+      <ModalHeader
+        action={
+          <IconButton
+            icon={RotateCcw}
+            label="Start over"
+            onPress={() => confirmDiscard(() => dispatch(analysisReset()))}
+          />
+        }
+        onClose={navigation.goBack}
+        title={TITLES[person.subject]}
+      />
       <ScrollView contentContainerStyle={styles.content}>
         <SeasonCard
           caption={seasonCaption}
@@ -87,6 +92,12 @@ export default function AnalysisResult({job, person}) {
         </View>
       </ModalFooter>
       <AdjustSheet job={job} ref={adjustSheetRef} />
+      <ReplaceProfileSheet onReplace={replaceProfile} ref={replaceSheetRef} />
+      <UnsavedResultSheet
+        onSave={saveResult}
+        palette={result.palette}
+        ref={unsavedSheetRef}
+      />
     </>
   );
 }

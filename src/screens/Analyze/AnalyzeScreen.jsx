@@ -6,9 +6,7 @@ import {
 } from '@huelark/core/analysis/slice';
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {useNavigation} from '@react-navigation/native';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import AnalysisFailure from './AnalysisFailure';
@@ -17,13 +15,12 @@ import AnalysisProgress from './AnalysisProgress';
 import AnalysisResult from './AnalysisResult';
 import FaceGuide from './FaceGuide';
 import CameraView from '../../components/CameraView';
-import IconButton from '../../components/IconButton';
 import ModalHeader from '../../components/ModalHeader';
 import OfflineBanner from '../../components/OfflineBanner';
+import PhotoButtons from '../../components/PhotoButtons';
 import usePhotoSource from '../../components/usePhotoSource';
-import {colors} from '../../theme/theme';
 
-const RESULT_TITLES = {self: 'Your colors', friend: 'Their colors'};
+const CAMERA_LABELS = {self: 'Take selfie', friend: 'Take photo'};
 
 export default function AnalyzeScreen() {
   const dispatch = useDispatch();
@@ -53,32 +50,35 @@ export default function AnalyzeScreen() {
     );
   }
 
-  const isDone = job.status === 'done';
+  if (job.status === 'done') {
+    return <AnalysisResult job={job} person={person} />;
+  }
+
+  // After a refused photo, the reset returns to the form, which shows any permission notice.
+  function requestPhoto(openSource) {
+    resetAnalysis();
+    openSource();
+  }
+
+  const photoButtons = (
+    <PhotoButtons
+      cameraLabel={CAMERA_LABELS[person.subject]}
+      disabled={!isOnline}
+      onChoosePhoto={() => requestPhoto(photoSource.choosePhoto)}
+      onOpenCamera={() => requestPhoto(photoSource.openCamera)}
+    />
+  );
 
   return (
-    <View style={styles.screen}>
-      <ModalHeader
-        action={
-          isDone && (
-            <IconButton
-              icon={RotateCcw}
-              label="Start over"
-              onPress={resetAnalysis}
-            />
-          )
-        }
-        onClose={() => navigation.goBack()}
-        title={isDone ? RESULT_TITLES[person.subject] : 'Analyze'}
-      />
-      {!isOnline && !isDone && (
-        <OfflineBanner message="Analyze needs a connection." />
-      )}
+    <>
+      <ModalHeader onClose={navigation.goBack} title="Analyze" />
+      {!isOnline && <OfflineBanner message="Analyze needs a connection." />}
       {job.status === 'idle' && (
         <AnalysisForm
-          isOnline={isOnline}
           onPersonChange={setPerson}
           person={person}
-          photoSource={photoSource}
+          photoButtons={photoButtons}
+          photoErrorCode={photoSource.errorCode}
         />
       )}
       {(job.status === 'uploading' || job.status === 'analyzing') && (
@@ -90,13 +90,9 @@ export default function AnalyzeScreen() {
           isOnline={isOnline}
           onReset={resetAnalysis}
           onRetry={() => dispatch(analysisRetried())}
+          photoButtons={photoButtons}
         />
       )}
-      {isDone && <AnalysisResult job={job} person={person} />}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: {backgroundColor: colors.surface, flex: 1},
-});

@@ -3,9 +3,8 @@ import {CONSENT_NOTE} from '@huelark/core/analysis/text';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, flushUpdates} from '../../testing/advanceTime';
+import {getButton} from '../../testing/queries';
 import {renderRoute} from '../../testing/renderRoute';
-
-const getButton = name => screen.getByRole('button', {name});
 
 /** Starts an upload that gets no reply. Later uploads succeed. */
 async function startPendingUpload() {
@@ -13,13 +12,13 @@ async function startPendingUpload() {
   app.api.handlers['/analysis'] = jest
     .fn(app.api.handlers['/analysis'])
     .mockReturnValueOnce(new Promise(() => {}));
-  await app.press('Choose photo');
+  await app.pressByName('Choose photo');
   return {...app, request: app.api.getRequests('/analysis')[0]};
 }
 
 async function openCamera() {
   const app = await renderRoute('Analyze');
-  await app.press('Take selfie');
+  await app.pressByName('Take selfie');
   fireEvent(screen.getByTestId('camera'), 'ready');
   return app;
 }
@@ -32,35 +31,35 @@ describe('form', () => {
   });
 
   test('sends nothing when the picker is canceled', async () => {
-    const {api, press, services} = await renderRoute('Analyze');
+    const {api, pressByName, services} = await renderRoute('Analyze');
     services.photoLibrary.pickPhoto.mockResolvedValue(null);
 
-    await press('Choose photo');
+    await pressByName('Choose photo');
 
     expect(api.getRequests('/analysis')).toEqual([]);
     expect(getButton('Choose photo')).toBeEnabled();
   });
 
   test('links to Settings when photo access is denied', async () => {
-    const {press, services} = await renderRoute('Analyze');
+    const {pressByName, services} = await renderRoute('Analyze');
     services.photoLibrary.pickPhoto.mockRejectedValue({
       code: 'permission_denied',
     });
 
-    await press('Choose photo');
+    await pressByName('Choose photo');
 
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
     expect(getButton('Open Settings')).toBeOnTheScreen();
   });
 
   test('deletes a photo that arrives after the screen has closed', async () => {
-    const {press, services} = await renderRoute('Analyze');
+    const {pressByName, services} = await renderRoute('Analyze');
     let resolvePhoto;
     services.photoLibrary.pickPhoto.mockReturnValue(
       new Promise(resolve => (resolvePhoto = resolve)),
     );
-    await press('Choose photo');
-    await press('Close');
+    await pressByName('Choose photo');
+    await pressByName('Close');
 
     await act(async () => resolvePhoto({uri: 'file:///late.jpg'}));
 
@@ -74,49 +73,49 @@ describe('camera', () => {
     ['Me', 'Take selfie', 'front'],
     ['A friend', 'Take photo', 'back'],
   ])('for "%s", "%s" opens the %s camera', async (subject, label, facing) => {
-    const {press} = await renderRoute('Analyze');
+    const {pressByName} = await renderRoute('Analyze');
 
-    await press(subject, 'radio');
-    await press(label);
+    await pressByName(subject, 'radio');
+    await pressByName(label);
 
     expect(screen.getByTestId('camera')).toHaveProp('facing', facing);
   });
 
   test('disables the shutter until the camera is ready', async () => {
-    const {press} = await renderRoute('Analyze');
+    const {pressByName} = await renderRoute('Analyze');
 
-    await press('Take selfie');
+    await pressByName('Take selfie');
 
     expect(getButton('Take photo')).toBeDisabled();
   });
 
   test('switches to the other camera', async () => {
-    const {press} = await openCamera();
+    const {pressByName} = await openCamera();
 
-    await press('Switch camera');
+    await pressByName('Switch camera');
 
     expect(screen.getByTestId('camera')).toHaveProp('facing', 'back');
   });
 
   test('explains and reports a failed capture', async () => {
-    const {press, services} = await openCamera();
+    const {pressByName, services} = await openCamera();
     const error = new Error('Capture failed');
     services.Camera.takePhoto.mockRejectedValue(error);
 
-    await press('Take photo');
+    await pressByName('Take photo');
 
     expect(screen.getByText('The camera isn’t available')).toBeOnTheScreen();
     expect(services.crashReporter.recordError).toHaveBeenCalledWith(error);
   });
 
   test('deletes a capture that finishes after the camera has closed', async () => {
-    const {press, services} = await openCamera();
+    const {pressByName, services} = await openCamera();
     let resolvePhoto;
     services.Camera.takePhoto.mockReturnValue(
       new Promise(resolve => (resolvePhoto = resolve)),
     );
-    await press('Take photo');
-    await press('Close camera');
+    await pressByName('Take photo');
+    await pressByName('Close camera');
 
     await act(async () => resolvePhoto({uri: 'file:///late.jpg'}));
 
@@ -146,18 +145,18 @@ describe('upload', () => {
   });
 
   test.each(['Cancel', 'Close'])('aborts the upload on %s', async name => {
-    const {press, request} = await startPendingUpload();
+    const {pressByName, request} = await startPendingUpload();
 
-    await press(name);
+    await pressByName(name);
 
     expect(request.signal.aborted).toBe(true);
   });
 
   test('succeeds on Retry after the timeout', async () => {
-    const {press} = await startPendingUpload();
+    const {pressByName} = await startPendingUpload();
     await advanceTime(ANALYSIS_TIMEOUT_MS);
 
-    await press('Retry');
+    await pressByName('Retry');
 
     expect(screen.getByText('Your palette')).toBeOnTheScreen();
   });
@@ -173,22 +172,34 @@ describe('upload', () => {
   });
 
   test('offers no Retry for an unreadable photo', async () => {
-    const {press, services} = await renderRoute('Analyze');
+    const {pressByName, services} = await renderRoute('Analyze');
     services.images.compressPhoto.mockRejectedValue(new Error('Corrupt file'));
 
-    await press('Choose photo');
+    await pressByName('Choose photo');
 
-    expect(getButton('Try another photo')).toBeOnTheScreen();
+    expect(getButton('Choose photo')).toBeOnTheScreen();
     expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
   });
 
+  test('analyzes another photo directly from the failure', async () => {
+    const {pressByName, services} = await renderRoute('Analyze');
+    services.images.compressPhoto.mockRejectedValueOnce(
+      new Error('Corrupt file'),
+    );
+    await pressByName('Choose photo');
+
+    await pressByName('Choose photo');
+
+    expect(screen.getByText('Your palette')).toBeOnTheScreen();
+  });
+
   test('keeps the name for the next photo', async () => {
-    const {press, services, user} = await renderRoute('Analyze');
-    services.images.compressPhoto.mockRejectedValue(new Error('Corrupt file'));
+    const {api, pressByName, user} = await renderRoute('Analyze');
+    api.isReachable = false;
     await user.type(screen.getByLabelText('Name (optional)'), 'Mom');
 
-    await press('Choose photo');
-    await press('Try another photo');
+    await pressByName('Choose photo');
+    await pressByName('Try another photo');
 
     expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Mom');
   });

@@ -23,7 +23,7 @@ function createMaskPath({width, height}, {cx, cy, rx, ry}) {
   return `M0 0H${width}V${height}H0Z M${cx - rx} ${cy} ${arc} ${2 * rx} 0 ${arc} ${-2 * rx} 0Z`;
 }
 
-/** Dims the camera picture outside an oval. */
+/** Dims the camera preview outside an oval. */
 export default function FaceGuide() {
   const [size, handleLayout] = useLayoutSize();
   const oval = size && createOval(size);

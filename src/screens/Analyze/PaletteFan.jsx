@@ -2,16 +2,18 @@ import {PALETTE_FAN} from '@huelark/core/theme/tokens';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Rect} from 'react-native-svg';
 
+import useIsShortScreen from '../../components/useIsShortScreen';
 import {colors} from '../../theme/theme';
 
 const {cardLength, cardWidth, hubRadius, spreadDegrees, viewBox} = PALETTE_FAN;
 
 /** The palette as a stylist's swatch fan, opened around the skin color. */
 export default function PaletteFan({colorHexes, skinHex}) {
+  const isShortScreen = useIsShortScreen();
   const stepDegrees = spreadDegrees / (colorHexes.length - 1);
 
   return (
-    <View aria-hidden style={styles.fan}>
+    <View aria-hidden style={isShortScreen ? styles.shortFan : styles.fan}>
       <Svg height="100%" viewBox={viewBox} width="100%">
         {colorHexes.map((colorHex, index) => (
           <G
@@ -42,4 +44,5 @@ export default function PaletteFan({colorHexes, skinHex}) {
 
 const styles = StyleSheet.create({
   fan: {height: 128},
+  shortFan: {height: 72},
 });

@@ -18,7 +18,6 @@ export default function SeasonOptions({selectedSlug, onSelect}) {
           <Touchable
             aria-checked={isSelected}
             aria-label={`${name}, ${summary}`}
-
             key={slug}
             onPress={() => onSelect(slug)}
             role="radio"

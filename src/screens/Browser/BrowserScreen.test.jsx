@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {getButton} from '../../testing/queries';
 import {renderSearch} from '../../testing/renderSearch';
 
 const PRODUCT_URL = 'https://northgate.example/3366CC/1';
@@ -8,8 +9,6 @@ const NEXT_PAGE = {
   title: 'Your cart',
   canGoBack: true,
 };
-
-const getButton = name => screen.getByRole('button', {name});
 
 async function openBrowser() {
   const app = await renderSearch(['#3366CC']);
@@ -26,21 +25,32 @@ test('shows the title and site of the current page', async () => {
   expect(screen.getByText('northgate.example')).toBeOnTheScreen();
 });
 
-test('shows progress until the page has loaded', async () => {
+test('shows the loading progress', async () => {
   const {webView} = await openBrowser();
 
   fireEvent(webView, 'progress', 0.4);
+
   expect(screen.getByLabelText('Loading page')).toHaveAccessibilityValue({
     now: 40,
   });
+});
+
+test('hides the progress bar once the page has loaded', async () => {
+  const {webView} = await openBrowser();
 
   fireEvent(webView, 'progress', 1);
+
   expect(screen.queryByLabelText('Loading page')).not.toBeOnTheScreen();
 });
 
-test('goes back once there is a previous page', async () => {
-  const {services, user, webView} = await openBrowser();
+test('disables "Previous page" on the first page', async () => {
+  await openBrowser();
+
   expect(getButton('Previous page')).toBeDisabled();
+});
+
+test('goes back to the previous page', async () => {
+  const {services, user, webView} = await openBrowser();
   fireEvent(webView, 'navigationChange', NEXT_PAGE);
 
   await user.press(getButton('Previous page'));

@@ -21,8 +21,8 @@ export default function PreviewScreen({navigation, route}) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
 
-  const close = useCallback(() => sheetRef.current.close(), []);
-  useAndroidBack(true, close);
+  const closeSheet = useCallback(() => sheetRef.current.close(), []);
+  useAndroidBack(true, closeSheet);
 
   // The header is the sheet's handle: it alone drags, and the page scrolls freely.
   const renderHeader = useCallback(
@@ -38,11 +38,11 @@ export default function PreviewScreen({navigation, route}) {
               {product.retailer} · {formatPrice(product)}
             </AppText>
           </View>
-          <IconButton icon={X} label="Close" onPress={close} />
+          <IconButton icon={X} label="Close" onPress={closeSheet} />
         </View>
       </View>
     ),
-    [close, product],
+    [closeSheet, product],
   );
 
   return (

@@ -5,7 +5,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
 import StateMessage from '../../components/StateMessage';
 import TextButton from '../../components/TextButton';
-import useShowToast from '../../components/useShowToast';
+import useOpenInBrowser from '../../components/useOpenInBrowser';
 import {useServices} from '../../services/ServicesContext';
 import {colors, drawingColors, spacing} from '../../theme/theme';
 
@@ -13,8 +13,8 @@ const INITIAL_PROGRESS = 0.08;
 
 /** A seller's page with its progress bar and error state. `ref` is the web view. */
 export default function SellerPage({ref, url, onNavigationChange = () => {}}) {
-  const {WebView, links} = useServices();
-  const showToast = useShowToast();
+  const {WebView} = useServices();
+  const openInBrowser = useOpenInBrowser();
   const [progress, setProgress] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -23,13 +23,7 @@ export default function SellerPage({ref, url, onNavigationChange = () => {}}) {
     onNavigationChange({url, title: '', canGoBack: false});
   }
 
-  function openInBrowser() {
-    links
-      .openInBrowser(url)
-      .catch(() => showToast('We couldn’t open your browser.'));
-  }
-
-  function retry() {
+  function reloadPage() {
     setProgress(0);
     setHasFailed(false);
   }
@@ -41,9 +35,13 @@ export default function SellerPage({ref, url, onNavigationChange = () => {}}) {
         colorHexes={drawingColors.muted}
         icon={Unlink}
         message="The store’s page isn’t responding here. It may work in your browser."
-        onAction={openInBrowser}
+        onAction={() => openInBrowser(url)}
         title="This page didn’t load">
-        <TextButton label="Try again" onPress={retry} style={styles.retry} />
+        <TextButton
+          label="Try again"
+          onPress={reloadPage}
+          style={styles.retry}
+        />
       </StateMessage>
     );
   }

@@ -1,6 +1,6 @@
-import {getColorName} from '@huelark/core/color/names';
 import {formatTime} from '@huelark/core/format/date';
 import {getEntryTitle} from '@huelark/core/history/selectors';
+import {describeSearchColors} from '@huelark/core/history/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,13 +9,6 @@ import ColorStrip from '../../components/ColorStrip';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import {colors, spacing} from '../../theme/theme';
-
-function describeColors({kind, colors: colorHexes}) {
-  if (colorHexes.length > 1) {
-    return [...new Set(colorHexes.map(getColorName))].join(', ');
-  }
-  return kind === 'random' ? `${colorHexes[0]} · Random` : colorHexes[0];
-}
 
 export default function HistoryRow({entry, onPress}) {
   const {search} = entry;
@@ -28,7 +21,7 @@ export default function HistoryRow({entry, onPress}) {
           {getEntryTitle(entry)}
         </AppText>
         <AppText numberOfLines={1} variant="footnote">
-          {describeColors(search)}
+          {describeSearchColors(search)}
         </AppText>
       </View>
       <View style={styles.trailing}>

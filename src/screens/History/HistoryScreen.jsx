@@ -3,6 +3,10 @@ import {
   selectHistoryEntries,
 } from '@huelark/core/history/selectors';
 import {historyCleared} from '@huelark/core/history/slice';
+import {
+  CLEAR_HISTORY_TEXT,
+  EMPTY_HISTORY_TEXT,
+} from '@huelark/core/history/text';
 import {reopenSearch} from '@huelark/core/history/thunks';
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
@@ -41,7 +45,7 @@ export default function HistoryScreen({navigation}) {
   // Renders on each visit, so that "Today" is still right after midnight.
   useIsFocused();
 
-  function reopen(search) {
+  function openSearch(search) {
     dispatch(reopenSearch(search));
     showResults();
   }
@@ -52,7 +56,7 @@ export default function HistoryScreen({navigation}) {
         {item.title}
       </AppText>
     ) : (
-      <HistoryRow entry={item.entry} onPress={reopen} />
+      <HistoryRow entry={item.entry} onPress={openSearch} />
     );
   }
 
@@ -90,20 +94,17 @@ export default function HistoryScreen({navigation}) {
         <ScrollView contentContainerStyle={styles.emptyContent}>
           {title}
           <StateMessage
+            {...EMPTY_HISTORY_TEXT}
             actionLabel="Pick a color"
             icon={History}
-            message="Every color you shop is kept here, so you can come back to it."
             onAction={() => navigation.navigate('PickColor')}
-            title="No searches yet"
           />
         </ScrollView>
       )}
       <ConfirmSheet
-        confirmLabel="Clear history"
-        message="This removes every search from this device. Your saved palettes stay."
+        {...CLEAR_HISTORY_TEXT}
         onConfirm={() => dispatch(historyCleared())}
         ref={confirmSheetRef}
-        title="Clear all history?"
       />
     </View>
   );

@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {flushUpdates} from '../../testing/advanceTime';
+import {getButton} from '../../testing/queries';
 import {renderApp} from '../../testing/renderApp';
 import {renderSearch} from '../../testing/renderSearch';
-
-const getButton = name => screen.getByRole('button', {name});
 
 async function openHistory(user) {
   await user.press(screen.getByText('History'));
@@ -22,9 +21,9 @@ test('shows an empty state before the first search', async () => {
 
 test('groups searches by day, newest first', async () => {
   jest.setSystemTime(new Date(2027, 0, 10, 12));
-  const {search, user} = await renderSearch(['#3366CC']);
+  const {searchColors, user} = await renderSearch(['#3366CC']);
   jest.setSystemTime(new Date(2027, 0, 11, 12));
-  await search(['#CC9933', '#1A2B3C']);
+  await searchColors(['#CC9933', '#1A2B3C']);
 
   await openHistory(user);
 
@@ -38,8 +37,8 @@ test('groups searches by day, newest first', async () => {
 });
 
 test('reopens a search on Results', async () => {
-  const {search, user} = await renderSearch(['#3366CC']);
-  await search(['#CC9933']);
+  const {searchColors, user} = await renderSearch(['#3366CC']);
+  await searchColors(['#CC9933']);
   await openHistory(user);
 
   await user.press(getButton('Cobalt blue'));

@@ -25,7 +25,7 @@ const ROW_HEIGHT = 48;
 const HEX_FIELD_WIDTH = 104;
 
 /** The picked color and its button, which rise with the keyboard. */
-export default function ColorFooter({pickedColor, onShop}) {
+export default function ColorFooter({pickedColor, isDisabled, onShop}) {
   const {colorHex, hexText, isHexValid, changeHexText} = pickedColor;
   const insets = useSafeAreaInsets();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -86,9 +86,8 @@ export default function ColorFooter({pickedColor, onShop}) {
             value={hexText}
           />
         </View>
-
         <Button
-          disabled={!isHexValid}
+          disabled={isDisabled || !isHexValid}
           fillColor={colorHex}
           label="Shop this color"
           onPress={onShop}
@@ -108,6 +107,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     textAlign: 'center',
   },
-
   button: {borderColor: colors.swatchHairline},
 });

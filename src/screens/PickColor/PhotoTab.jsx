@@ -5,7 +5,6 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useRef} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
-import PhotoPrompt from './PhotoPrompt';
 import PhotoSampler from './PhotoSampler';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
@@ -20,10 +19,6 @@ export default function PhotoTab({photoSource, sampledPhoto}) {
   const {isLoading, photo, sample, samplePixel} = sampledPhoto;
   const [viewSize, handleLayout] = useLayoutSize();
   const samplerRef = useRef(null);
-
-  if (!photo && !isLoading) {
-    return <PhotoPrompt photoSource={photoSource} />;
-  }
 
   const tools = [
     {icon: Images, label: 'Choose photo', onPress: choosePhoto},

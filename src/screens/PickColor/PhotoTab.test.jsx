@@ -14,7 +14,7 @@ const VIEW_SIZE = 300;
 
 const getHexField = () => screen.getByLabelText('Hex code');
 
-/** Red is a pixel's column and green its row, so a sample names its own center. */
+/** Red is a pixel's column and green its row, so a sample encodes its center. */
 function encodeCoordinateImage() {
   const pixels = Array.from({length: IMAGE_SIZE ** 2}, (_, index) => [
     index % IMAGE_SIZE,
@@ -37,13 +37,13 @@ async function openPhotoTab(fileBytes = encodeCoordinateImage()) {
     .spyOn(Skia.Data, 'fromURI')
     .mockResolvedValue(Skia.Data.fromBytes(fileBytes));
   const app = await renderRoute('Pick Color');
-  await app.press('Photo', 'tab');
+  await app.pressByName('Photo', 'tab');
   return app;
 }
 
 async function openPhoto() {
   const app = await openPhotoTab();
-  await app.press('Choose photo');
+  await app.pressByName('Choose photo');
   fireEvent(screen.getByTestId('photo-frame'), 'layout', {
     nativeEvent: {layout: {width: VIEW_SIZE, height: VIEW_SIZE}},
   });
@@ -60,6 +60,28 @@ async function tapPhoto(point) {
   );
   await flushUpdates();
 }
+
+test('offers no color to shop before a photo is open', async () => {
+  await openPhotoTab();
+
+  expect(screen.queryByText('Shop this color')).not.toBeOnTheScreen();
+});
+
+describe('while a photo loads', () => {
+  beforeEach(async () => {
+    const {pressByName, services} = await openPhotoTab();
+    services.images.compressPhoto.mockReturnValue(new Promise(() => {}));
+    await pressByName('Choose photo');
+  });
+
+  test('shows a progress indicator', () => {
+    expect(screen.getByLabelText('Opening photo')).toBeOnTheScreen();
+  });
+
+  test.each(['Choose photo', 'Shop this color'])('disables "%s"', name => {
+    expect(screen.getByRole('button', {name})).toBeDisabled();
+  });
+});
 
 test('samples the center of a new photo', async () => {
   await openPhoto();
@@ -80,20 +102,20 @@ test.each([
 });
 
 test('samples the pixel under the finger after zooming', async () => {
-  const {press} = await openPhoto();
+  const {pressByName} = await openPhoto();
 
-  await press('Zoom in');
+  await pressByName('Zoom in');
   await tapPhoto({x: 150 + 60, y: 150});
 
   expect(getHexField()).toHaveDisplayValue('#3C3200');
 });
 
 test('samples a photo from the camera', async () => {
-  const {press} = await openPhotoTab();
+  const {pressByName} = await openPhotoTab();
 
-  await press('Take photo');
+  await pressByName('Take photo');
   fireEvent(screen.getByTestId('camera'), 'ready');
-  await press('Take photo');
+  await pressByName('Take photo');
 
   expect(getHexField()).toHaveDisplayValue('#323200');
 });
@@ -102,9 +124,9 @@ test.each([
   ['decoding', encodeCoordinateImage()],
   ['failing to decode', Uint8Array.of(1, 2, 3)],
 ])('deletes both temporary files after %s', async (_, fileBytes) => {
-  const {press, services} = await openPhotoTab(fileBytes);
+  const {pressByName, services} = await openPhotoTab(fileBytes);
 
-  await press('Choose photo');
+  await pressByName('Choose photo');
 
   expect(services.files.deleteFile.mock.calls).toEqual([
     ['file:///library.jpg'],
@@ -113,29 +135,29 @@ test.each([
 });
 
 test('explains a photo that cannot be decoded', async () => {
-  const {press} = await openPhotoTab(Uint8Array.of(1, 2, 3));
+  const {pressByName} = await openPhotoTab(Uint8Array.of(1, 2, 3));
 
-  await press('Choose photo');
+  await pressByName('Choose photo');
 
   expect(screen.getByText('We couldn’t open that photo')).toBeOnTheScreen();
 });
 
 test('keeps the open photo when the next one fails', async () => {
-  const {press, services} = await openPhoto();
+  const {pressByName, services} = await openPhoto();
   services.images.compressPhoto.mockRejectedValue(new Error('Corrupt file'));
 
-  await press('Choose photo');
-  await press('Dismiss');
+  await pressByName('Choose photo');
+  await pressByName('Dismiss');
 
   expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
   expect(screen.queryByText(/couldn’t open/)).not.toBeOnTheScreen();
 });
 
 test('keeps "Choose photo" available when the camera is denied', async () => {
-  const {press, services} = await openPhotoTab();
+  const {pressByName, services} = await openPhotoTab();
   services.permissions.requestCamera.mockResolvedValue('denied');
 
-  await press('Take photo');
+  await pressByName('Take photo');
 
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Choose photo'})).toBeEnabled();

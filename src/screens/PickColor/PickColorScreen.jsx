@@ -2,10 +2,11 @@ import {selectCurrentSearch} from '@huelark/core/history/selectors';
 import {startSearch} from '@huelark/core/history/thunks';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import ColorFooter from './ColorFooter';
+import PhotoPrompt from './PhotoPrompt';
 import PhotoTab from './PhotoTab';
 import usePickedColor from './usePickedColor';
 import useSampledPhoto from './useSampledPhoto';
@@ -15,7 +16,7 @@ import ModalHeader from '../../components/ModalHeader';
 import SegmentedControl from '../../components/SegmentedControl';
 import usePhotoSource from '../../components/usePhotoSource';
 import useShowResults from '../../navigation/useShowResults';
-import {colors, spacing} from '../../theme/theme';
+import {spacing} from '../../theme/theme';
 
 const DEFAULT_HEX = '#3366CC';
 const TABS = [
@@ -49,9 +50,12 @@ export default function PickColorScreen() {
     );
   }
 
+  const isPhotoMissing =
+    tabSlug === 'photo' && !sampledPhoto.photo && !sampledPhoto.isLoading;
+
   return (
-    <View style={styles.screen}>
-      <ModalHeader onClose={() => navigation.goBack()} title="Pick Color" />
+    <>
+      <ModalHeader onClose={navigation.goBack} title="Pick Color" />
       <SegmentedControl
         label="Color source"
         onSelect={setTabSlug}
@@ -59,17 +63,26 @@ export default function PickColorScreen() {
         selectedSlug={tabSlug}
         style={styles.tabs}
       />
-      {tabSlug === 'wheel' ? (
-        <WheelTab pickedColor={pickedColor} />
+      {isPhotoMissing ? (
+        <PhotoPrompt photoSource={photoSource} />
       ) : (
-        <PhotoTab photoSource={photoSource} sampledPhoto={sampledPhoto} />
+        <>
+          {tabSlug === 'wheel' ? (
+            <WheelTab pickedColor={pickedColor} />
+          ) : (
+            <PhotoTab photoSource={photoSource} sampledPhoto={sampledPhoto} />
+          )}
+          <ColorFooter
+            isDisabled={sampledPhoto.isLoading}
+            onShop={shopColor}
+            pickedColor={pickedColor}
+          />
+        </>
       )}
-      <ColorFooter onShop={shopColor} pickedColor={pickedColor} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {backgroundColor: colors.surface, flex: 1},
   tabs: {marginHorizontal: spacing.md, marginTop: spacing.sm},
 });

@@ -1,5 +1,4 @@
-import {formatSeason} from '@huelark/core/analysis/text';
-import {formatDate} from '@huelark/core/format/date';
+import {describeProfile} from '@huelark/core/profiles/summary';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -22,8 +21,7 @@ function renderDeleteBackdrop() {
 
 export default function ProfileCard({profile, onShop, onRename, onDelete}) {
   const [isRenaming, setIsRenaming] = useState(false);
-  const season = formatSeason(profile.subSeason ?? profile.season);
-  const details = `${season} · ${formatDate(profile.createdAt)}`;
+  const details = describeProfile(profile);
   const strip = (
     <ColorStrip colorHexes={profile.palette} style={styles.strip} />
   );

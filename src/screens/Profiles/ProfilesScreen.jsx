@@ -83,7 +83,6 @@ export default function ProfilesScreen() {
             {...EMPTY_PROFILES_TEXT}
             actionLabel="Analyze a photo"
             icon={Palette}
-
             onAction={openAnalyze}
           />
         }

@@ -38,9 +38,9 @@ async function deleteProfile(label) {
 }
 
 test('links to Analyze from the empty state', async () => {
-  const {press} = await openProfiles([]);
+  const {pressByName} = await openProfiles([]);
 
-  await press('Analyze a photo');
+  await pressByName('Analyze a photo');
 
   expect(screen.getByText('Who is it for?')).toBeOnTheScreen();
 });
@@ -56,18 +56,26 @@ test('shows the season and the date of a profile', async () => {
 });
 
 test('shops the palette of a tapped profile', async () => {
-  const {press} = await openProfiles();
+  const {pressByName} = await openProfiles();
 
-  await press(/^Mom,/);
+  await pressByName(/^Mom,/);
 
   expect(screen.getByText('Item 1 in B04E22')).toBeOnTheScreen();
+});
+
+test('titles the search with the label of the profile', async () => {
+  const {pressByName} = await openProfiles();
+
+  await pressByName(/^Mom,/);
+
+  expect(screen.getByRole('heading', {name: 'Mom’s colors'})).toBeOnTheScreen();
 });
 
 test.each(['submitEditing', 'blur'])(
   'renames a profile on %s',
   async eventName => {
-    const {press} = await openProfiles();
-    await press('Rename Mom');
+    const {pressByName} = await openProfiles();
+    await pressByName('Rename Mom');
 
     fireEvent.changeText(getNameField(), '  Mother ');
     fireEvent(getNameField(), eventName);
@@ -77,30 +85,30 @@ test.each(['submitEditing', 'blur'])(
 );
 
 test('keeps the name when the new one is blank', async () => {
-  const {press} = await openProfiles();
-  await press('Rename Mom');
+  const {pressByName} = await openProfiles();
+  await pressByName('Rename Mom');
 
   fireEvent.changeText(getNameField(), '   ');
-  await press('Save name');
+  await pressByName('Save name');
 
   expect(screen.getByText('Mom')).toBeOnTheScreen();
 });
 
 test('restores a deleted profile on Undo', async () => {
-  const {press} = await openProfiles();
+  const {pressByName} = await openProfiles();
   await deleteProfile(/^Mom,/);
 
-  await press('Undo');
+  await pressByName('Undo');
 
   expect(screen.getByRole('button', {name: /^Mom,/})).toBeOnTheScreen();
 });
 
 test('refuses Undo once the limit has been reached again', async () => {
-  const {press, store} = await openProfiles();
+  const {pressByName, store} = await openProfiles();
   await deleteProfile(/^Mom,/);
   saveProfiles(store, createProfilesToLimit());
 
-  await press('Undo');
+  await pressByName('Undo');
 
   expect(selectProfiles(store.getState())).toHaveLength(MAX_PROFILE_COUNT);
   // Once above the list, and once in the toast.

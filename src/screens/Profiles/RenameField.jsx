@@ -7,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import {colors, spacing} from '../../theme/theme';
 
-/** Calls `onFinish` with the text on every way out, so that typing is never lost. */
+/** Calls `onFinish` with the text on submit and on blur, so that no edit is lost. */
 export default function RenameField({initialText, onFinish}) {
   const [text, setText] = useState(initialText);
   const finishEditing = () => onFinish(text);

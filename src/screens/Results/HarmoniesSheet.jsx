@@ -1,4 +1,4 @@
-import {getColorName} from '@huelark/core/color/names';
+import {getHarmoniesTitle} from '@huelark/core/search/text';
 import {useImperativeHandle, useRef, useState} from 'react';
 
 import SchemePanel from './SchemePanel';
@@ -23,9 +23,7 @@ export default function HarmoniesSheet({ref, onShopColors}) {
   }
 
   return (
-    <Sheet
-      ref={sheetRef}
-      title={baseHex && `Goes with ${getColorName(baseHex).toLowerCase()}`}>
+    <Sheet ref={sheetRef} title={baseHex && getHarmoniesTitle(baseHex)}>
       {baseHex && <SchemePanel baseHex={baseHex} onShopColors={shopColors} />}
     </Sheet>
   );

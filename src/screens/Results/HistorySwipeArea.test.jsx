@@ -1,13 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
+import {getButton} from '../../testing/queries';
 import {renderSearch} from '../../testing/renderSearch';
 import {swipeHistory} from '../../testing/swipeHistory';
 
-const getButton = name => screen.getByRole('button', {name});
-
 async function renderTwoSearches() {
   const app = await renderSearch(['#3366CC']);
-  await app.search(['#CC9933']);
+  await app.searchColors(['#CC9933']);
   return app;
 }
 

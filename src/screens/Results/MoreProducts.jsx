@@ -1,4 +1,6 @@
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {nextPageRequested} from '@huelark/core/search/slice';
+import {SEARCH_ERROR_TITLES} from '@huelark/core/search/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -7,15 +9,15 @@ import SectionNotice from './SectionNotice';
 import Button from '../../components/Button';
 import {spacing} from '../../theme/theme';
 
-export default function MoreProducts({colorHex, pagingStatus}) {
+export default function MoreProducts({colorHex, pagingStatus, errorCode}) {
   const dispatch = useDispatch();
   const requestNextPage = () => dispatch(nextPageRequested(colorHex));
 
   if (pagingStatus === 'failed') {
     return (
       <SectionNotice
-        message="Check your connection, then try again."
-        title="We couldn’t load more">
+        message={getRequestErrorMessage(errorCode)}
+        title={SEARCH_ERROR_TITLES.page}>
         <Button label="Retry" onPress={requestNextPage} variant="secondary" />
       </SectionNotice>
     );

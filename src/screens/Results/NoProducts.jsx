@@ -1,5 +1,6 @@
 import {listAlternativeColors} from '@huelark/core/color/scheme';
 import {selectActiveCategory} from '@huelark/core/search/selectors';
+import {NO_PRODUCTS_TEXT} from '@huelark/core/search/text';
 import {chooseCategory} from '@huelark/core/search/thunks';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {StyleSheet} from 'react-native';
@@ -11,9 +12,6 @@ import StateMessage from '../../components/StateMessage';
 import TextButton from '../../components/TextButton';
 import {spacing} from '../../theme/theme';
 
-const TITLE = 'No products close to this color';
-const MESSAGE = 'Try one of its related colors.';
-
 export default function NoProducts({colorHex, isCompact, onShopColors}) {
   const dispatch = useDispatch();
   const activeCategory = useSelector(selectActiveCategory);
@@ -21,17 +19,16 @@ export default function NoProducts({colorHex, isCompact, onShopColors}) {
 
   if (isCompact) {
     return (
-      <SectionNotice message={MESSAGE} title={TITLE}>
+      <SectionNotice {...NO_PRODUCTS_TEXT}>
         <ColorLinks colorHexes={alternatives} onShopColors={onShopColors} />
       </SectionNotice>
     );
   }
   return (
     <StateMessage
+      {...NO_PRODUCTS_TEXT}
       colorHexes={[alternatives[0], alternatives.at(-1), colorHex]}
-      icon={SearchX}
-      message={MESSAGE}
-      title={TITLE}>
+      icon={SearchX}>
       <ColorLinks
         colorHexes={alternatives}
         onShopColors={onShopColors}

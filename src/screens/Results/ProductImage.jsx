@@ -12,12 +12,12 @@ import {colors, radii} from '../../theme/theme';
 const FADE_IN_MS = 120;
 const PLACEHOLDER_OPACITY = 0.14;
 
-/** The whole picture on a square tile, tinted by the product until it loads. */
+/** The whole image on a square tile, tinted by the product until it loads. */
 export default function ProductImage({product, style}) {
   const {imageUrl, colorHex} = product;
   const isOnline = useSelector(selectIsOnline);
   const [hasLoaded, setHasLoaded] = useRecyclingState(false, [imageUrl]);
-  // A picture that failed is requested again when the network returns.
+  // An image that failed is requested again when the network returns.
   const [hasFailed, setHasFailed] = useRecyclingState(false, [
     imageUrl,
     isOnline,

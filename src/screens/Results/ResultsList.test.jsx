@@ -91,7 +91,7 @@ test('selects the dot of the section that is scrolled to', async () => {
   expect(screen.getAllByRole('tab', {name: /^Jump to/})[1]).toBeSelected();
 });
 
-test('prefetches the pictures below the screen', async () => {
+test('prefetches the images below the screen', async () => {
   const prefetch = jest.spyOn(Image, 'prefetch');
   await renderSearch(['#3366CC']);
 

@@ -1,23 +1,14 @@
 import {selectIsOffline, selectSections} from '@huelark/core/search/selectors';
+import {describeOfflineResults} from '@huelark/core/search/text';
 import {useSelector} from 'react-redux';
 
 import OfflineBanner from '../../components/OfflineBanner';
 
-const selectHasResults = state =>
-  selectSections(state).some(section => section.status === 'ready');
-
 export default function ResultsOfflineBanner() {
   const isOffline = useSelector(selectIsOffline);
-  const hasResults = useSelector(selectHasResults);
-
-  if (!isOffline) {
-    return null;
-  }
-  return (
-    <OfflineBanner
-      message={
-        hasResults ? 'Showing saved results' : 'Products need a connection'
-      }
-    />
+  const message = useSelector(state =>
+    describeOfflineResults(selectSections(state)),
   );
+
+  return isOffline && <OfflineBanner message={message} />;
 }

@@ -26,7 +26,11 @@ export default function ResultsRow({
       return <ProductSkeletons rowCount={row.rowCount} />;
     case 'more':
       return (
-        <MoreProducts colorHex={colorHex} pagingStatus={row.pagingStatus} />
+        <MoreProducts
+          colorHex={colorHex}
+          errorCode={row.pagingErrorCode}
+          pagingStatus={row.pagingStatus}
+        />
       );
     case 'noProducts':
       return (

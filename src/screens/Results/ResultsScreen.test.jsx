@@ -3,13 +3,14 @@ import {
   createJsonResponse,
 } from '@huelark/core/testing/createFakeApi';
 import {createFakeNetwork} from '@huelark/core/testing/createFakeNetwork';
+import {createProduct} from '@huelark/core/testing/factories';
 import {act, screen} from '@testing-library/react-native';
 
 import {advanceTime} from '../../testing/advanceTime';
+import {getButton} from '../../testing/queries';
 import {renderApp} from '../../testing/renderApp';
 import {renderSearch} from '../../testing/renderSearch';
 
-const getButton = name => screen.getByRole('button', {name});
 const getLastQuery = api => api.getRequests('/products').at(-1).query;
 
 describe('before the first search', () => {
@@ -29,12 +30,17 @@ describe('before the first search', () => {
 });
 
 describe('states', () => {
-  test('names the color, and each product with its store, price and match', async () => {
+  test('heads the section with the name and hex of the color', async () => {
     await renderSearch(['#3366CC']);
 
     expect(
       screen.getByRole('heading', {name: 'Cobalt blue, #3366CC'}),
     ).toBeOnTheScreen();
+  });
+
+  test('labels a product with its store, price and match', async () => {
+    await renderSearch(['#3366CC']);
+
     expect(screen.getAllByRole('link')[0]).toHaveAccessibleName(
       'Item 1 in 3366CC, Northgate, $39.50, Very close match',
     );
@@ -49,10 +55,15 @@ describe('states', () => {
     expect(screen.getByLabelText('Loading products')).toBeOnTheScreen();
   });
 
+  test('says when nothing matches', async () => {
+    await renderSearch(['#3366CC'], {api: createFakeApi({productCount: 0})});
+
+    expect(screen.getByText('No products close to this color')).toBeVisible();
+  });
+
   test('offers related colors when nothing matches', async () => {
     const api = createFakeApi({productCount: 0});
     const {user} = await renderSearch(['#3366CC'], {api});
-    expect(screen.getByText('No products close to this color')).toBeVisible();
 
     await user.press(screen.getAllByRole('button', {name: /#33B\w{3}$/})[0]);
 
@@ -68,6 +79,22 @@ describe('states', () => {
 
     expect(screen.getByText('We couldn’t load products')).toBeOnTheScreen();
     expect(screen.queryByText(/No products/)).not.toBeOnTheScreen();
+  });
+
+  test('keeps the toolbar usable when a card fails to render', async () => {
+    // React logs each error that a boundary catches.
+    console.error.mockImplementation(() => {});
+    const api = createFakeApi();
+    const products = [createProduct({currency: 'not a currency'})];
+    api.handlers['/products'] = () =>
+      createJsonResponse({
+        sections: [{colorHex: '#3366CC', products, nextPage: null}],
+      });
+
+    await renderSearch(['#3366CC'], {api});
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(getButton('Pick Color')).toBeEnabled();
   });
 
   test('loads products after Retry', async () => {
@@ -116,11 +143,11 @@ describe('filters', () => {
   });
 
   test('keeps the chosen department for the next search', async () => {
-    const {api, search, user} = await renderSearch(['#3366CC']);
+    const {api, searchColors, user} = await renderSearch(['#3366CC']);
     await user.press(getButton('Shopping for: Everyone'));
     await user.press(screen.getByRole('radio', {name: 'Men'}));
 
-    await search(['#CC9933']);
+    await searchColors(['#CC9933']);
 
     expect(getLastQuery(api)).toMatchObject({
       colors: 'CC9933',

@@ -1,6 +1,7 @@
 import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {selectSearchErrorCode} from '@huelark/core/search/selectors';
 import {refreshRequested} from '@huelark/core/search/slice';
+import {SEARCH_ERROR_TITLES} from '@huelark/core/search/text';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -14,12 +15,12 @@ import {drawingColors, spacing} from '../../theme/theme';
 export default function SearchError({isCompact = false}) {
   const dispatch = useDispatch();
   const message = getRequestErrorMessage(useSelector(selectSearchErrorCode));
-  const retry = () => dispatch(refreshRequested());
+  const retrySearch = () => dispatch(refreshRequested());
 
   if (isCompact) {
     return (
-      <SectionNotice message={message} title="We couldn’t load this color">
-        <Button label="Retry" onPress={retry} variant="secondary" />
+      <SectionNotice message={message} title={SEARCH_ERROR_TITLES.section}>
+        <Button label="Retry" onPress={retrySearch} variant="secondary" />
       </SectionNotice>
     );
   }
@@ -29,9 +30,9 @@ export default function SearchError({isCompact = false}) {
       colorHexes={drawingColors.muted}
       icon={CloudOff}
       message={message}
-      onAction={retry}
+      onAction={retrySearch}
       style={styles.message}
-      title="We couldn’t load products"
+      title={SEARCH_ERROR_TITLES.search}
     />
   );
 }

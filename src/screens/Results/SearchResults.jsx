@@ -4,6 +4,7 @@ import DepartmentSheet from './DepartmentSheet';
 import FilterChips from './FilterChips';
 import HarmoniesSheet from './HarmoniesSheet';
 import HistorySwipeArea from './HistorySwipeArea';
+import PaletteTitle from './PaletteTitle';
 import ProductSheet from './ProductSheet';
 import ResultsList from './ResultsList';
 import ResultsRow from './ResultsRow';
@@ -37,14 +38,17 @@ export default function SearchResults({
   return (
     <>
       <HistorySwipeArea>
-        {/* Keeps the header and the swipe usable, so that another search is a way out. */}
+        {/* Leaves the header and the swipe usable after a rendering error in the list. */}
         <ErrorBoundary key={searchId}>
           <ResultsList
             getInitialPosition={positions.getPosition}
             header={
-              <FilterChips
-                onDepartmentPress={() => departmentSheetRef.current.open()}
-              />
+              <>
+                <PaletteTitle />
+                <FilterChips
+                  onDepartmentPress={() => departmentSheetRef.current.open()}
+                />
+              </>
             }
             onPositionChange={positions.savePosition}
             ref={ref}

@@ -29,13 +29,13 @@ export default function ShareSearchButton({colorHexes, dotColorHex}) {
   const url = createShareUrl(webUrl, colorHexes);
   const subject = colorHexes.length === 1 ? 'this color' : 'these colors';
 
-  function share() {
+  function shareSearch() {
     sheetRef.current.close(() =>
       shareLink({url, title: `Shop ${subject} on Huelark`}),
     );
   }
 
-  function copy() {
+  function copyLink() {
     clipboard.copyText(url);
     sheetRef.current.close(() => showToast('Link copied'));
   }
@@ -56,8 +56,8 @@ export default function ShareSearchButton({colorHexes, dotColorHex}) {
             {url}
           </AppText>
         </View>
-        <SheetAction icon={Share} label="Share link" onPress={share} />
-        <SheetAction icon={Link} label="Copy link" onPress={copy} />
+        <SheetAction icon={Share} label="Share link" onPress={shareSearch} />
+        <SheetAction icon={Link} label="Copy link" onPress={copyLink} />
       </Sheet>
     </>
   );

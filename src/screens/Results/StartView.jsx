@@ -1,8 +1,9 @@
+import {START_TEXT, TOOL_TEXT} from '@huelark/core/search/text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useImperativeHandle, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import StartPictures from './StartPictures';
+import SampleColors from './SampleColors';
 import ToolButton from './ToolButton';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -22,36 +23,34 @@ export default function StartView({ref, tools, onShopColors}) {
 
   return (
     <ScrollView contentContainerStyle={styles.content} ref={scrollViewRef}>
-      {!isShortScreen && <StartPictures onShopColors={onShopColors} />}
+      {!isShortScreen && <SampleColors onShopColors={onShopColors} />}
       <AppText role="heading" variant="title">
-        Start with a color
+        {START_TEXT.title}
       </AppText>
       <AppText color={colors.textSecondary} style={styles.subtitle}>
-        See it in clothes, nail polish and fabric from many stores at once.
+        {START_TEXT.message}
       </AppText>
       <View style={styles.tools}>
         <ToolButton
           description={
             tools.canAnalyze
-              ? 'From a selfie, or a friend’s photo'
-              : 'Available when you’re back online'
+              ? TOOL_TEXT.analyze.description
+              : TOOL_TEXT.analyze.offlineDescription
           }
           disabled={!tools.canAnalyze}
           icon={<DottedRingIcon size={26} />}
           onPress={tools.openAnalyze}
-          title="Find my colors"
+          title={TOOL_TEXT.analyze.title}
         />
         <ToolButton
-          description="On the wheel, or from any photo"
+          {...TOOL_TEXT.pickColor}
           icon={<HueRingIcon size={26} />}
           onPress={tools.openPickColor}
-          title="Pick a color"
         />
         <ToolButton
-          description="A new shade with every tap"
+          {...TOOL_TEXT.random}
           icon={<Icon icon={RefreshCw} />}
           onPress={tools.shopRandomColor}
-          title="Random color"
         />
       </View>
       <Button label="Surprise me" onPress={tools.shopRandomColor} />

@@ -17,7 +17,9 @@ export default function ToolButton({
     <Touchable disabled={disabled} onPress={onPress} style={styles.button}>
       <View style={[styles.iconTile, disabled && styles.disabled]}>{icon}</View>
       <View style={styles.text}>
-        <AppText color={disabled && colors.caption} variant="button">
+        <AppText
+          color={disabled ? colors.caption : colors.text}
+          variant="button">
           {title}
         </AppText>
         <AppText variant="footnote">{description}</AppText>

@@ -12,7 +12,7 @@ function createProductRows(products) {
 }
 
 function createBodyRows(section, isPalette) {
-  const {status, products, hasMore, pagingStatus} = section;
+  const {status, products, hasMore, pagingStatus, pagingErrorCode} = section;
   if (status === 'loading') {
     return [{type: 'skeleton', rowCount: isPalette ? 2 : 3}];
   }
@@ -29,7 +29,7 @@ function createBodyRows(section, isPalette) {
     const hasButton = isPalette || pagingStatus === 'failed';
     rows.push(
       hasButton
-        ? {type: 'more', pagingStatus}
+        ? {type: 'more', pagingStatus, pagingErrorCode}
         : {type: 'skeleton', rowCount: 1},
     );
   }

@@ -16,9 +16,9 @@ import {useServices} from '../../services/ServicesContext';
 const ACTIVATION_DISTANCE = 20;
 const MAX_VERTICAL_DRIFT = 14;
 export const STEP_DISTANCE = 90;
-// A flick counts for the distance that it would coast in this time.
-const COAST_SECONDS = 0.15;
-// The share of the finger's movement that the list follows past either end.
+// The release velocity is extrapolated over this time and added to the distance.
+const PROJECTION_SECONDS = 0.15;
+// The fraction of the finger's movement that the list follows past either end.
 const END_RESISTANCE = 0.22;
 
 const SLIDE_OUT = {duration: 140, easing: Easing.out(Easing.quad)};
@@ -75,7 +75,7 @@ export default function useHistorySwipe({canGoBack, canGoForward, onStep}) {
           'worklet';
           const direction = Math.sign(translationX);
           const distance =
-            direction * (translationX + velocityX * COAST_SECONDS);
+            direction * (translationX + velocityX * PROJECTION_SECONDS);
           const canStep = direction > 0 ? canGoBack : canGoForward;
 
           dragX.set(withTiming(0, SLIDE_OUT));

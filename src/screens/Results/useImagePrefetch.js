@@ -4,7 +4,7 @@ import {useRef} from 'react';
 // About two screens of products.
 const PREFETCH_ROW_COUNT = 6;
 
-/** Returns an `onViewableItemsChanged` that downloads the pictures just below the screen. */
+/** Returns an `onViewableItemsChanged` that downloads the images just below the screen. */
 export default function useImagePrefetch(rows) {
   const requestedUrlsRef = useRef(new Set());
 
@@ -18,7 +18,7 @@ export default function useImagePrefetch(rows) {
 
     if (urls.length > 0) {
       urls.forEach(url => requestedUrlsRef.current.add(url));
-      // A disk-only prefetch does not decode full-size pictures into memory.
+      // A disk-only prefetch does not decode full-size images into memory.
       Image.prefetch(urls, 'disk');
     }
   };

@@ -19,7 +19,7 @@ export default function useListPosition({
 }) {
   const listRef = useRef(null);
   const shownQueryKeyRef = useRef(queryKey);
-  const animated = !useReducedMotion();
+  const isAnimated = !useReducedMotion();
   const [restoredPosition] = useState(getInitialPosition);
 
   const headingIndexes = useMemo(
@@ -59,11 +59,11 @@ export default function useListPosition({
   }
 
   return {
-    scrollToTop: () => listRef.current.scrollToTop({animated}),
+    scrollToTop: () => listRef.current.scrollToTop({animated: isAnimated}),
     scrollToSection: sectionIndex =>
       listRef.current.scrollToIndex({
         index: headingIndexes[sectionIndex] ?? 0,
-        animated,
+        animated: isAnimated,
       }),
     listProps: {
       ref: listRef,

@@ -6,26 +6,21 @@ import Section from './Section';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import useShowToast from '../../components/useShowToast';
+import useOpenInBrowser from '../../components/useOpenInBrowser';
 import {useConfig} from '../../services/ConfigContext';
-import {useServices} from '../../services/ServicesContext';
 import {colors} from '../../theme/theme';
 
 export default function AboutSection() {
-  const {links} = useServices();
   const {version, webUrl} = useConfig();
-  const showToast = useShowToast();
-
-  function openWebVersion() {
-    links
-      .openInBrowser(webUrl)
-      .catch(() => showToast('We couldn’t open your browser.'));
-  }
+  const openInBrowser = useOpenInBrowser();
 
   return (
     <Section title="About">
       <View style={listStyles.list}>
-        <Touchable onPress={openWebVersion} role="link" style={listStyles.row}>
+        <Touchable
+          onPress={() => openInBrowser(webUrl)}
+          role="link"
+          style={listStyles.row}>
           <AppText
             color={colors.accent}
             style={listStyles.label}

@@ -20,7 +20,6 @@ import useShowToast from '../../components/useShowToast';
 export default function FilterSections({isOnline}) {
   const dispatch = useDispatch();
   const showToast = useShowToast();
-
   const retailers = useSelector(selectRetailerToggles);
   const categories = useSelector(selectCategoryToggles);
 

@@ -29,10 +29,10 @@ describe('filters', () => {
   test.each([
     ['Northgate', {retailers: 'lacquer-room'}],
     ['Clothing', {categories: 'nail_polish'}],
-  ])('leaves "%s" out of searches once it is off', async (name, query) => {
-    const {api, dispatchAction, press} = await renderRoute('Settings');
+  ])('leaves "%s" out of searches once it is disabled', async (name, query) => {
+    const {api, dispatchAction, pressByName} = await renderRoute('Settings');
 
-    await press(name, 'checkbox');
+    await pressByName(name, 'checkbox');
     await dispatchAction(startSearch({colors: ['#3366CC']}));
 
     expect(api.getRequests('/products')[0].query).toMatchObject(query);
@@ -41,11 +41,11 @@ describe('filters', () => {
   test.each([
     ['store', 'Northgate', 'Lacquer Room'],
     ['category', 'Clothing', 'Nail polish'],
-  ])('keeps the last %s on', async (kind, firstName, lastName) => {
-    const {press} = await renderRoute('Settings');
-    await press(firstName, 'checkbox');
+  ])('keeps the last %s enabled', async (kind, firstName, lastName) => {
+    const {pressByName} = await renderRoute('Settings');
+    await pressByName(firstName, 'checkbox');
 
-    await press(lastName, 'checkbox');
+    await pressByName(lastName, 'checkbox');
 
     expect(screen.getByRole('checkbox', {name: lastName})).toBeChecked();
     expect(screen.getByText(`Keep at least one ${kind} on.`)).toBeOnTheScreen();
@@ -68,12 +68,12 @@ describe('filters', () => {
   });
 
   test('loads the stores on Retry after a failure', async () => {
-    const {api, press} = await openWithApi(
+    const {api, pressByName} = await openWithApi(
       fakeApi => (fakeApi.isReachable = false),
     );
     api.isReachable = true;
 
-    await press('Retry');
+    await pressByName('Retry');
 
     expect(screen.getByRole('checkbox', {name: 'Northgate'})).toBeChecked();
   });
@@ -85,8 +85,8 @@ describe('filters', () => {
   });
 
   test('shows the stored choices offline after a restart', async () => {
-    const {press, services, unmount} = await renderRoute('Settings');
-    await press('Northgate', 'checkbox');
+    const {pressByName, services, unmount} = await renderRoute('Settings');
+    await pressByName('Northgate', 'checkbox');
     unmount();
 
     await openOffline({storage: services.storage});
@@ -96,12 +96,17 @@ describe('filters', () => {
 });
 
 describe('feedback', () => {
-  test('counts characters up to 2,000', async () => {
+  test('counts the characters', async () => {
     const {user} = await renderRoute('Settings');
 
     await user.type(getFeedbackField(), 'Hello');
 
     expect(screen.getByText('5 / 2,000')).toBeOnTheScreen();
+  });
+
+  test('limits the text to 2,000 characters', async () => {
+    await renderRoute('Settings');
+
     expect(getFeedbackField()).toHaveProp('maxLength', 2000);
   });
 
@@ -114,29 +119,29 @@ describe('feedback', () => {
   });
 
   test('sends the text and confirms it', async () => {
-    const {api, press} = await renderRoute('Settings');
+    const {api, pressByName} = await renderRoute('Settings');
     fireEvent.changeText(getFeedbackField(), 'More knitwear');
 
-    await press('Send feedback');
+    await pressByName('Send feedback');
 
     expect(api.getRequests('/feedback')[0].body.text).toBe('More knitwear');
     expect(screen.getByText('Sent. Thank you!')).toBeOnTheScreen();
     expect(getFeedbackField()).toHaveDisplayValue('');
   });
 
-  test('shows a message as waiting while offline', async () => {
-    const {press} = await openOffline();
+  test('shows a message as queued while offline', async () => {
+    const {pressByName} = await openOffline();
     fireEvent.changeText(getFeedbackField(), 'More knitwear');
 
-    await press('Send feedback');
+    await pressByName('Send feedback');
 
     expect(screen.getByText(/^1 message saved/)).toBeOnTheScreen();
   });
 
-  test('sends a waiting message once when the network returns', async () => {
-    const {api, press, services} = await openOffline();
+  test('sends a queued message once when the network returns', async () => {
+    const {api, pressByName, services} = await openOffline();
     fireEvent.changeText(getFeedbackField(), 'More knitwear');
-    await press('Send feedback');
+    await pressByName('Send feedback');
 
     api.isReachable = true;
     act(() => services.network.setIsOnline(true));
@@ -149,9 +154,9 @@ describe('feedback', () => {
 
 describe('about', () => {
   test('opens the web version in the browser', async () => {
-    const {press, services} = await renderRoute('Settings');
+    const {pressByName, services} = await renderRoute('Settings');
 
-    await press('Open web version', 'link');
+    await pressByName('Open web version', 'link');
 
     expect(services.links.openInBrowser).toHaveBeenCalledWith(
       TEST_CONFIG.webUrl,
@@ -159,10 +164,10 @@ describe('about', () => {
   });
 
   test('says when the browser cannot open', async () => {
-    const {press, services} = await renderRoute('Settings');
+    const {pressByName, services} = await renderRoute('Settings');
     services.links.openInBrowser.mockRejectedValue(new Error('No browser'));
 
-    await press('Open web version', 'link');
+    await pressByName('Open web version', 'link');
 
     expect(screen.getByText(/couldn’t open your browser/)).toBeOnTheScreen();
   });

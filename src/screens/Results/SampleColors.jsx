@@ -9,30 +9,30 @@ import Swatch from '../../components/Swatch';
 import Touchable from '../../components/Touchable';
 import {radii, spacing} from '../../theme/theme';
 
-// `bleed` is how far, in points, a picture's empty margin may extend past its tile.
-const PICTURES = [
+// `overflow` is how far, in points, an image's transparent margin may extend past its tile.
+const SAMPLES = [
   {
     colorHex: SAMPLE_COLORS.dress,
     source: require('../../../assets/images/start-dress.png'),
-    bleed: 22,
+    overflow: 22,
   },
   {
     colorHex: SAMPLE_COLORS.polish,
     source: require('../../../assets/images/start-polish.png'),
-    bleed: 18,
+    overflow: 18,
   },
   {
     colorHex: SAMPLE_COLORS.sweater,
     source: require('../../../assets/images/start-sweater.png'),
-    bleed: 4,
+    overflow: 4,
   },
 ];
 
-/** Three sample colors. They take whatever height the start screen has spare. */
-export default function StartPictures({onShopColors}) {
+/** Three sample colors. They fill the start screen's remaining height. */
+export default function SampleColors({onShopColors}) {
   return (
     <View style={styles.row}>
-      {PICTURES.map(({colorHex, source, bleed}) => (
+      {SAMPLES.map(({colorHex, source, overflow}) => (
         <Touchable
           aria-label={`Shop ${getColorName(colorHex)}`}
           key={colorHex}
@@ -42,7 +42,7 @@ export default function StartPictures({onShopColors}) {
             accessibilityLabel=""
             contentFit="contain"
             source={source}
-            style={[styles.picture, {marginHorizontal: -bleed}]}
+            style={[styles.image, {marginHorizontal: -overflow}]}
           />
           <View style={styles.caption}>
             <Swatch colorHex={colorHex} size={10} />
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: 104,
   },
   tile: {borderRadius: radii.control, flex: 1, overflow: 'hidden'},
-  picture: {flex: 1, marginTop: spacing.xs},
+  image: {flex: 1, marginTop: spacing.xs},
   caption: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -1,0 +1,55 @@
+import {selectProfiles} from '@huelark/core/profiles/slice';
+import {describeProfile} from '@huelark/core/profiles/summary';
+import {MAX_PROFILE_COUNT} from '@huelark/core/profiles/thunks';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import AppText from '../../components/AppText';
+import ColorStrip from '../../components/ColorStrip';
+import Sheet from '../../components/Sheet';
+import TextButton from '../../components/TextButton';
+import {colors, spacing} from '../../theme/theme';
+
+/** Lists the profiles, oldest first. `ref` is a ref object for the `Sheet`. */
+export default function ReplaceProfileSheet({ref, onReplace}) {
+  const profiles = useSelector(selectProfiles);
+
+  return (
+    <Sheet ref={ref} title="No room to save another">
+      <AppText color={colors.textSecondary} style={styles.message}>
+        You have {MAX_PROFILE_COUNT} saved palettes. Replace one to keep these
+        colors.
+      </AppText>
+      {[...profiles].reverse().map(profile => (
+        <View key={profile.id} style={styles.row}>
+          <ColorStrip colorHexes={profile.palette} style={styles.strip} />
+          <View style={styles.text}>
+            <AppText numberOfLines={1} variant="bodyStrong">
+              {profile.label}
+            </AppText>
+            <AppText variant="caption">{describeProfile(profile)}</AppText>
+          </View>
+          <TextButton
+            aria-label={`Replace ${profile.label}`}
+            label="Replace"
+            onPress={() => ref.current.close(() => onReplace(profile))}
+          />
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {marginBottom: spacing.md},
+  row: {
+    alignItems: 'center',
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  strip: {height: 40, width: 60},
+  text: {flex: 1},
+});

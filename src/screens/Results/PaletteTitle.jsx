@@ -1,0 +1,75 @@
+import {formatSeason} from '@huelark/core/analysis/text';
+import {
+  getEntryTitle,
+  selectCurrentSearch,
+} from '@huelark/core/history/selectors';
+import {selectProfileById} from '@huelark/core/profiles/slice';
+import {
+  PROFILE_LIMIT_MESSAGE,
+  saveProfile,
+} from '@huelark/core/profiles/thunks';
+import {selectDepartment} from '@huelark/core/settings/slice';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import AppText from '../../components/AppText';
+import TextButton from '../../components/TextButton';
+import useShowToast from '../../components/useShowToast';
+import {spacing} from '../../theme/theme';
+
+/**
+ * Names the profile of the current search, if it has one. The route's
+ * `profileDraft` param is an analysis that was shopped without being saved.
+ */
+export default function PaletteTitle() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const {profileDraft} = useRoute().params ?? {};
+  const search = useSelector(selectCurrentSearch);
+  const department = useSelector(selectDepartment);
+  const savedProfile = useSelector(state =>
+    selectProfileById(state, search?.sourceProfileId),
+  );
+  const isDraft =
+    profileDraft !== undefined && profileDraft.id === search?.sourceProfileId;
+  const profile = isDraft ? profileDraft : savedProfile;
+
+  function saveDraft() {
+    if (dispatch(saveProfile({...profileDraft, department}))) {
+      navigation.setParams({profileDraft: undefined});
+      showToast('Saved to Profiles');
+    } else {
+      showToast(PROFILE_LIMIT_MESSAGE);
+    }
+  }
+
+  if (!profile) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.titles}>
+        <AppText variant="overline">
+          {formatSeason(profile.subSeason ?? profile.season)}
+        </AppText>
+        <AppText numberOfLines={2} role="heading" variant="title">
+          {getEntryTitle({search, profile})}
+        </AppText>
+      </View>
+      {isDraft && <TextButton label="Save palette" onPress={saveDraft} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,3 @@
+import {screen} from '@testing-library/react-native';
+
+export const getButton = name => screen.getByRole('button', {name});
