@@ -53,8 +53,8 @@ def test_reports_the_phase_and_counts_of_a_running_job(committing_client, create
 
     run_sync_job(job.id)
 
-    names = ("status", "phase", "imageCount", "processedImageCount")
-    assert [messages[0][name] for name in names] == ["running", "measuring", 1, 0]
+    field_names = ("status", "phase", "imageCount", "processedImageCount")
+    assert [messages[0][name] for name in field_names] == ["running", "measuring", 1, 0]
 
 
 def test_does_not_push_the_error_of_a_failed_job(committing_client, create_job):

@@ -1,4 +1,4 @@
-"""PostgreSQL advisory locks. They end with their connection, so a killed worker leaves none."""
+"""PostgreSQL advisory locks. Each is released when its connection closes, even on SIGKILL."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -46,7 +46,7 @@ def lock_shopify_downloads(session: Session) -> Iterator[None]:
 
 @contextmanager
 def _release_on_exit(session: Session, kind: LockKind, key: int) -> Iterator[None]:
-    # The lock outlives the transaction, which would otherwise stay open during a download.
+    # The lock persists after the commit. The transaction must not stay open during a download.
     session.commit()
     try:
         yield

@@ -64,7 +64,7 @@ def find_latest_job(session: Session, retailer_id: int) -> SyncJob | None:
 
 
 def fail_interrupted_jobs(session: Session) -> None:
-    """Finish the running jobs whose process died, which PostgreSQL shows by releasing its lock."""
+    """Fail each running job whose lock is free, which means that its process exited."""
     session.execute(
         update(SyncJob)
         .where(SyncJob.status == JobStatus.RUNNING, SYNC_LOCK_IS_FREE)

@@ -36,7 +36,7 @@ def download(downloader, store):
     return download_responses
 
 
-def test_identifies_itself(download, store):
+def test_sends_the_huelark_user_agent(download, store):
     download(b"feed")
 
     assert store.requests[0].headers["User-Agent"].startswith("Huelark/")
@@ -92,7 +92,7 @@ def test_refuses_a_body_above_the_size_limit(download):
         download(b"a" * 1001)
 
 
-def test_abandons_a_body_after_the_timeout(download):
+def test_aborts_a_body_after_the_timeout(download):
     with pytest.raises(DownloadError, match="took over 0 seconds"):
         download(b"feed", limits=replace(LIMITS, timeout_seconds=0))
 

@@ -1,5 +1,6 @@
 import pytest
 
+from huelark.catalog.feeds.reader import BATCH_SIZE
 from huelark.catalog.feeds.records import SkipReason
 from tests.catalog.feed_files import NO_OPTIONS, create_feed, create_row, read_feed_bytes
 
@@ -63,6 +64,14 @@ def test_skips_a_repeated_id():
     contents = read_rows(create_row("a"), create_row("a", title="Another shirt"))
 
     assert contents.skips == [("line 3", SkipReason.DUPLICATE_ID)]
+
+
+def test_lists_the_first_row_of_an_id_that_repeats_in_a_later_batch():
+    rows = [create_row(number) for number in range(BATCH_SIZE + 1)]
+
+    contents = read_rows(*rows, create_row(0, title="Another shirt"))
+
+    assert [listing.title for listing in contents.listings] == [row["title"] for row in rows]
 
 
 def test_lists_an_id_whose_earlier_row_was_skipped():

@@ -100,6 +100,20 @@ class TestShopify:
 
         assert select_fields(contents, "title", "price_amount")[2:] == [("Top coat", 6)]
 
+    def test_prefers_a_size_with_its_own_image_to_a_cheaper_one(self):
+        product = create_shopify_product(1) | {
+            "options": [{"name": "Color"}, {"name": "Size"}],
+            "images": [{"src": "/style.png"}, {"src": "/red.png", "variant_ids": [12]}],
+            "variants": [
+                {"id": 11, "option1": "Red", "option2": "S", "price": "5.00"},
+                {"id": 12, "option1": "Red", "option2": "M", "price": "6.00"},
+            ],
+        }
+
+        contents = read_feed_bytes(json.dumps({"products": [product]}).encode(), FeedFormat.SHOPIFY)
+
+        assert select_fields(contents, "image_url") == [("https://shop.example/red.png",)]
+
     def test_skips_a_malformed_product_and_names_the_field(self):
         products = [create_shopify_product(1) | {"variants": None}, create_shopify_product(2)]
 
@@ -131,6 +145,15 @@ class TestShopifyCsv:
 
     def test_does_not_count_image_rows_as_variants(self, name):
         assert read_fixture(name, FeedFormat.SHOPIFY_CSV).row_count == 5
+
+
+@pytest.mark.parametrize("status", ["draft", "archived", "unlisted"])
+def test_skips_a_shopify_csv_product_that_is_not_active(status):
+    feed = create_feed({"Handle": "tee", "Title": "Tee", "Price": "5.00", "Status": status})
+
+    contents = read_feed_bytes(feed, FeedFormat.SHOPIFY_CSV)
+
+    assert contents.skips == [("line 2", SkipReason.UNAVAILABLE)]
 
 
 class TestWooCommerce:

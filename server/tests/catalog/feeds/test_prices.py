@@ -68,7 +68,7 @@ def test_does_not_guess_the_currency_of_a_dollar_sign():
 
 @pytest.mark.parametrize(
     ("sale_price", "expected_amount"),
-    [("15.00", 15), ("0.00 EUR", 20), ("25.00 EUR", 20), ("19.00 GBP", 20)],
+    [("15.00", 15), ("0.00 EUR", 20), ("25.00 EUR", 20), ("19.00 GBP", 20), ("N/A", 20)],
 )
 def test_uses_the_sale_price_only_when_it_is_a_reduction(sale_price, expected_amount):
     assert select_price("20.00 EUR", sale_price, "USD") == (expected_amount, "EUR")

@@ -27,14 +27,14 @@ MAX_REDIRECT_COUNT = 5
 MAX_REQUESTS_PER_HOST = 6
 MAX_ATTEMPT_COUNT = 3
 MAX_BACKOFF_SECONDS = 120
-# After this many failed downloads in a row, a host gets no more requests from the downloader.
+# After this many consecutive failed downloads, a host gets no more requests from the downloader.
 MAX_HOST_FAILURE_COUNT = 20
 
 
 @dataclass(frozen=True)
 class DownloadLimits:
     max_byte_count: int
-    # For one attempt, so that a server cannot hold a worker by sending a byte at a time.
+    # For one attempt, so that a server cannot block a worker by sending a byte at a time.
     timeout_seconds: float
     max_rate_limited_attempt_count: int
 

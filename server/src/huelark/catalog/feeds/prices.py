@@ -8,8 +8,8 @@ from typing import NamedTuple
 from huelark.catalog.feeds.records import InvalidItemError, SkipReason
 from huelark.catalog.limits import MAX_PRICE_AMOUNT
 
-# One well-formed number with an optional currency on either side. The price-parser library is too
-# lenient for this: it reads "-5" as 5 and "10-20" as 10.
+# Exactly one number, with an optional currency on either side. The price-parser library accepts
+# too much: it reads "-5" as 5 and "10-20" as 10.
 PRICE_PATTERN = re.compile(
     r"(?P<prefix>[^\d()−+-]{0,8}?)(?P<number>[.,]?[0-9]([0-9.,'’\s]{0,24}[0-9])?)"
     r"(?P<suffix>([.,]-)?[^\d()%−+-]{0,8})"
@@ -43,7 +43,10 @@ class Price(NamedTuple):
 def select_price(price_text: str, sale_price_text: str, default_currency: str) -> Price:
     """Return the sale price if it is lower than the regular price, else the regular price."""
     price = _parse_price(price_text, default_currency)
-    sale_price = _parse_price(sale_price_text, price.currency if price else default_currency)
+    sale_price = None
+    # A spreadsheet marks "no sale" with text such as "-" or "N/A".
+    if any(map(str.isdigit, sale_price_text)):
+        sale_price = _parse_price(sale_price_text, price.currency if price else default_currency)
     if sale_price and (price is None or _is_reduction(sale_price, price)):
         price = sale_price
 

@@ -16,7 +16,7 @@ HTML_TAG_PATTERN = re.compile(
 )
 ZERO_PATTERN = re.compile(r"0+([.,]0*)?")
 NEGATIVE_VALUES = frozenset(
-    {"n", "no", "false", "deny", "draft", "archived"}
+    {"n", "no", "false", "deny", "draft", "archived", "unlisted"}
     | {"outofstock", "soldout", "unavailable", "notavailable", "discontinued"}
 )
 
@@ -35,7 +35,7 @@ def clean_text(text: str) -> str:
 
 @lru_cache(maxsize=64)
 def is_negative_value(value: str) -> bool:
-    """Report whether a stock or status cell says no. An empty cell does not."""
+    """Report whether a stock or status cell is negative. An empty cell is not."""
     if ZERO_PATTERN.fullmatch(value):
         return True
     # Some feeds use schema.org URLs, such as https://schema.org/OutOfStock.

@@ -1,4 +1,4 @@
-"""Gives each colorway its color: from the feed, from an earlier sync, or from its image."""
+"""Assigns each colorway a color: from the feed, from an earlier sync, or from its image."""
 
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor

@@ -135,14 +135,14 @@ class RetailerSync:
     def _publish_products(self, index: ColorwayIndex) -> None:
         """Commit the products, the search index and the job's outcome in one transaction."""
         session, job = self._session, self._job
-        staged = stage_products(session, job.retailer_id, iterate_products(index, self._progress))
-        self._validate_product_count(staged.product_count)
-        job.product_count = staged.product_count
-        if staged.previous_image_count:
+        counts = stage_products(session, job.retailer_id, iterate_products(index, self._progress))
+        self._validate_product_count(counts.product_count)
+        job.product_count = counts.product_count
+        if counts.previous_image_count:
             job.warnings = [
                 *job.warnings,
                 "Products that keep their previous image because the new one failed: "
-                f"{staged.previous_image_count:,}.",
+                f"{counts.previous_image_count:,}.",
             ]
 
         changes = publish_staged_products(session, job.retailer_id)
