@@ -30,10 +30,7 @@ test('stores feedback written offline once, when the network returns', async ({
   expect(listing.match(new RegExp(text, 'g'))).toHaveLength(1);
 });
 
-test('leaves a store that is off out of the results', async ({
-  page,
-  request,
-}) => {
+test('excludes a disabled store from the results', async ({page, request}) => {
   const unfiltered = await request.get(`${API_URL}/products?colors=3366CC`);
   const {retailer} = (await unfiltered.json()).sections[0].products[0];
 

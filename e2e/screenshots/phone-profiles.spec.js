@@ -13,6 +13,8 @@ import {storeProfiles} from '../phone/support/storeProfiles.js';
 import {getCenter, startTouch} from '../phone/support/touch.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 
+const LONG_LABEL = 'My oldest friend from the choir in Leeds';
+
 function createSeasonProfile(label, season, createdAt) {
   const result = getPalette({...createProfile(), season});
   return createProfile({...result, id: season, label, createdAt});
@@ -34,11 +36,7 @@ test('list', async ({page, saveScreenshot, stub}) => {
   await storeProfiles(page, [
     createSeasonProfile('Me', 'autumn', '2026-12-18T12:00:00Z'),
     createSeasonProfile('Mom', 'summer', '2026-11-02T12:00:00Z'),
-    createSeasonProfile(
-      'My oldest friend from the choir in Leeds',
-      'winter',
-      '2026-09-27T12:00:00Z',
-    ),
+    createSeasonProfile(LONG_LABEL, 'winter', '2026-09-27T12:00:00Z'),
   ]);
   await openProfiles(page, stub);
   await expect(page.getByText('Mom')).toBeVisible();
@@ -60,9 +58,16 @@ test('list', async ({page, saveScreenshot, stub}) => {
 
   await scaleText(page, 1.3);
   await saveScreenshot('profiles-large-text');
+});
 
-  await page.getByRole('button', {name: /^My oldest/}).tap();
+test('results of a profile', async ({page, saveScreenshot, stub}) => {
+  await storeProfiles(page, [createProfile({label: LONG_LABEL})]);
+  await openProfiles(page, stub);
+  await page.getByText(LONG_LABEL).tap();
   await expect(getProducts(page).first()).toBeVisible();
+  await saveScreenshot('results-profile');
+
+  await scaleText(page, 1.3);
   await saveScreenshot('results-profile-large-text');
 });
 

@@ -48,6 +48,15 @@ test('links the search to the profile once the result is saved', async () => {
   expect(app.selectState(selectHistoryEntries)[0].profile.label).toBe('Mom');
 });
 
+test('links an earlier search to a result that is saved later', async () => {
+  const app = await startWithResult();
+  await app.dispatchAction(shopAnalysis());
+
+  await app.dispatchAction(saveAnalysis({subject: 'friend', label: 'Mom'}));
+
+  expect(app.selectState(selectHistoryEntries)[0].profile.label).toBe('Mom');
+});
+
 test('clears only the warning about a corrected swatch', async () => {
   const app = await startWithResult({
     warnings: ['dim_light', 'hair_from_eyebrows'],

@@ -3,6 +3,9 @@ import {getRequestErrorMessage} from '../api/errorMessages.js';
 export const CONSENT_NOTE =
   'The photo is sent to Huelark for analysis and is not kept. Only the colors come back, and they stay on this device.';
 
+export const OFFLINE_MESSAGE = 'Analyze needs a connection.';
+export const WARNINGS_TITLE = 'About this photo';
+
 export const INTRO_TITLES = {
   self: 'Find your colors',
   friend: 'Find their colors',

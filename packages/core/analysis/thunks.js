@@ -1,9 +1,9 @@
+import {createProfileDraft} from './profileDraft.js';
 import {selectAnalysisJob} from './slice.js';
 import {startSearch} from '../history/thunks.js';
 import {selectProfileById} from '../profiles/slice.js';
-import {normalizeLabel, saveProfile, shopProfile} from '../profiles/thunks.js';
+import {saveProfile, shopProfile} from '../profiles/thunks.js';
 
-const DEFAULT_LABELS = {self: 'Me', friend: 'Friend'};
 const RESULT_FIELDS = ['skinHex', 'hairHex', 'eyeHex', 'season', 'subSeason'];
 
 /** A profile takes its job's id, so saving again after an adjustment updates it. */
@@ -16,36 +16,20 @@ export function selectIsAnalysisSaved(state) {
   );
 }
 
-/** The thunk returns false if the profile limit is reached. A blank `label` gets a default. */
-export function saveAnalysis({subject, label}) {
-  return (dispatch, getState) => {
-    const {id, result} = selectAnalysisJob(getState());
-    const now = new Date().toISOString();
-    return dispatch(
-      saveProfile({
-        id,
-        createdAt: now,
-        department: null,
-        ...selectProfileById(getState(), id),
-        ...Object.fromEntries(
-          RESULT_FIELDS.map(field => [field, result[field]]),
-        ),
-        palette: result.palette,
-        subject,
-        label: normalizeLabel(label) || DEFAULT_LABELS[subject],
-        updatedAt: now,
-      }),
-    );
-  };
+/** Takes `{subject, label}`. The thunk returns false if the profile limit is reached. */
+export function saveAnalysis(person) {
+  return (dispatch, getState) =>
+    dispatch(saveProfile(createProfileDraft(getState(), person)));
 }
 
+/** The search of an unsaved result links to its profile once that is saved. */
 export function shopAnalysis() {
   return (dispatch, getState) => {
     const {id, result} = selectAnalysisJob(getState());
     dispatch(
       selectIsAnalysisSaved(getState())
         ? shopProfile(id)
-        : startSearch({colors: result.palette}),
+        : startSearch({colors: result.palette, sourceProfileId: id}),
     );
   };
 }

@@ -1,7 +1,7 @@
 const HEX_PATTERN = /^#[0-9A-Fa-f]{6}$/;
 
 export const HEX_ERROR_MESSAGE =
-  'Enter six digits or letters A–F, like #3366CC.';
+  'Enter six digits or letters A to F, like #3366CC.';
 
 /**
  * Parses typed or pasted text, ignoring surrounding spaces and a missing `#`.

@@ -14,7 +14,7 @@ export const TOOL_TEXT = {
   },
   pickColor: {
     title: 'Pick a color',
-    description: 'On the wheel, or from any photo',
+    description: 'From the wheel or a photo',
   },
   random: {title: 'Random color', description: 'A new shade every time'},
 };

@@ -1,5 +1,5 @@
 import {analysisReset} from '@huelark/core/analysis/slice';
-import {getResultHeadings} from '@huelark/core/analysis/text';
+import {getResultHeadings, WARNINGS_TITLE} from '@huelark/core/analysis/text';
 import {listWarningMessages} from '@huelark/core/analysis/warnings';
 import {getColorName} from '@huelark/core/color/names';
 import {useNavigation} from '@react-navigation/native';
@@ -61,7 +61,7 @@ export default function AnalysisResult({job, person}) {
           <Notice
             icon={Info}
             message={warningMessages.join(' ')}
-            title="About this photo"
+            title={WARNINGS_TITLE}
           />
         )}
         <AppText role="heading" style={styles.heading} variant="heading">

@@ -4,6 +4,7 @@ import {
   analysisStarted,
   selectAnalysisJob,
 } from '@huelark/core/analysis/slice';
+import {OFFLINE_MESSAGE} from '@huelark/core/analysis/text';
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
@@ -72,7 +73,7 @@ export default function AnalyzeScreen() {
   return (
     <>
       <ModalHeader onClose={navigation.goBack} title="Analyze" />
-      {!isOnline && <OfflineBanner message="Analyze needs a connection." />}
+      {!isOnline && <OfflineBanner message={OFFLINE_MESSAGE} />}
       {job.status === 'idle' && (
         <AnalysisForm
           onPersonChange={setPerson}

@@ -1,5 +1,8 @@
 import {selectProfiles} from '@huelark/core/profiles/slice';
-import {describeProfile} from '@huelark/core/profiles/summary';
+import {
+  describeProfile,
+  PROFILE_LIMIT_TITLE,
+} from '@huelark/core/profiles/text';
 import {MAX_PROFILE_COUNT} from '@huelark/core/profiles/thunks';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -15,7 +18,7 @@ export default function ReplaceProfileSheet({ref, onReplace}) {
   const profiles = useSelector(selectProfiles);
 
   return (
-    <Sheet ref={ref} title="No room to save another">
+    <Sheet ref={ref} title={PROFILE_LIMIT_TITLE}>
       <AppText color={colors.textSecondary} style={styles.message}>
         You have {MAX_PROFILE_COUNT} saved palettes. Replace one to keep these
         colors.

@@ -4,8 +4,8 @@ import {
   selectIsAnalysisSaved,
   shopAnalysis,
 } from '@huelark/core/analysis/thunks';
-import {startSearch} from '@huelark/core/history/thunks';
 import {profileDeleted} from '@huelark/core/profiles/slice';
+import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
 import {saveProfile} from '@huelark/core/profiles/thunks';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
@@ -44,7 +44,7 @@ export default function useResultActions({
   function saveResult() {
     const wasSaved = dispatch(saveAnalysis(person));
     if (wasSaved) {
-      showToast('Saved to Profiles');
+      showToast(PROFILE_SAVED_MESSAGE);
     } else {
       replaceSheetRef.current.open();
     }
@@ -70,14 +70,7 @@ export default function useResultActions({
       ? undefined
       : createProfileDraft(store.getState(), person);
     isShoppingRef.current = true;
-    dispatch(
-      profileDraft
-        ? startSearch({
-            colors: profileDraft.palette,
-            sourceProfileId: profileDraft.id,
-          })
-        : shopAnalysis(),
-    );
+    dispatch(shopAnalysis());
     showResults({profileDraft});
   }
 

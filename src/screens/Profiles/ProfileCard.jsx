@@ -1,4 +1,4 @@
-import {describeProfile} from '@huelark/core/profiles/summary';
+import {describeProfile} from '@huelark/core/profiles/text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -1,5 +1,8 @@
 import {profileDeleted, selectProfiles} from '@huelark/core/profiles/slice';
-import {EMPTY_PROFILES_TEXT} from '@huelark/core/profiles/text';
+import {
+  describeDeletion,
+  EMPTY_PROFILES_TEXT,
+} from '@huelark/core/profiles/text';
 import {
   MAX_PROFILE_COUNT,
   PROFILE_LIMIT_MESSAGE,
@@ -52,7 +55,7 @@ export default function ProfilesScreen() {
 
   function deleteProfile(profile) {
     dispatch(profileDeleted(profile.id));
-    showToast(`Deleted “${profile.label}”`, {
+    showToast(describeDeletion(profile), {
       label: 'Undo',
       onPress: () => restoreProfile(profile),
     });

@@ -4,6 +4,7 @@ import {
   selectCurrentSearch,
 } from '@huelark/core/history/selectors';
 import {selectProfileById} from '@huelark/core/profiles/slice';
+import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
 import {
   PROFILE_LIMIT_MESSAGE,
   saveProfile,
@@ -39,7 +40,7 @@ export default function PaletteTitle() {
   function saveDraft() {
     if (dispatch(saveProfile({...profileDraft, department}))) {
       navigation.setParams({profileDraft: undefined});
-      showToast('Saved to Profiles');
+      showToast(PROFILE_SAVED_MESSAGE);
     } else {
       showToast(PROFILE_LIMIT_MESSAGE);
     }
@@ -51,9 +52,7 @@ export default function PaletteTitle() {
   return (
     <View style={styles.row}>
       <View style={styles.titles}>
-        <AppText variant="overline">
-          {formatSeason(profile.subSeason ?? profile.season)}
-        </AppText>
+        <AppText variant="overline">{formatSeason(profile.subSeason)}</AppText>
         <AppText numberOfLines={2} role="heading" variant="title">
           {getEntryTitle({search, profile})}
         </AppText>

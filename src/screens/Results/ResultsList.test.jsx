@@ -1,6 +1,10 @@
+import {getRequestErrorMessage} from '@huelark/core/api/errorMessages';
 import {selectSections} from '@huelark/core/search/selectors';
 import {nextPageRequested} from '@huelark/core/search/slice';
-import {createFakeApi} from '@huelark/core/testing/createFakeApi';
+import {
+  createFakeApi,
+  createJsonResponse,
+} from '@huelark/core/testing/createFakeApi';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 
@@ -68,19 +72,36 @@ test('pages one palette section with "More in this color"', async () => {
   expect(listRequestedPages(api, '3366CC')).toEqual([2]);
 });
 
-test('offers Retry after a failed page, and does not loop', async () => {
-  const api = createFakeApi();
-  const handleProducts = api.handlers['/products'];
-  api.handlers['/products'] = request =>
-    request.query.page === '1'
-      ? handleProducts(request)
-      : Promise.reject(new TypeError('Network request failed'));
-  await renderSearch(['#3366CC'], {api});
+describe('a failed page', () => {
+  async function scrollToFailedPage() {
+    const api = createFakeApi();
+    const handleProducts = api.handlers['/products'];
+    api.handlers['/products'] = request =>
+      request.query.page === '1'
+        ? handleProducts(request)
+        : createJsonResponse(
+            {code: 'rate_limited', message: 'Too many requests'},
+            {status: 429},
+          );
+    await renderSearch(['#3366CC'], {api});
+    await scrollList(600);
+    return api;
+  }
 
-  await scrollList(600);
+  test('states its cause', async () => {
+    await scrollToFailedPage();
 
-  expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
-  expect(listRequestedPages(api, '3366CC')).toEqual([1, 2]);
+    expect(
+      screen.getByText(getRequestErrorMessage('rate_limited')),
+    ).toBeOnTheScreen();
+  });
+
+  test('waits for Retry before it is requested again', async () => {
+    const api = await scrollToFailedPage();
+
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    expect(listRequestedPages(api, '3366CC')).toEqual([1, 2]);
+  });
 });
 
 test('selects the dot of the section that is scrolled to', async () => {

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 70,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.xs,
   },
   iconTile: {
     alignItems: 'center',

@@ -4,10 +4,12 @@ import {
   INTRO_MESSAGE,
   INTRO_TITLES,
   LIGHTING_TIPS,
+  OFFLINE_MESSAGE,
   SUBJECTS,
 } from '@huelark/core/analysis/text';
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {selectProfiles} from '@huelark/core/profiles/slice';
+import {PROFILE_LIMIT_TITLE} from '@huelark/core/profiles/text';
 import {
   MAX_LABEL_LENGTH,
   MAX_PROFILE_COUNT,
@@ -74,17 +76,13 @@ export default function AnalysisForm({person, onPersonChange}) {
           </p>
         </div>
         {!isOnline && (
-          <Notice
-            icon={WifiOff}
-            message="Analyze needs a connection."
-            title="Offline"
-          />
+          <Notice icon={WifiOff} message={OFFLINE_MESSAGE} title="Offline" />
         )}
         {isAtProfileLimit && (
           <Notice
             icon={Palette}
             message={PROFILE_LIMIT_MESSAGE}
-            title="No room to save another"
+            title={PROFILE_LIMIT_TITLE}
           />
         )}
       </PhotoSource>

@@ -1,5 +1,5 @@
 import {analysisReset} from '@huelark/core/analysis/slice';
-import {getResultHeadings} from '@huelark/core/analysis/text';
+import {getResultHeadings, WARNINGS_TITLE} from '@huelark/core/analysis/text';
 import {
   saveAnalysis,
   selectIsAnalysisSaved,
@@ -7,6 +7,7 @@ import {
 } from '@huelark/core/analysis/thunks';
 import {listWarningMessages} from '@huelark/core/analysis/warnings';
 import {getColorName} from '@huelark/core/color/names';
+import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
 import {PROFILE_LIMIT_MESSAGE} from '@huelark/core/profiles/thunks';
 import {Check, Info} from 'lucide-react';
 import {useState} from 'react';
@@ -34,7 +35,7 @@ export default function AnalysisResult({result, person}) {
   function saveResult() {
     const hasSaved = dispatch(saveAnalysis(person));
     showToast({
-      message: hasSaved ? 'Saved to Profiles' : PROFILE_LIMIT_MESSAGE,
+      message: hasSaved ? PROFILE_SAVED_MESSAGE : PROFILE_LIMIT_MESSAGE,
     });
   }
 
@@ -50,7 +51,7 @@ export default function AnalysisResult({result, person}) {
           <Notice
             icon={Info}
             message={warningMessages.join(' ')}
-            title="About this photo"
+            title={WARNINGS_TITLE}
           />
         )}
         <Button onClick={() => dispatch(analysisReset())} variant="text">

@@ -1,5 +1,4 @@
-import {formatSeason} from '@huelark/core/analysis/text';
-import {formatDate} from '@huelark/core/format/date';
+import {describeProfile} from '@huelark/core/profiles/text';
 import {shopProfile} from '@huelark/core/profiles/thunks';
 import {Pencil, Trash2} from 'lucide-react';
 import {useRef, useState} from 'react';
@@ -14,7 +13,7 @@ export default function ProfileCard({profile, onDelete}) {
   const showSearch = useShowSearch();
   const renameButtonRef = useRef(null);
   const [isRenaming, setIsRenaming] = useState(false);
-  const {id, label, palette, subSeason, createdAt} = profile;
+  const {id, label, palette} = profile;
 
   return (
     <li className={styles.card}>
@@ -35,9 +34,7 @@ export default function ProfileCard({profile, onDelete}) {
           ) : (
             <>
               <h2 className={styles.label}>{label}</h2>
-              <p className="caption">
-                {formatSeason(subSeason)} · {formatDate(createdAt)}
-              </p>
+              <p className="caption">{describeProfile(profile)}</p>
             </>
           )}
         </div>

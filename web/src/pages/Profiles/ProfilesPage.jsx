@@ -1,6 +1,9 @@
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
 import {profileDeleted, selectProfiles} from '@huelark/core/profiles/slice';
-import {EMPTY_PROFILES_TEXT} from '@huelark/core/profiles/text';
+import {
+  describeDeletion,
+  EMPTY_PROFILES_TEXT,
+} from '@huelark/core/profiles/text';
 import {
   PROFILE_LIMIT_MESSAGE,
   saveProfile,
@@ -30,7 +33,7 @@ export default function ProfilesPage() {
   function deleteProfile(profile) {
     dispatch(profileDeleted(profile.id));
     showToast({
-      message: `Deleted “${profile.label}”`,
+      message: describeDeletion(profile),
       actionLabel: 'Undo',
       onAction: () => restoreProfile(profile),
     });
