@@ -1,11 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
-import {BackHandler, Platform} from 'react-native';
 
 import Sheet from './Sheet';
+import {pressAndroidBack, testOnAndroid} from '../testing/androidBack';
 import {renderWithProviders} from '../testing/renderWithProviders';
-
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 async function renderOpenSheet() {
   const ref = createRef();
@@ -32,13 +30,9 @@ test('runs afterClose only once the sheet has closed', async () => {
 });
 
 testOnAndroid('closes with the back button', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderOpenSheet();
-  const [, pressBack] = addEventListener.mock.lastCall;
 
-  act(() => {
-    pressBack();
-  });
+  await pressAndroidBack();
 
   expect(screen.queryByText('Options')).not.toBeOnTheScreen();
 });

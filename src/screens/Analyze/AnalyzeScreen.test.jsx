@@ -3,6 +3,7 @@ import {CONSENT_NOTE} from '@huelark/core/analysis/text';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {advanceTime, flushUpdates} from '../../testing/advanceTime';
+import {pressAndroidBack, testOnAndroid} from '../../testing/androidBack';
 import {getButton} from '../../testing/queries';
 import {renderRoute} from '../../testing/renderRoute';
 
@@ -87,6 +88,14 @@ describe('camera', () => {
     await pressByName('Take selfie');
 
     expect(getButton('Take photo')).toBeDisabled();
+  });
+
+  testOnAndroid('returns to the form with the back button', async () => {
+    await openCamera();
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Who is it for?')).toBeOnTheScreen();
   });
 
   test('switches to the other camera', async () => {

@@ -7,6 +7,7 @@ import {createProfile} from '@huelark/core/testing/factories';
 import {act, screen} from '@testing-library/react-native';
 
 import {flushUpdates} from '../../testing/advanceTime';
+import {pressAndroidBack, testOnAndroid} from '../../testing/androidBack';
 import {renderRoute} from '../../testing/renderRoute';
 
 const listLabels = store =>
@@ -30,6 +31,14 @@ describe('an unsaved result', () => {
     const {pressByName} = await analyzePhoto();
 
     await pressByName(name);
+
+    expect(screen.getByText('Save these colors?')).toBeOnTheScreen();
+  });
+
+  testOnAndroid('asks to be saved on the back button', async () => {
+    await analyzePhoto();
+
+    await pressAndroidBack();
 
     expect(screen.getByText('Save these colors?')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {pressAndroidBack, testOnAndroid} from '../../testing/androidBack';
 import {getButton} from '../../testing/queries';
 import {renderSearch} from '../../testing/renderSearch';
 
@@ -54,6 +55,15 @@ test('goes back to the previous page', async () => {
   fireEvent(webView, 'navigationChange', NEXT_PAGE);
 
   await user.press(getButton('Previous page'));
+
+  expect(services.WebView.goBack).toHaveBeenCalledTimes(1);
+});
+
+testOnAndroid('goes to the previous page with the back button', async () => {
+  const {services, webView} = await openBrowser();
+  fireEvent(webView, 'navigationChange', NEXT_PAGE);
+
+  await pressAndroidBack();
 
   expect(services.WebView.goBack).toHaveBeenCalledTimes(1);
 });

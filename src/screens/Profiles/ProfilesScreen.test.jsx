@@ -84,6 +84,14 @@ test.each(['submitEditing', 'blur'])(
   },
 );
 
+test('limits the name field to 40 characters', async () => {
+  const {pressByName} = await openProfiles();
+
+  await pressByName('Rename Mom');
+
+  expect(getNameField()).toHaveProp('maxLength', 40);
+});
+
 test('keeps the name when the new one is blank', async () => {
   const {pressByName} = await openProfiles();
   await pressByName('Rename Mom');
