@@ -1,4 +1,3 @@
-
 from huelark.catalog.feeds.records import FeedFormat
 from huelark.catalog.models import JobStatus
 from huelark.catalog.sync.runner import run_sync_job
