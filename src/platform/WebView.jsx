@@ -21,7 +21,7 @@ function shouldLoadRequest({url, isTopFrame}) {
 }
 
 /**
- * Shows an http or https page. Its ref has `goBack()` and `reload()`.
+ * Shows an http or https page. Its ref has `goBack()`.
  * Unmount it after `onError`: Android cannot reuse a web view whose process ended.
  */
 export default function WebView({
