@@ -86,3 +86,8 @@ def compute_cube_bounds(point: FloatArray, radii: FloatArray) -> FloatArray:
     unit_bounds = np.outer([1, 1, 1, 2, 2], [-1, 1])
     offsets: FloatArray = np.multiply.outer(radii, unit_bounds)
     return project_onto_axes(point)[:, np.newaxis] + offsets
+
+
+def contains_bounds(outer: FloatArray, inner: FloatArray) -> bool:
+    """Compare two (axis, 2) arrays of lower and upper bounds."""
+    return bool((outer[:, 0] <= inner[:, 0]).all() and (inner[:, 1] <= outer[:, 1]).all())

@@ -50,25 +50,19 @@ SELECT_GROUPS_IN_REGIONS = text(f"""
 """)
 
 # LIMIT 1 stops at the first region with enough products, so the larger ones are never read.
-# The inner ORDER BY is the squared distance from the region's center, times four.
 SELECT_NEARBY_GROUPS = text(f"""
-    SELECT candidates.*
-    FROM json_array_elements(:region_sequences) WITH ORDINALITY AS targets (regions, position)
-    LEFT JOIN LATERAL (
-        SELECT nearest.*
-        FROM json_to_recordset(regions) AS region ({REGION_COLUMNS}),
-            LATERAL (
-                SELECT {CANDIDATE_COLUMNS}
-                FROM (
-                    {GROUPS_IN_REGION}
-                    ORDER BY (2 * din99o_l - min_l - max_l) ^ 2 + (2 * din99o_a - min_a - max_a) ^ 2
-                        + (2 * din99o_b - min_b - max_b) ^ 2
-                    LIMIT :product_count
-                ) AS groups
-                HAVING sum(product_count) >= :product_count
-            ) AS nearest
-        LIMIT 1
-    ) AS candidates ON true
+    SELECT nearby.*
+    FROM json_array_elements(:region_sequences) WITH ORDINALITY AS targets (regions, position),
+        LATERAL (
+            SELECT number - 1, candidates.*
+            FROM json_array_elements(regions) WITH ORDINALITY AS elements (element, number),
+                json_to_record(element) AS region ({REGION_COLUMNS}),
+                LATERAL (
+                    SELECT {CANDIDATE_COLUMNS} FROM ({GROUPS_IN_REGION}) AS groups
+                    HAVING sum(product_count) >= :product_count OR number = :region_count
+                ) AS candidates
+            LIMIT 1
+        ) AS nearby
     ORDER BY position
 """)
 
@@ -105,14 +99,18 @@ def create_candidates(row: Sequence[Any]) -> Candidates:
 
 def find_nearby_groups(
     session: Session, region_sequences: list[list[GridRegion]], product_count: int, filters: Filters
-) -> list[Candidates]:
-    """Per sequence, return the central groups of the first region with `product_count` products.
+) -> list[tuple[int, Candidates]]:
+    """Per sequence, return the index and the groups of the first region with enough products.
 
-    The result is empty for a sequence in which no region has that many.
+    If no region has `product_count` products, it is the last one.
     """
-    parameters = {"region_sequences": json.dumps(region_sequences), "product_count": product_count}
+    parameters = {
+        "region_sequences": json.dumps(region_sequences),
+        "region_count": len(region_sequences[0]),
+        "product_count": product_count,
+    }
     rows = session.execute(SELECT_NEARBY_GROUPS, parameters | vars(filters))
-    return [create_candidates(row) for row in rows]
+    return [(region_index, create_candidates(columns)) for region_index, *columns in rows]
 
 
 def find_groups_in_regions(

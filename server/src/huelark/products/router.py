@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
+from fastapi.concurrency import run_in_threadpool
 
 from huelark.database import SnapshotFactoryDependency
 from huelark.errors import DatabaseUnavailableError, RateLimitedError, document_errors
@@ -32,12 +33,17 @@ router = APIRouter(tags=["products"], dependencies=[Depends(allow_shared_caching
     dependencies=[Depends(limit_search_rate)],
     responses=document_errors(RateLimitedError, DatabaseUnavailableError),
 )
-def search_products(
+async def search_products(
     query: Annotated[ProductQuery, Query()], snapshots: SnapshotFactoryDependency
 ) -> SearchResult:
     """Find the products within ΔE2000 12 of each color, closest first."""
-    with snapshots() as session:
-        return SearchResult(sections=service.search_products(session, query))
+
+    def run_search() -> SearchResult:
+        with snapshots() as session:
+            return SearchResult(sections=service.search_products(session, query))
+
+    # FastAPI would hand a synchronous route's result to a second thread, only to validate it.
+    return await run_in_threadpool(run_search)
 
 
 @router.get("/retailers", responses=document_errors(DatabaseUnavailableError))

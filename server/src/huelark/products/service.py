@@ -1,6 +1,7 @@
 """The color search. Its results equal those of a CIEDE2000 scan of the whole catalog."""
 
 from itertools import chain
+from typing import NamedTuple
 
 import numpy as np
 from sqlalchemy.orm import Session
@@ -8,10 +9,11 @@ from sqlalchemy.orm import Session
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
 from huelark.products import repository
-from huelark.products.bounds import compute_cube_bounds, compute_match_bounds
+from huelark.products.bounds import compute_cube_bounds, compute_match_bounds, contains_bounds
 from huelark.products.grid import locate_region
 from huelark.products.limits import MAX_PAGE_DEPTH
 from huelark.products.ranking import (
+    Candidates,
     RankedProduct,
     compute_candidate_delta_es,
     estimate_cutoff,
@@ -21,7 +23,18 @@ from huelark.products.repository import Filters
 from huelark.products.schemas import Product, ProductQuery, Section
 
 # Half-widths, in DIN99o, of the cubes in which to look for a page's worth of nearby products.
-PROBE_RADII = np.array([0.25, 0.5, 1, 2, 4, 8])
+PROBE_RADII = np.array([0.3, 0.6, 1, 1.5, 2.2, 3.3, 5, 8])
+# A cube with this many products beyond the page usually holds every match, which saves a
+# statement. The colors of a request share that statement, so they divide the surplus.
+PROBE_SURPLUS_COUNT = 200
+
+
+class Neighborhood(NamedTuple):
+    """Every group inside `bounds`, with its difference from the target color."""
+
+    bounds: FloatArray
+    groups: Candidates
+    delta_es: FloatArray
 
 
 def search_products(session: Session, query: ProductQuery) -> list[Section]:
@@ -32,8 +45,14 @@ def search_products(session: Session, query: ProductQuery) -> list[Section]:
     # One product past the page tells whether a next page exists.
     ranks = slice(query.offset, page_end + 1)
 
-    cutoffs = estimate_cutoffs(session, target_labs, ranks.stop, filters)
-    rankings = rank_matches(session, target_labs, cutoffs, ranks, filters)
+    probes = probe_neighborhoods(session, target_labs, ranks.stop, filters)
+    cutoffs = [estimate_cutoff(probe.groups, probe.delta_es, ranks.stop) for probe in probes]
+    match_bounds = compute_match_bounds(target_labs, np.array(cutoffs))
+    neighborhoods = widen_neighborhoods(session, target_labs, probes, match_bounds, filters)
+    rankings = [
+        rank_products(neighborhood.groups, neighborhood.delta_es, cutoff, ranks)
+        for neighborhood, cutoff in zip(neighborhoods, cutoffs, strict=True)
+    ]
     pages = load_pages(session, [ranking[: query.limit] for ranking in rankings])
 
     next_page = query.page + 1 if page_end < MAX_PAGE_DEPTH else None
@@ -55,39 +74,50 @@ def resolve_filters(session: Session, query: ProductQuery) -> Filters:
     return Filters(retailer_ids, query.categories or None, query.department)
 
 
-def estimate_cutoffs(
+def probe_neighborhoods(
     session: Session, target_labs: FloatArray, product_count: int, filters: Filters
-) -> FloatArray:
-    """Per color, find a difference within which the best `product_count` products must lie."""
-    probes_by_color = [
-        [locate_region(bounds) for bounds in compute_cube_bounds(point, PROBE_RADII)]
-        for point in convert_lab_to_din99o(target_labs)
+) -> list[Neighborhood]:
+    """Per color, fetch the smallest cube around it with more than `product_count` products."""
+    cubes_by_color = [
+        compute_cube_bounds(point, PROBE_RADII) for point in convert_lab_to_din99o(target_labs)
     ]
-    nearby_by_color = repository.find_nearby_groups(
-        session, probes_by_color, product_count, filters
+    rows = repository.find_nearby_groups(
+        session,
+        [[locate_region(cube) for cube in cubes] for cubes in cubes_by_color],
+        product_count + PROBE_SURPLUS_COUNT // len(target_labs),
+        filters,
     )
-    delta_es_by_color = compute_candidate_delta_es(target_labs, nearby_by_color)
-    return np.array(
-        [
-            estimate_cutoff(nearby, delta_es, product_count)
-            for nearby, delta_es in zip(nearby_by_color, delta_es_by_color, strict=True)
-        ]
-    )
+    bounds = [cubes[index] for cubes, (index, _) in zip(cubes_by_color, rows, strict=True)]
+    return create_neighborhoods(target_labs, bounds, [groups for _, groups in rows])
 
 
-def rank_matches(
-    session: Session, target_labs: FloatArray, cutoffs: FloatArray, ranks: slice, filters: Filters
-) -> list[list[RankedProduct]]:
-    """Per color, fetch every group that can be within its cutoff and rank them exactly."""
-    regions = [locate_region(bounds) for bounds in compute_match_bounds(target_labs, cutoffs)]
-    groups_by_color = repository.find_groups_in_regions(session, regions, filters)
-    delta_es_by_color = compute_candidate_delta_es(target_labs, groups_by_color)
-    return [
-        rank_products(groups, delta_es, cutoff, ranks)
-        for groups, delta_es, cutoff in zip(
-            groups_by_color, delta_es_by_color, cutoffs, strict=True
-        )
+def widen_neighborhoods(
+    session: Session,
+    target_labs: FloatArray,
+    probes: list[Neighborhood],
+    match_bounds: FloatArray,
+    filters: Filters,
+) -> list[Neighborhood]:
+    """Replace each probe that does not contain its `match_bounds` with the groups inside them."""
+    indices = [
+        index
+        for index, probe in enumerate(probes)
+        if not contains_bounds(probe.bounds, match_bounds[index])
     ]
+    if not indices:
+        return probes
+
+    bounds = list(match_bounds[indices])
+    groups = repository.find_groups_in_regions(session, list(map(locate_region, bounds)), filters)
+    widened = create_neighborhoods(target_labs[indices], bounds, groups)
+    widened_by_index = dict(zip(indices, widened, strict=True))
+    return [widened_by_index.get(index, probe) for index, probe in enumerate(probes)]
+
+
+def create_neighborhoods(
+    target_labs: FloatArray, bounds: list[FloatArray], groups: list[Candidates]
+) -> list[Neighborhood]:
+    return list(map(Neighborhood, bounds, groups, compute_candidate_delta_es(target_labs, groups)))
 
 
 def load_pages(session: Session, pages: list[list[RankedProduct]]) -> list[list[Product]]:
