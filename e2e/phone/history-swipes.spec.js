@@ -9,7 +9,7 @@ import {
   setScrollTop,
   swipeHistory,
 } from './support/shop.js';
-import {drag, getCenter, startTouch} from './support/touch.js';
+import {performDrag, getCenter, startTouch} from './support/touch.js';
 import {expect, test} from '../support/fixtures.js';
 
 const getListX = async page => (await getList(page).boundingBox())?.x;
@@ -64,7 +64,7 @@ test('resists past the newest search, then bounces back', async ({page}) => {
 });
 
 test('leaves a diagonal drag to the vertical scroll', async ({page}) => {
-  await drag(page, {x: 100, y: 650}, {x: 120, y: -300});
+  await performDrag(page, {x: 100, y: 650}, {x: 120, y: -300});
 
   await expect.poll(() => getScrollTop(page)).toBeGreaterThan(150);
   await expect(getButton(page, 'Next search')).toBeDisabled();
@@ -75,7 +75,7 @@ test('leaves a drag on the chips to the chip row', async ({page}) => {
   await expectSearch(page, '#3366CC');
   const {y} = await getCenter(getButton(page, 'All'));
 
-  await drag(page, {x: 340, y}, {x: -260});
+  await performDrag(page, {x: 340, y}, {x: -260});
 
   await expect(getButton(page, 'All')).not.toBeInViewport();
   await expectSearch(page, '#3366CC');

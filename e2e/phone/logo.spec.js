@@ -2,14 +2,14 @@ import {createProfile} from '@huelark/core/testing/factories';
 
 import {getButton, getHeading, openResults, sendLink} from './support/shop.js';
 import {storeProfiles} from './support/storeProfiles.js';
-import {drag} from './support/touch.js';
+import {performDrag} from './support/touch.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 
 const ROW_COUNT = 12;
 
 async function scrollOutOfViewport(page, locator) {
   await expect(locator).toBeInViewport();
-  await drag(page, {x: 200, y: 650}, {y: -350});
+  await performDrag(page, {x: 200, y: 650}, {y: -350});
   await expect(locator).not.toBeInViewport();
 }
 

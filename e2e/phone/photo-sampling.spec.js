@@ -2,7 +2,7 @@ import {getLoupeCenter, LOUPE_RADIUS} from '@huelark/core/picker/loupe';
 import sharp from 'sharp';
 
 import {choosePhoto} from './support/photos.js';
-import {pinch} from './support/pinch.js';
+import {performPinch} from './support/pinch.js';
 import {getButton} from './support/shop.js';
 import {getCenter, startTouch} from './support/touch.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
@@ -112,7 +112,7 @@ test('samples what is on screen after a pinch', async ({page}) => {
   const focus = offsetFromCenter(-30, 0);
 
   // Tripling the size moves the quadrants' shared corner from (0, 0) to (60, 0).
-  await pinch(page, {...focus, span: 60}, {...focus, span: 180});
+  await performPinch(page, {...focus, span: 60}, {...focus, span: 180});
 
   await tapPhoto(55, -5);
   await expectPickedColor(page, RED);
@@ -129,7 +129,7 @@ test('pans with two fingers without picking', async ({page}) => {
   await expectPickedColor(page, GREEN);
   await getButton(page, 'Zoom in').tap();
 
-  await pinch(
+  await performPinch(
     page,
     {...offsetFromCenter(-60, 100), span: 80},
     {...offsetFromCenter(60, 100), span: 80},

@@ -5,7 +5,7 @@ import {
 } from '@huelark/core/picker/wheelGeometry';
 
 import {getButton, getHeading, getProducts} from './support/shop.js';
-import {drag, getCenter, startTouch} from './support/touch.js';
+import {performDrag, getCenter, startTouch} from './support/touch.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 
 const getHexField = page => page.getByLabel('Hex code');
@@ -56,7 +56,7 @@ test('clamps a drag to the square and keeps the hue', async ({page}) => {
     brightness: 50,
   });
 
-  await drag(page, start, {x: 150, y: -150});
+  await performDrag(page, start, {x: 150, y: -150});
 
   await expect(getHexField(page)).toHaveValue('#0055FF');
 });
@@ -64,7 +64,7 @@ test('clamps a drag to the square and keeps the hue', async ({page}) => {
 test('drags brightness to black on its slider', async ({page}) => {
   const start = await getCenter(page.getByRole('slider', {name: 'Brightness'}));
 
-  await drag(page, start, {x: -200});
+  await performDrag(page, start, {x: -200});
 
   await expect(getHexField(page)).toHaveValue('#000000');
 });

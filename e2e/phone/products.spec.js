@@ -5,7 +5,7 @@ import {
   openResults,
   waitUntilStable,
 } from './support/shop.js';
-import {drag, getCenter} from './support/touch.js';
+import {performDrag, getCenter} from './support/touch.js';
 import {expect, test} from '../support/fixtures.js';
 
 async function openFirstProduct(page) {
@@ -52,7 +52,7 @@ test('closes the preview when its header is dragged down', async ({page}) => {
   await waitUntilStable(getButton(page, 'Close'));
   const title = page.getByRole('heading', {name: product.title});
 
-  await drag(page, await getCenter(title), {y: 550});
+  await performDrag(page, await getCenter(title), {y: 550});
 
   await expect(page.locator('iframe')).toHaveCount(0);
 });

@@ -2,7 +2,7 @@ import {createProfile} from '@huelark/core/testing/factories';
 
 import {getButton} from './support/shop.js';
 import {storeProfiles} from './support/storeProfiles.js';
-import {drag, getCenter, startTouch} from './support/touch.js';
+import {performDrag, getCenter, startTouch} from './support/touch.js';
 import {expect, getPreviewUrl, test} from '../support/fixtures.js';
 
 const getCard = (page, label = 'Mom') =>
@@ -17,14 +17,14 @@ async function openProfiles(page, profiles = [createProfile({label: 'Mom'})]) {
 test('deletes a profile with a swipe', async ({page}) => {
   await openProfiles(page);
 
-  await drag(page, await getCenter(getCard(page)), {x: -170});
+  await performDrag(page, await getCenter(getCard(page)), {x: -170});
 
   await expect(page.getByText('No saved palettes yet')).toBeVisible();
 });
 
 test('restores a swiped card to its position on Undo', async ({page}) => {
   await openProfiles(page);
-  await drag(page, await getCenter(getCard(page)), {x: -170});
+  await performDrag(page, await getCenter(getCard(page)), {x: -170});
 
   await getButton(page, 'Undo').tap();
 

@@ -1,4 +1,4 @@
-import {stroke} from './engine/details.js';
+import {createStroke} from './engine/details.js';
 import {toPoints} from './engine/paths.js';
 
 // Single strokes on a 10 by 10 grid, so that labels need no installed font.
@@ -21,7 +21,7 @@ const ADVANCE = 1.35;
 const OVERSAMPLING = 6;
 
 /** Returns panel details that print `text`, centered on `x`, with capitals `size` high from `y`. */
-export function lettering(text, {x, y, size, material}) {
+export function createLettering(text, {x, y, size, material}) {
   const left = x - (size * (ADVANCE * (text.length - 1) + 1)) / 2;
   return [...text].map((letter, index) => {
     // Paths are sampled once per unit, which is too coarse for a glyph at its own scale.
@@ -34,6 +34,6 @@ export function lettering(text, {x, y, size, material}) {
       left + index * size * ADVANCE + glyphX * scale,
       y + glyphY * scale,
     ]);
-    return stroke(points, Math.max(size * 0.11, 1), material);
+    return createStroke(points, Math.max(size * 0.11, 1), material);
   });
 }

@@ -1,4 +1,8 @@
-import {emboss, shade, stroke} from './engine/details.js';
+import {
+  createEmbossing,
+  createShading,
+  createStroke,
+} from './engine/details.js';
 import {INK, WHITE_COTTON, WOOL} from './engine/materials.js';
 import {gaussian, lerp, noise, TAU} from './engine/math.js';
 import {addPanel} from './engine/panel.js';
@@ -32,7 +36,7 @@ export function addButton(scene, {x, y, radius, material}) {
     bevel: 1.2,
     inflation: 1,
     details: [
-      emboss(
+      createEmbossing(
         (sampleX, sampleY) =>
           -0.2 *
           radius *
@@ -43,7 +47,7 @@ export function addButton(scene, {x, y, radius, material}) {
           ),
       ),
       [-holeOffset, holeOffset].map(offset =>
-        shade(
+        createShading(
           `M${x - holeOffset} ${y + offset} h${2 * holeOffset}`,
           radius * 0.13,
           0.3,
@@ -60,7 +64,7 @@ export function addNeckLabel(scene, y) {
     material: WHITE_COTTON,
     lift: 0.4,
     bevel: 1,
-    details: [stroke(`M294 ${y + 5.5} h12`, 1, INK)],
+    details: [createStroke(`M294 ${y + 5.5} h12`, 1, INK)],
   });
 }
 

@@ -10,7 +10,7 @@ function interpolateTouches(from, to, fraction) {
 }
 
 /** Moves two fingers. `from` and `to` are their midpoint and distance: `{x, y, span}`. */
-export async function pinch(page, from, to) {
+export async function performPinch(page, from, to) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', {type, touchPoints});

@@ -1,4 +1,4 @@
-import {drag, longPress} from './touch.js';
+import {performDrag, longPress} from './touch.js';
 import {expect, getPreviewUrl} from '../../support/fixtures.js';
 
 const SWIPE_DISTANCE = 200;
@@ -41,7 +41,7 @@ export const setScrollTop = (page, scrollTop) =>
 export function swipeHistory(page, direction) {
   const {width, height} = page.viewportSize();
   const x = direction === 'right' ? SWIPE_DISTANCE : -SWIPE_DISTANCE;
-  return drag(page, {x: (width - x) / 2, y: height / 2}, {x});
+  return performDrag(page, {x: (width - x) / 2, y: height / 2}, {x});
 }
 
 /** Waits until `locator` is on screen and has stopped moving. */

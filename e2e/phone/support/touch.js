@@ -22,7 +22,7 @@ export async function startTouch(page, start) {
   };
 }
 
-export async function drag(page, start, distance) {
+export async function performDrag(page, start, distance) {
   const touch = await startTouch(page, start);
   await touch.moveBy(distance);
   await touch.release();

@@ -55,7 +55,7 @@ colors = st.one_of(
 
 
 @st.composite
-def queries(draw):
+def draw_queries(draw):
     limit = draw(st.sampled_from([1, 7, 24, 100]))
     return ProductQuery(
         colors=draw(st.lists(colors, min_size=1, max_size=4)),
@@ -68,7 +68,7 @@ def queries(draw):
 
 
 @settings(max_examples=300, derandomize=True, deadline=None)
-@given(query=queries())
+@given(query=draw_queries())
 @example(query=ProductQuery(colors=[BLACK, GRAY, NAVY], limit=100, page=24))
 @example(
     query=ProductQuery(colors=["#021820", "#234A68", "#7D85FD"], limit=100, retailers=["small"])

@@ -1,13 +1,13 @@
 import {
-  fold,
-  inlay,
-  pair,
-  ripple,
-  seam,
-  shade,
-  stitches,
-  stroke,
-  wrinkles,
+  createFold,
+  createInlay,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createShading,
+  createStitches,
+  createStroke,
+  createWrinkles,
 } from '../engine/details.js';
 import {BRASS, createMaterial, LEATHER, TWILL} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -41,7 +41,7 @@ export default function drawBackpack(scene) {
     outline: [...offsetPath(handle, 7), ...offsetPath(handle, -7).reverse()],
     material: TAN_LEATHER,
     base: 0,
-    details: [stitches(handle)],
+    details: [createStitches(handle)],
   });
   drawBothSides(orientPath =>
     addPanel(scene, {
@@ -63,13 +63,13 @@ export default function drawBackpack(scene) {
     bevel: 90,
     inflation: 0.7,
     details: [
-      ripple({size: 80, height: 2.4, angle: 50, stretch: 2}),
-      seam(MAIN_ZIP, {depth: 3, width: 1.5, puckering: 0.5}),
-      stroke(MAIN_ZIP, 4.5, ZIP_TEETH),
-      stitches(offsetPath(MAIN_ZIP, 10)),
-      pair(fold, 'M160 230 Q200 280 260 304', 9, 3.5),
-      inlay('M120 462 Q300 486 480 462 V550 H120 Z', TAN_LEATHER, 1.5),
-      stitches('M130 469 Q300 492 470 469', {pitch: 5.5, width: 0.8}),
+      createRipple({size: 80, height: 2.4, angle: 50, stretch: 2}),
+      createSeam(MAIN_ZIP, {depth: 3, width: 1.5, puckering: 0.5}),
+      createStroke(MAIN_ZIP, 4.5, ZIP_TEETH),
+      createStitches(offsetPath(MAIN_ZIP, 10)),
+      createMirroredPair(createFold, 'M160 230 Q200 280 260 304', 9, 3.5),
+      createInlay('M120 462 Q300 486 480 462 V550 H120 Z', TAN_LEATHER, 1.5),
+      createStitches('M130 469 Q300 492 470 469', {pitch: 5.5, width: 0.8}),
     ],
   });
   addPanel(scene, {
@@ -80,12 +80,16 @@ export default function drawBackpack(scene) {
     bevel: 22,
     inflation: 0.7,
     details: [
-      ripple({size: 60, height: 1.8, angle: 10}),
-      stitches(offsetPath(POCKET, -5)),
-      seam('M186 350 Q300 356 414 350', {depth: 3, width: 1.4, puckering: 0.5}),
-      stroke('M192 350 Q300 356 408 350', 4.5, ZIP_TEETH),
-      stitches('M184 338 Q300 344 416 338'),
-      wrinkles({
+      createRipple({size: 60, height: 1.8, angle: 10}),
+      createStitches(offsetPath(POCKET, -5)),
+      createSeam('M186 350 Q300 356 414 350', {
+        depth: 3,
+        width: 1.4,
+        puckering: 0.5,
+      }),
+      createStroke('M192 350 Q300 356 408 350', 4.5, ZIP_TEETH),
+      createStitches('M184 338 Q300 344 416 338'),
+      createWrinkles({
         area: [300, 474, 100, 2],
         angle: 90,
         count: 7,
@@ -100,8 +104,8 @@ export default function drawBackpack(scene) {
     material: TAN_LEATHER,
     bevel: 2,
     details: [
-      stitches('M300 196 L324 220 L300 244 L276 220 Z'),
-      pair(shade, 'M294 210 V230', 1.6, 0.15),
+      createStitches('M300 196 L324 220 L300 244 L276 220 Z'),
+      createMirroredPair(createShading, 'M294 210 V230', 1.6, 0.15),
     ],
   });
   addZipPull(scene, 208, 351);

@@ -1,4 +1,4 @@
-import {stitches, stroke} from '../engine/details.js';
+import {createStitches, createStroke} from '../engine/details.js';
 import {createMaterial, INK, sampleKnit, WOOL} from '../engine/materials.js';
 import {fract, noise, smoothstep} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -29,8 +29,8 @@ export default function drawBeanie(scene) {
     stiffness: 8,
     bevel: 2,
     details: [
-      stitches('M360 412 L402 409 V451 L360 455 Z'),
-      stroke('M368 441 L378 423 L384 434 L388 428 L395 439', 1.3, INK),
+      createStitches('M360 412 L402 409 V451 L360 455 Z'),
+      createStroke('M368 441 L378 423 L384 434 L388 428 L395 439', 1.3, INK),
     ],
   });
 }

@@ -1,11 +1,11 @@
 import {
-  drape,
-  emboss,
-  fold,
-  ripple,
-  seam,
-  shade,
-  stitches,
+  createDrape,
+  createEmbossing,
+  createFold,
+  createRipple,
+  createSeam,
+  createShading,
+  createStitches,
 } from '../engine/details.js';
 import {HORN, SATIN, TWILL} from '../engine/materials.js';
 import {gaussian} from '../engine/math.js';
@@ -26,8 +26,8 @@ export default function drawBlazer(scene) {
     base: 0,
     albedo: 0.55,
     details: [
-      seam('M300 80 V520', {depth: 2}),
-      ripple({size: 22, height: 1.6}),
+      createSeam('M300 80 V520', {depth: 2}),
+      createRipple({size: 22, height: 1.6}),
     ],
   });
   addPanel(scene, {
@@ -58,7 +58,7 @@ function addButtonhole(scene, y) {
     outline: `M300 ${y - 1.5} h19 v3 h-19 Z`,
     material: TWILL,
     lift: 0.2,
-    details: [shade(`M300 ${y} h18`, 0.6, 0.4)],
+    details: [createShading(`M300 ${y} h18`, 0.6, 0.4)],
   });
 }
 
@@ -72,10 +72,10 @@ function addSleeve(scene, orientPath, sign) {
     bevel: 40,
     inflation: 0.75,
     details: [
-      ripple({size: 40, height: 1.1}),
-      fold(orientPath('M176 150 Q156 220 150 310'), 7, 4),
-      fold(orientPath('M190 290 Q160 316 130 360'), 5, 3),
-      fold(orientPath('M128 350 Q156 376 190 384'), 5, 2),
+      createRipple({size: 40, height: 1.1}),
+      createFold(orientPath('M176 150 Q156 220 150 310'), 7, 4),
+      createFold(orientPath('M190 290 Q160 316 130 360'), 5, 3),
+      createFold(orientPath('M128 350 Q156 376 190 384'), 5, 2),
     ],
   });
   for (const y of [468, 479, 490]) {
@@ -98,21 +98,21 @@ function addFront(scene, orientPath, sign) {
     bevel: 9,
     inflation: 0.5,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           22 * gaussian(((x - 300) / 112) ** 2) + 6 * gaussian((y - 200) / 80),
       ),
-      ripple({size: 60, height: 1}),
-      seam(orientPath('M232 250 Q234 330 228 410'), {
+      createRipple({size: 60, height: 1}),
+      createSeam(orientPath('M232 250 Q234 330 228 410'), {
         depth: 0.5,
         puckering: 0.1,
       }),
-      seam(orientPath('M184 210 C206 270 208 360 196 532'), {
+      createSeam(orientPath('M184 210 C206 270 208 360 196 532'), {
         depth: 0.6,
         puckering: 0.1,
       }),
-      fold(orientPath('M304 336 Q250 330 200 290'), 6, 2),
-      drape(orientPath('M280 380 Q250 460 236 546'), 12, 3),
+      createFold(orientPath('M304 336 Q250 330 200 290'), 6, 2),
+      createDrape(orientPath('M280 380 Q250 460 236 546'), 12, 3),
     ],
   });
   addPanel(scene, {
@@ -122,12 +122,12 @@ function addFront(scene, orientPath, sign) {
     material: TWILL,
     bevel: 2,
     lift: 2,
-    details: [seam(orientPath('M193 411 L258 417'), {depth: 0.6})],
+    details: [createSeam(orientPath('M193 411 L258 417'), {depth: 0.6})],
   });
 }
 
 function addLapel(scene, orientPath, sign) {
-  const roll = emboss(
+  const roll = createEmbossing(
     (x, y) =>
       9 * gaussian(((x - 300) / 100) ** 2) + 8 * gaussian((y - 210) / 120),
   );
@@ -139,7 +139,9 @@ function addLapel(scene, orientPath, sign) {
     base: 32,
     details: [
       roll,
-      stitches(orientPath('M243 138 L226 130 Q238 92 262 62'), {pitch: 5}),
+      createStitches(orientPath('M243 138 L226 130 Q238 92 262 62'), {
+        pitch: 5,
+      }),
     ],
   });
   addPanel(scene, {
@@ -151,9 +153,12 @@ function addLapel(scene, orientPath, sign) {
     bevel: 6,
     details: [
       roll,
-      stitches(orientPath('M243 144.5 L220 158 C233 212 268 274 304 314'), {
-        pitch: 5,
-      }),
+      createStitches(
+        orientPath('M243 144.5 L220 158 C233 212 268 274 304 314'),
+        {
+          pitch: 5,
+        },
+      ),
     ],
   });
 }

@@ -1,11 +1,11 @@
 import {
-  emboss,
-  fold,
-  inlay,
-  ripple,
-  seam,
-  shade,
-  stitches,
+  createEmbossing,
+  createFold,
+  createInlay,
+  createRipple,
+  createSeam,
+  createShading,
+  createStitches,
 } from '../engine/details.js';
 import {createMaterial, LEATHER, sampleFibers} from '../engine/materials.js';
 import {gaussian, smoothstep} from '../engine/math.js';
@@ -52,7 +52,7 @@ export default function drawBoot(scene) {
     material: LINING,
     base: -8,
     bevel: 2,
-    details: [shade('M100 146 H270', 14, 0.3)],
+    details: [createShading('M100 146 H270', 14, 0.3)],
   });
   addPanel(scene, {
     outline:
@@ -62,23 +62,29 @@ export default function drawBoot(scene) {
     bevel: 110,
     inflation: 0.62,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           16 * smoothstep(200, 130, y) * gaussian((x - 182) / 70) -
           9 * gaussian((x - 236) / 70) * gaussian((y - 410) / 50),
       ),
-      ripple({size: 60, height: 0.7, angle: 30}),
-      inlay(`M138 120 L${GORE.slice(1)} V120 Z`, ELASTIC, -2.5),
-      stitches(offsetPath(GORE, 5), {pitch: 4.5, width: 0.7}),
-      stitches(offsetPath(GORE, 9), {pitch: 4.5, width: 0.7}),
-      seam('M186 309 Q190 370 202 430', {puckering: 0.05}),
-      stitches('M191 316 Q195 370 207 430', {pitch: 4.5, width: 0.7}),
-      seam('M80 310 C120 318 150 360 156 426', {depth: 0.6, puckering: 0.05}),
-      stitches('M78 315 C116 323 145 363 151 426', {pitch: 4.5, width: 0.7}),
-      fold('M304 262 Q270 280 244 310', 6, 2),
-      fold('M330 292 Q296 306 270 336', 5, 1.6),
-      fold('M420 336 Q404 366 410 400', 4, -1.6),
-      fold('M398 330 Q382 356 386 386', 3, -1.1),
+      createRipple({size: 60, height: 0.7, angle: 30}),
+      createInlay(`M138 120 L${GORE.slice(1)} V120 Z`, ELASTIC, -2.5),
+      createStitches(offsetPath(GORE, 5), {pitch: 4.5, width: 0.7}),
+      createStitches(offsetPath(GORE, 9), {pitch: 4.5, width: 0.7}),
+      createSeam('M186 309 Q190 370 202 430', {puckering: 0.05}),
+      createStitches('M191 316 Q195 370 207 430', {pitch: 4.5, width: 0.7}),
+      createSeam('M80 310 C120 318 150 360 156 426', {
+        depth: 0.6,
+        puckering: 0.05,
+      }),
+      createStitches('M78 315 C116 323 145 363 151 426', {
+        pitch: 4.5,
+        width: 0.7,
+      }),
+      createFold('M304 262 Q270 280 244 310', 6, 2),
+      createFold('M330 292 Q296 306 270 336', 5, 1.6),
+      createFold('M420 336 Q404 366 410 400', 4, -1.6),
+      createFold('M398 330 Q382 356 386 386', 3, -1.1),
     ],
   });
   addPanel(scene, {
@@ -88,8 +94,10 @@ export default function drawBoot(scene) {
     bevel: 3,
     inflation: 1,
     details: [
-      emboss(x => 30 * Math.sqrt(Math.max(1 - ((x - 306) / 250) ** 4, 0))),
-      inlay(
+      createEmbossing(
+        x => 30 * Math.sqrt(Math.max(1 - ((x - 306) / 250) ** 4, 0)),
+      ),
+      createInlay(
         [
           ...translatePath(WELT, -4, -4),
           ...translatePath(WELT, 4, 11).reverse(),
@@ -97,14 +105,14 @@ export default function drawBoot(scene) {
         WELT_LEATHER,
         1,
       ),
-      stitches(translatePath(WELT, 0, 4), {
+      createStitches(translatePath(WELT, 0, 4), {
         pitch: 8,
         width: 0.9,
         thread: THREAD,
       }),
-      seam('M60 452 L206 456', {puckering: 0}),
+      createSeam('M60 452 L206 456', {puckering: 0}),
       [84, 110, 136, 162, 184, 340, 368, 396, 424, 452].map(x =>
-        seam(`M${x} 468 v12`, {depth: 3, puckering: 0, width: 1.5}),
+        createSeam(`M${x} 468 v12`, {depth: 3, puckering: 0, width: 1.5}),
       ),
     ],
   });

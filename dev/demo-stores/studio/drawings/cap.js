@@ -5,7 +5,7 @@ import {
   gaussian,
   lerp,
   noise,
-  rotate,
+  rotatePoint,
   TAU,
 } from '../engine/math.js';
 import {addLathe, addSurface} from '../engine/surface.js';
@@ -66,7 +66,7 @@ export default function drawCap(scene) {
 
 /** Turns a point of the cap, whose brim points along z, to face front left. */
 function turnCap(x, y, z) {
-  const [turnedX, turnedZ] = rotate(x, z, YAW_DEGREES);
+  const [turnedX, turnedZ] = rotatePoint(x, z, YAW_DEGREES);
   return [CENTER_X + turnedX, y, turnedZ];
 }
 

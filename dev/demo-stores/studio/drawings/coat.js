@@ -1,13 +1,13 @@
 import {
-  drape,
-  emboss,
-  fold,
-  inlay,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createEmbossing,
+  createFold,
+  createInlay,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {HORN, SATIN, TWILL} from '../engine/materials.js';
 import {gaussian} from '../engine/math.js';
@@ -45,11 +45,11 @@ export default function drawCoat(scene) {
     bevel: 36,
     inflation: 0.55,
     details: [
-      ripple({size: 44, height: 1}),
-      pair(drape, 'M248 264 Q226 420 212 572', 10, 10),
-      drape('M284 270 Q274 420 268 576', 11, 9),
-      pair(drape, 'M236 150 L250 256', 5, 4),
-      wrinkles({
+      createRipple({size: 44, height: 1}),
+      createMirroredPair(createDrape, 'M248 264 Q226 420 212 572', 10, 10),
+      createDrape('M284 270 Q274 420 268 576', 11, 9),
+      createMirroredPair(createDrape, 'M236 150 L250 256', 5, 4),
+      createWrinkles({
         area: [300, 258, 56, 3],
         angle: 90,
         spread: 12,
@@ -58,10 +58,20 @@ export default function drawCoat(scene) {
         width: 3,
         height: 2.2,
       }),
-      seam('M338 150 C338 300 334 420 344 568', {depth: 2.4, puckering: 0.15}),
-      stitches('M333 150 C333 300 329 420 339 568'),
-      pair(inlay, 'M236 312 l9 2 l-16 56 l-9 -2 Z', TWILL, 2),
-      stitches(completePath('M180 538 Q206 552 236 548 Q268 558 300 554')),
+      createSeam('M338 150 C338 300 334 420 344 568', {
+        depth: 2.4,
+        puckering: 0.15,
+      }),
+      createStitches('M333 150 C333 300 329 420 339 568'),
+      createMirroredPair(
+        createInlay,
+        'M236 312 l9 2 l-16 56 l-9 -2 Z',
+        TWILL,
+        2,
+      ),
+      createStitches(
+        completePath('M180 538 Q206 552 236 548 Q268 558 300 554'),
+      ),
     ],
   });
   drawBothSides((orientPath, sign) => {
@@ -89,10 +99,10 @@ function addSleeve(scene, orientPath, sign) {
     bevel: 34,
     inflation: 0.7,
     details: [
-      ripple({size: 30, height: 1.1}),
-      fold(orientPath('M212 120 Q192 180 184 246'), 6, 4),
-      fold(orientPath('M216 220 Q188 240 160 280'), 4, 3),
-      wrinkles({
+      createRipple({size: 30, height: 1.1}),
+      createFold(orientPath('M212 120 Q192 180 184 246'), 6, 4),
+      createFold(orientPath('M216 220 Q188 240 160 280'), 4, 3),
+      createWrinkles({
         area: [300 - 118 * sign, 346, 16, 2],
         angle: 90,
         count: 4,
@@ -113,7 +123,7 @@ function addSleeve(scene, orientPath, sign) {
 }
 
 function addLapel(scene, orientPath, sign) {
-  const roll = emboss(x => 9 * gaussian((x - 300) / 60));
+  const roll = createEmbossing(x => 9 * gaussian((x - 300) / 60));
   addPanel(scene, {
     outline: orientPath(
       'M275 88 C284 116 296 142 322 172 C282 160 248 138 230 108 Z',
@@ -122,7 +132,7 @@ function addLapel(scene, orientPath, sign) {
     base: 30 - sign,
     details: [
       roll,
-      stitches(orientPath('M272 93 L236 110 C252 136 282 155 308 164')),
+      createStitches(orientPath('M272 93 L236 110 C252 136 282 155 308 164')),
     ],
   });
   addPanel(scene, {
@@ -131,7 +141,10 @@ function addLapel(scene, orientPath, sign) {
     ),
     material: TWILL,
     base: 35,
-    details: [roll, stitches(orientPath('M274 85 L243 93 Q250 62 270 42'))],
+    details: [
+      roll,
+      createStitches(orientPath('M274 85 L243 93 Q250 62 270 42')),
+    ],
   });
 }
 
@@ -145,7 +158,7 @@ function addBelt(scene) {
     lift: 5,
     bevel: 2,
     details: [0, 6, 12].map(offset =>
-      stitches(completePath(`M232 ${250 + offset} q28 7 68 7`)),
+      createStitches(completePath(`M232 ${250 + offset} q28 7 68 7`)),
     ),
   });
   addPanel(scene, {
@@ -160,6 +173,6 @@ function addBelt(scene) {
       'M288 249 h22 q4 0 4 4 v22 q0 4 -4 4 h-22 q-4 0 -4 -4 v-22 q0 -4 4 -4 Z',
     material: HORN,
     base: 44,
-    details: [inlay('M289 254 h20 v20 h-20 Z', TWILL, -2)],
+    details: [createInlay('M289 254 h20 v20 h-20 Z', TWILL, -2)],
   });
 }

@@ -1,12 +1,12 @@
 import {
-  drape,
-  emboss,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createEmbossing,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {BRASS, CREPE} from '../engine/materials.js';
 import {gaussian} from '../engine/math.js';
@@ -25,8 +25,8 @@ export default function drawDress(scene) {
     base: 0,
     albedo: 0.8,
     details: [
-      stitches(completePath('M268 47 Q280 60 300 61')),
-      seam('M300 56 V110'),
+      createStitches(completePath('M268 47 Q280 60 300 61')),
+      createSeam('M300 56 V110'),
     ],
   });
   addPanel(scene, {
@@ -38,23 +38,27 @@ export default function drawDress(scene) {
     bevel: 60,
     inflation: 0.75,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           9 *
           gaussian((Math.abs(x - 300) - 27) / 25) *
           gaussian((y - 134) / 27),
       ),
-      ripple({size: 26, height: 0.6}),
-      pair(seam, 'M245 100 C264 112 271 130 272 150 S275 190 277 214', {
-        depth: 0.6,
-        puckering: 0.2,
-      }),
-      stitches(completePath(offsetPath(NECKLINE, 3.5))),
-      pair(stitches, offsetPath(ARMHOLE, 3.5)),
-      pair(fold, 'M238 150 Q254 172 274 182', 4, 1.5),
-      drape('M292 150 L290 214', 4, 2),
-      drape('M312 160 L310 214', 3, 1.6),
-      wrinkles({
+      createRipple({size: 26, height: 0.6}),
+      createMirroredPair(
+        createSeam,
+        'M245 100 C264 112 271 130 272 150 S275 190 277 214',
+        {
+          depth: 0.6,
+          puckering: 0.2,
+        },
+      ),
+      createStitches(completePath(offsetPath(NECKLINE, 3.5))),
+      createMirroredPair(createStitches, offsetPath(ARMHOLE, 3.5)),
+      createMirroredPair(createFold, 'M238 150 Q254 172 274 182', 4, 1.5),
+      createDrape('M292 150 L290 214', 4, 2),
+      createDrape('M312 160 L310 214', 3, 1.6),
+      createWrinkles({
         area: [300, 192, 42, 8],
         angle: 0,
         count: 6,
@@ -76,9 +80,11 @@ function addBelt(scene) {
     base: 12,
     bevel: 1.5,
     details: [
-      emboss(x => 32 * Math.sqrt(Math.max(1 - ((x - 300) / 54) ** 2, 0))),
-      stitches(completePath('M250 202 Q268 208 300 208')),
-      stitches(completePath('M249 212 Q268 219 300 219')),
+      createEmbossing(
+        x => 32 * Math.sqrt(Math.max(1 - ((x - 300) / 54) ** 2, 0)),
+      ),
+      createStitches(completePath('M250 202 Q268 208 300 208')),
+      createStitches(completePath('M249 212 Q268 219 300 219')),
     ],
   });
   addPanel(scene, {

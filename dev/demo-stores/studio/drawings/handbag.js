@@ -1,10 +1,10 @@
 import {
-  emboss,
-  fold,
-  pair,
-  ripple,
-  shade,
-  stitches,
+  createEmbossing,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createShading,
+  createStitches,
 } from '../engine/details.js';
 import {BRASS, LEATHER, PEBBLED_LEATHER} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -63,7 +63,7 @@ export default function drawHandbag(scene) {
       material: LEATHER,
       base: 18,
       bevel: 8,
-      details: [stitches(orientPath('M207 176 L208 198 H219 V176'))],
+      details: [createStitches(orientPath('M207 176 L208 198 H219 V176'))],
     });
   });
   addPanel(scene, {
@@ -73,9 +73,9 @@ export default function drawHandbag(scene) {
     bevel: 50,
     inflation: 0.55,
     details: [
-      ripple({size: 110, height: 1.6, stretch: 1.4}),
-      stitches(completePath(offsetPath(BODY, -8)), STITCH),
-      pair(fold, 'M110 500 Q140 460 156 400', 10, 2),
+      createRipple({size: 110, height: 1.6, stretch: 1.4}),
+      createStitches(completePath(offsetPath(BODY, -8)), STITCH),
+      createMirroredPair(createFold, 'M110 500 Q140 460 156 400', 10, 2),
     ],
   });
   addPanel(scene, {
@@ -85,15 +85,15 @@ export default function drawHandbag(scene) {
     bevel: 9,
     inflation: 0.6,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           10 -
           26 * Math.exp((224 - y) / 18) -
           (x - 300) ** 2 / 2400 -
           (y - 300) ** 2 / 1600,
       ),
-      stitches(completePath(offsetPath(FLAP, -7).slice(165)), STITCH),
-      shade(completePath(FLAP), 1.4, 0.45),
+      createStitches(completePath(offsetPath(FLAP, -7).slice(165)), STITCH),
+      createShading(completePath(FLAP), 1.4, 0.45),
     ],
   });
   addPanel(scene, {
@@ -103,7 +103,7 @@ export default function drawHandbag(scene) {
     base: 46,
     bevel: 3,
     inflation: 1,
-    details: [emboss(x => (x - 300) * 0.3 - (x - 300) ** 2 / 260)],
+    details: [createEmbossing(x => (x - 300) * 0.3 - (x - 300) ** 2 / 260)],
   });
   addPanel(scene, {
     outline: createEllipse(300, 380, 12),

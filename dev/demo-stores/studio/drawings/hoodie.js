@@ -1,11 +1,11 @@
 import {
-  drape,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {FINE_RIB, FLEECE, STEEL, WHITE_COTTON} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -27,7 +27,7 @@ export default function drawHoodie(scene) {
     base: 3,
     bevel: 24,
     inflation: 0.45,
-    details: [ripple({height: 1.5, size: 24})],
+    details: [createRipple({height: 1.5, size: 24})],
   });
   addPanel(scene, {
     outline: completePath(
@@ -38,11 +38,11 @@ export default function drawHoodie(scene) {
     bevel: 45,
     inflation: 0.5,
     details: [
-      ripple({size: 70, height: 2.6, angle: 60, stretch: 2}),
-      pair(fold, 'M172 250 Q190 320 226 380', 8, 6),
-      fold('M190 310 Q290 370 410 344', 9, 4),
-      fold('M220 200 Q290 270 390 210', 8, 2.5),
-      wrinkles({
+      createRipple({size: 70, height: 2.6, angle: 60, stretch: 2}),
+      createMirroredPair(createFold, 'M172 250 Q190 320 226 380', 8, 6),
+      createFold('M190 310 Q290 370 410 344', 9, 4),
+      createFold('M220 200 Q290 270 390 210', 8, 2.5),
+      createWrinkles({
         area: [300, 500, 110, 3],
         angle: 90,
         count: 18,
@@ -60,10 +60,10 @@ export default function drawHoodie(scene) {
     bevel: 14,
     inflation: 0.35,
     details: [
-      stitches(completePath('M236 382 H300')),
-      pair(stitches, offsetPath(POCKET_OPENING, -9)),
-      stitches(completePath('M206 446 L213 489 Q250 493 300 493')),
-      pair(fold, 'M214 404 Q250 436 270 480', 9, 3),
+      createStitches(completePath('M236 382 H300')),
+      createMirroredPair(createStitches, offsetPath(POCKET_OPENING, -9)),
+      createStitches(completePath('M206 446 L213 489 Q250 493 300 493')),
+      createMirroredPair(createFold, 'M214 404 Q250 436 270 480', 9, 3),
     ],
   });
   drawBothSides((orientPath, sign) => addSleeve(scene, orientPath, sign));
@@ -88,11 +88,11 @@ function addSleeve(scene, orientPath, sign) {
     bevel: 40,
     inflation: 0.62,
     details: [
-      ripple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
-      fold(orientPath('M180 250 Q144 280 108 346'), 7, 6),
-      fold(orientPath('M172 346 Q134 354 92 396'), 6, 6),
-      fold(orientPath('M86 380 Q120 410 164 408'), 5, 4),
-      wrinkles({
+      createRipple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
+      createFold(orientPath('M180 250 Q144 280 108 346'), 7, 6),
+      createFold(orientPath('M172 346 Q134 354 92 396'), 6, 6),
+      createFold(orientPath('M86 380 Q120 410 164 408'), 5, 4),
+      createWrinkles({
         area: [300 - 178 * sign, 456, 12, 22],
         angle: 20 * sign,
         count: 5,
@@ -100,7 +100,7 @@ function addSleeve(scene, orientPath, sign) {
         width: 4,
         height: 3.4,
       }),
-      wrinkles({
+      createWrinkles({
         area: [300 - 178 * sign, 496, 24, 2],
         angle: 90,
         count: 6,
@@ -108,7 +108,7 @@ function addSleeve(scene, orientPath, sign) {
         width: 2.4,
         height: 2,
       }),
-      stitches(orientPath('M152 183 C170 212 178 250 176 292')),
+      createStitches(orientPath('M152 183 C170 212 178 250 176 292')),
     ],
   });
 }
@@ -120,9 +120,9 @@ function addHood(scene) {
     base: 14,
     albedo: 0.72,
     details: [
-      seam('M300 52 V180', {depth: 2}),
-      pair(drape, 'M290 170 Q270 130 262 70', 7, 4),
-      seam(completePath('M250 140 Q276 152 300 152')),
+      createSeam('M300 52 V180', {depth: 2}),
+      createMirroredPair(createDrape, 'M290 170 Q270 130 262 70', 7, 4),
+      createSeam(completePath('M250 140 Q276 152 300 152')),
     ],
   });
   const rim = 'M300 66 C274 66 256 84 256 112 C256 144 282 164 310 186';
@@ -136,9 +136,9 @@ function addHood(scene) {
       bevel: 22,
       inflation: 0.7,
       details: [
-        stitches(offsetPath(orientPath(rim), 14 * sign)),
-        fold(orientPath('M222 100 Q224 156 280 192'), 5, -5),
-        fold(orientPath('M250 56 Q228 100 238 150'), 4, 2),
+        createStitches(offsetPath(orientPath(rim), 14 * sign)),
+        createFold(orientPath('M222 100 Q224 156 280 192'), 5, -5),
+        createFold(orientPath('M250 56 Q228 100 238 150'), 4, 2),
       ],
     }),
   );

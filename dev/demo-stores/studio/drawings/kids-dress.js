@@ -1,10 +1,10 @@
 import {
-  drape,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {OXFORD, PEARL, WHITE_COTTON} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -44,7 +44,7 @@ export default function drawKidsDress(scene) {
       bevel: 40,
       inflation: 0.8,
       details: [
-        wrinkles({
+        createWrinkles({
           area: [300 - 86 * sign, 116, 4, 16],
           angle: 90 + 55 * sign,
           count: 6,
@@ -52,7 +52,7 @@ export default function drawKidsDress(scene) {
           width: 3,
           height: 2.6,
         }),
-        wrinkles({
+        createWrinkles({
           area: [300 - 118 * sign, 186, 20, 4],
           angle: 90 + 22 * sign,
           count: 7,
@@ -72,10 +72,10 @@ export default function drawKidsDress(scene) {
     bevel: 70,
     inflation: 0.62,
     details: [
-      ripple({size: 40, height: 1}),
-      pair(seam, 'M290 120 V250', {depth: 0.7}),
-      pair(drape, 'M252 180 L256 252', 6, 2.4),
-      stitches(completePath('M222 236 Q260 247 300 247')),
+      createRipple({size: 40, height: 1}),
+      createMirroredPair(createSeam, 'M290 120 V250', {depth: 0.7}),
+      createMirroredPair(createDrape, 'M252 180 L256 252', 6, 2.4),
+      createStitches(completePath('M222 236 Q260 247 300 247')),
     ],
   });
   drawBothSides(orientPath =>
@@ -87,7 +87,7 @@ export default function drawKidsDress(scene) {
       lift: 5,
       stiffness: 8,
       details: [
-        stitches(
+        createStitches(
           orientPath(
             'M296 122 C294 143 275 151 258 140 C244 130 239 110 245 93',
           ),

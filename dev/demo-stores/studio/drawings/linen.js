@@ -1,10 +1,10 @@
 import {LINEN} from '../engine/materials.js';
-import {noise, rotate} from '../engine/math.js';
+import {noise, rotatePoint} from '../engine/math.js';
 import {addSwatch} from '../parts.js';
 
 const COARSE_LINEN = {
   ...LINEN,
-  texture: (x, y) => LINEN.texture(...rotate(x / 1.5, y / 1.5, 12)),
+  texture: (x, y) => LINEN.texture(...rotatePoint(x / 1.5, y / 1.5, 12)),
   bumpHeight: 0.26,
   mottling: 0.24,
 };

@@ -1,4 +1,11 @@
-import {drape, fold, pair, ripple, seam, stitches} from '../engine/details.js';
+import {
+  createDrape,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+} from '../engine/details.js';
 import {BRASS, FINE_RIB, TWILL} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
 import {
@@ -23,7 +30,7 @@ export default function drawOveralls(scene) {
     material: TWILL,
     base: -8,
     albedo: 0.7,
-    details: [seam('M300 108 L272 140')],
+    details: [createSeam('M300 108 L272 140')],
   });
   addPanel(scene, {
     outline: completePath(
@@ -34,20 +41,20 @@ export default function drawOveralls(scene) {
     bevel: 40,
     inflation: 0.5,
     details: [
-      ripple({size: 50, height: 1.8}),
-      stitches(completePath(offsetPath(BIB_EDGE, -4))),
-      stitches('M238 152 H362'),
+      createRipple({size: 50, height: 1.8}),
+      createStitches(completePath(offsetPath(BIB_EDGE, -4))),
+      createStitches('M238 152 H362'),
       [242, 261].map(y => [
-        seam(`M196 ${y} Q300 ${y + 5} 404 ${y}`),
-        stitches(`M196 ${y + 3} Q300 ${y + 8} 404 ${y + 3}`),
+        createSeam(`M196 ${y} Q300 ${y + 5} 404 ${y}`),
+        createStitches(`M196 ${y + 3} Q300 ${y + 8} 404 ${y + 3}`),
       ]),
-      seam('M300 264 V394', {depth: 1.4}),
-      stitches('M320 264 V332 Q319 348 301 352'),
-      pair(seam, POCKET_OPENING, {depth: 2}),
-      pair(stitches, offsetPath(POCKET_OPENING, -5)),
-      fold('M300 384 Q256 386 210 420', 7, 4),
-      fold('M302 388 Q344 404 384 460', 8, 4.5),
-      pair(drape, 'M226 380 L236 534', 10, 5),
+      createSeam('M300 264 V394', {depth: 1.4}),
+      createStitches('M320 264 V332 Q319 348 301 352'),
+      createMirroredPair(createSeam, POCKET_OPENING, {depth: 2}),
+      createMirroredPair(createStitches, offsetPath(POCKET_OPENING, -5)),
+      createFold('M300 384 Q256 386 210 420', 7, 4),
+      createFold('M302 388 Q344 404 384 460', 8, 4.5),
+      createMirroredPair(createDrape, 'M226 380 L236 534', 10, 5),
     ],
   });
   addPanel(scene, {
@@ -55,8 +62,8 @@ export default function drawOveralls(scene) {
     material: CORDUROY,
     bevel: 3,
     details: [
-      stitches('M269 169 V212 L300 224 L331 212 V169'),
-      stitches('M266 178 H334'),
+      createStitches('M269 169 V212 L300 224 L331 212 V169'),
+      createStitches('M266 178 H334'),
     ],
   });
   drawBothSides((orientPath, sign) => {
@@ -68,15 +75,15 @@ export default function drawOveralls(scene) {
       base: 10,
       bevel: 10,
       albedo: 1.15,
-      details: [ripple({size: 24, height: 1})],
+      details: [createRipple({size: 24, height: 1})],
     });
     addPanel(scene, {
       outline: orientPath('M237 48 Q250 38 266 42 L268 118 H241 Z'),
       material: CORDUROY,
       base: 6,
       details: [
-        stitches(orientPath('M240 48 L244 116')),
-        stitches(orientPath('M263 44 L265 116')),
+        createStitches(orientPath('M240 48 L244 116')),
+        createStitches(orientPath('M263 44 L265 116')),
       ],
     });
     const getClaspPoint = createCurve(

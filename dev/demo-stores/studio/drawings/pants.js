@@ -1,12 +1,12 @@
 import {
-  drape,
-  emboss,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createEmbossing,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {HORN, TWILL} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -20,7 +20,7 @@ export default function drawPants(scene) {
     material: TWILL,
     albedo: 0.6,
     base: 0,
-    details: [emboss((x, y) => (40 - y) / 4)],
+    details: [createEmbossing((x, y) => (40 - y) / 4)],
   });
   addPanel(scene, {
     outline: completePath(
@@ -31,21 +31,25 @@ export default function drawPants(scene) {
     bevel: 42,
     inflation: 0.62,
     details: [
-      ripple({size: 36, height: 1.3}),
-      pair(fold, 'M250 40 Q240 340 235 598', 2.4, 2.2, 0),
-      seam('M300 66 V224', {depth: 1.4}),
-      stitches('M319 68 V156 Q318 174 301 178'),
-      pair(seam, 'M238 64 Q226 108 200 140', {depth: 2}),
-      pair(stitches, 'M242 66 Q230 110 201 146'),
-      pair(stitches, 'M198 543 Q236 552 274 545'),
-      pair(seam, 'M204 150 C202 250 206 320 205 380 S203 500 205 558', {
-        depth: 0.4,
-      }),
-      pair(fold, 'M300 214 Q260 200 214 166', 6, 2.4),
-      fold('M298 226 Q266 240 226 290', 5, 3.5),
-      fold('M302 224 Q340 228 386 252', 4, 2.6),
-      fold('M306 250 Q330 310 344 390', 6, 3.5),
-      wrinkles({
+      createRipple({size: 36, height: 1.3}),
+      createMirroredPair(createFold, 'M250 40 Q240 340 235 598', 2.4, 2.2, 0),
+      createSeam('M300 66 V224', {depth: 1.4}),
+      createStitches('M319 68 V156 Q318 174 301 178'),
+      createMirroredPair(createSeam, 'M238 64 Q226 108 200 140', {depth: 2}),
+      createMirroredPair(createStitches, 'M242 66 Q230 110 201 146'),
+      createMirroredPair(createStitches, 'M198 543 Q236 552 274 545'),
+      createMirroredPair(
+        createSeam,
+        'M204 150 C202 250 206 320 205 380 S203 500 205 558',
+        {
+          depth: 0.4,
+        },
+      ),
+      createMirroredPair(createFold, 'M300 214 Q260 200 214 166', 6, 2.4),
+      createFold('M298 226 Q266 240 226 290', 5, 3.5),
+      createFold('M302 224 Q340 228 386 252', 4, 2.6),
+      createFold('M306 250 Q330 310 344 390', 6, 3.5),
+      createWrinkles({
         area: [240, 380, 18, 34],
         angle: -35,
         count: 3,
@@ -53,7 +57,7 @@ export default function drawPants(scene) {
         width: 6,
         height: 2,
       }),
-      wrinkles({
+      createWrinkles({
         area: [360, 390, 18, 34],
         angle: 40,
         count: 3,
@@ -61,10 +65,10 @@ export default function drawPants(scene) {
         width: 6,
         height: 2,
       }),
-      fold('M198 480 Q232 496 276 530', 8, 3.5),
-      fold('M404 470 Q372 504 326 516', 8, 3.5),
-      drape('M270 400 Q258 480 258 566', 6, -3),
-      wrinkles({
+      createFold('M198 480 Q232 496 276 530', 8, 3.5),
+      createFold('M404 470 Q372 504 326 516', 8, 3.5),
+      createDrape('M270 400 Q258 480 258 566', 6, -3),
+      createWrinkles({
         area: [300, 300, 90, 220],
         angle: 60,
         spread: 30,
@@ -82,9 +86,9 @@ export default function drawPants(scene) {
     stiffness: 6,
     bevel: 3,
     details: [
-      stitches(completePath('M220 45 Q250 54 300 54')),
-      stitches(completePath('M217 59 Q250 69 300 69')),
-      seam('M292 50 V73'),
+      createStitches(completePath('M220 45 Q250 54 300 54')),
+      createStitches(completePath('M217 59 Q250 69 300 69')),
+      createSeam('M292 50 V73'),
     ],
   });
   for (const [x, y] of [

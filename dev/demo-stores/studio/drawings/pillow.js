@@ -1,4 +1,9 @@
-import {drape, fold, ripple, wrinkles} from '../engine/details.js';
+import {
+  createDrape,
+  createFold,
+  createRipple,
+  createWrinkles,
+} from '../engine/details.js';
 import {LINEN} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
 import {createCurve, createEllipse} from '../engine/paths.js';
@@ -16,14 +21,14 @@ export default function drawPillow(scene) {
     bevel: 400,
     inflation: 0.95,
     details: [
-      ripple({size: 90, height: 2.2, angle: 40, stretch: 1.8}),
-      fold('M90 100 Q150 150 200 236', 10, 7),
-      fold('M110 90 Q180 130 250 180', 7, -4),
-      fold('M506 96 Q450 150 404 230', 10, 7),
-      fold('M510 496 Q450 450 390 400', 10, 6),
-      fold('M92 498 Q150 450 190 390', 9, 6),
-      drape('M308 220 Q304 160 300 110', 24, -9),
-      wrinkles({
+      createRipple({size: 90, height: 2.2, angle: 40, stretch: 1.8}),
+      createFold('M90 100 Q150 150 200 236', 10, 7),
+      createFold('M110 90 Q180 130 250 180', 7, -4),
+      createFold('M506 96 Q450 150 404 230', 10, 7),
+      createFold('M510 496 Q450 450 390 400', 10, 6),
+      createFold('M92 498 Q150 450 190 390', 9, 6),
+      createDrape('M308 220 Q304 160 300 110', 24, -9),
+      createWrinkles({
         area: [300, 116, 150, 6],
         angle: 90,
         count: 12,
@@ -31,7 +36,7 @@ export default function drawPillow(scene) {
         width: 4,
         height: 2.6,
       }),
-      wrinkles({
+      createWrinkles({
         area: [300, 500, 160, 4],
         angle: 90,
         count: 12,
@@ -39,7 +44,7 @@ export default function drawPillow(scene) {
         width: 4,
         height: 2.6,
       }),
-      wrinkles({
+      createWrinkles({
         area: [102, 300, 4, 150],
         angle: 0,
         count: 11,
@@ -47,7 +52,7 @@ export default function drawPillow(scene) {
         width: 4,
         height: 2.6,
       }),
-      wrinkles({
+      createWrinkles({
         area: [498, 300, 4, 150],
         angle: 0,
         count: 11,

@@ -1,4 +1,9 @@
-import {emboss, inlay, pair, shade} from '../engine/details.js';
+import {
+  createEmbossing,
+  createInlay,
+  createMirroredPair,
+  createShading,
+} from '../engine/details.js';
 import {
   BLACK_PLASTIC,
   BRASS,
@@ -10,7 +15,7 @@ import {
 import {addPanel} from '../engine/panel.js';
 import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
-import {lettering} from '../lettering.js';
+import {createLettering} from '../lettering.js';
 
 const BOTTLE = completePath(
   'M300 270 H264 V284 Q262 294 246 295 L220 297 Q192 299 192 330 V516 Q192 540 216 540 H300',
@@ -27,27 +32,32 @@ export default function drawPolish(scene) {
     bevel: 22,
     inflation: 1,
     details: [
-      emboss(x => -((x - 300) ** 2) / 620),
-      inlay(
+      createEmbossing(x => -((x - 300) ** 2) / 620),
+      createInlay(
         completePath(
           'M300 276 H267 C264 298 250 299 222 301 Q197 303 197 332 V484 Q198 506 228 509 Q270 514 300 514',
         ),
         TINTED_GLASS,
       ),
-      inlay(CAVITY, LACQUER),
-      inlay(
+      createInlay(CAVITY, LACQUER),
+      createInlay(
         completePath(
           'M300 529 Q250 528 214 523 Q204 524 212 532 Q250 535 300 535',
         ),
         TINTED_GLASS,
       ),
-      shade(BOTTLE, 1.6, 0.5),
-      shade(CAVITY, 5, 0.62),
-      shade(completePath('M200 512 Q240 520 300 521'), 3, 1.5),
-      shade(completePath('M194 520 Q196 538 218 538 H300'), 1.6, 0.45),
-      pair(shade, 'M199 490 Q200 514 210 526', 2, 0.4),
-      lettering('LACQUER', {x: 300, y: 386, size: 13, material: WHITE_PRINT}),
-      lettering('ROOM', {x: 300, y: 410, size: 8, material: WHITE_PRINT}),
+      createShading(BOTTLE, 1.6, 0.5),
+      createShading(CAVITY, 5, 0.62),
+      createShading(completePath('M200 512 Q240 520 300 521'), 3, 1.5),
+      createShading(completePath('M194 520 Q196 538 218 538 H300'), 1.6, 0.45),
+      createMirroredPair(createShading, 'M199 490 Q200 514 210 526', 2, 0.4),
+      createLettering('LACQUER', {
+        x: 300,
+        y: 386,
+        size: 13,
+        material: WHITE_PRINT,
+      }),
+      createLettering('ROOM', {x: 300, y: 410, size: 8, material: WHITE_PRINT}),
     ],
   });
   scene.pitch = 3;

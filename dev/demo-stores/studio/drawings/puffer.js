@@ -1,4 +1,9 @@
-import {emboss, inlay, ripple, wrinkles} from '../engine/details.js';
+import {
+  createEmbossing,
+  createInlay,
+  createRipple,
+  createWrinkles,
+} from '../engine/details.js';
 import {createMaterial, FINE_RIB, NYLON, STEEL} from '../engine/materials.js';
 import {createRange} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -40,7 +45,7 @@ export default function drawPuffer(scene) {
     base: 0,
     bevel: 16,
     albedo: 0.7,
-    details: [ripple({size: 14, height: 1})],
+    details: [createRipple({size: 14, height: 1})],
   });
   addNeckLabel(scene, 76);
   drawBothSides(orientPath => {
@@ -78,7 +83,7 @@ export default function drawPuffer(scene) {
     lift: 0,
     bevel: 2,
     albedo: 0.75,
-    details: [inlay('M297 95 H303 V524 H297 Z', ZIP_TEETH, 0.6)],
+    details: [createInlay('M297 95 H303 V524 H297 Z', ZIP_TEETH, 0.6)],
   });
   addPanel(scene, {
     outline: 'M296 102 h8 l1.5 28 q-5.5 5 -11 0 Z',
@@ -109,7 +114,7 @@ function addBaffle(scene, orientPath, {outline, seams, base}) {
       [(outerX + innerX) / 2, (outerY + innerY) / 2 + 3],
     ]);
     const halfWidth = (innerX - outerX) / 2;
-    return wrinkles({
+    return createWrinkles({
       area: [x, y, halfWidth, 5],
       angle: 90,
       spread: 24,
@@ -127,8 +132,8 @@ function addBaffle(scene, orientPath, {outline, seams, base}) {
     inflation: 0.7,
     details: [
       gathers,
-      ripple({size: 24, height: 0.9, stretch: 1.6}),
-      emboss(x => -((x - 300) ** 2) / 3000),
+      createRipple({size: 24, height: 0.9, stretch: 1.6}),
+      createEmbossing(x => -((x - 300) ** 2) / 3000),
     ],
   });
 }

@@ -1,4 +1,8 @@
-import {emboss, shade, stitches} from '../engine/details.js';
+import {
+  createEmbossing,
+  createShading,
+  createStitches,
+} from '../engine/details.js';
 import {BLACK_PLASTIC, createMaterial} from '../engine/materials.js';
 import {gaussian} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -36,7 +40,10 @@ export default function drawPump(scene) {
     material: LINING,
     base: -14,
     bevel: 1,
-    details: [shade(TOPLINE, 12, 0.6), stitches(offsetPath(FAR_TOPLINE, 6))],
+    details: [
+      createShading(TOPLINE, 12, 0.6),
+      createStitches(offsetPath(FAR_TOPLINE, 6)),
+    ],
   });
   addPanel(scene, {
     outline: 'M96 458 h15 v14 h-15 Z',
@@ -67,8 +74,10 @@ export default function drawPump(scene) {
     bevel: 80,
     inflation: 0.9,
     details: [
-      emboss((x, y) => 5 * gaussian((x - 120) / 50) * gaussian((y - 200) / 50)),
-      stitches(offsetPath(TOPLINE, 4), {width: 0.4}),
+      createEmbossing(
+        (x, y) => 5 * gaussian((x - 120) / 50) * gaussian((y - 200) / 50),
+      ),
+      createStitches(offsetPath(TOPLINE, 4), {width: 0.4}),
     ],
   });
   scene.addFloorShadow(createEllipse(424, 471, 112, 5));

@@ -1,4 +1,4 @@
-import {inlay, shade} from '../engine/details.js';
+import {createInlay, createShading} from '../engine/details.js';
 import {
   BRASS,
   GLASS,
@@ -9,7 +9,7 @@ import {
 import {addPanel} from '../engine/panel.js';
 import {completePath, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
-import {lettering} from '../lettering.js';
+import {createLettering} from '../lettering.js';
 
 const BOTTLE = completePath(
   'M300 262 H264 C264 288 258 294 240 302 C196 324 170 362 170 410 C170 462 196 506 226 530 Q232 535 242 535 H300',
@@ -26,23 +26,28 @@ export default function drawRoundPolish(scene) {
     bevel: 90,
     inflation: 0.9,
     details: [
-      inlay(
+      createInlay(
         completePath(
           'M300 262 H268 C268 292 260 298 243 306 C200 327 174 363 174 409 C174 458 204 496 242 506 Q274 512 300 512',
         ),
         TINTED_GLASS,
       ),
-      inlay(CAVITY, LACQUER),
-      inlay(
+      createInlay(CAVITY, LACQUER),
+      createInlay(
         completePath('M300 524 Q262 524 234 518 Q232 526 248 530 H300'),
         TINTED_GLASS,
       ),
-      shade(BOTTLE, 1.6, 0.5),
-      shade(CAVITY, 4, 0.72),
-      shade(completePath('M214 506 Q250 518 300 518'), 4, 2),
-      shade(completePath('M208 514 Q226 534 242 534 H300'), 1.4, 0.5),
-      lettering('LACQUER', {x: 300, y: 392, size: 13, material: WHITE_PRINT}),
-      lettering('ROOM', {x: 300, y: 416, size: 8, material: WHITE_PRINT}),
+      createShading(BOTTLE, 1.6, 0.5),
+      createShading(CAVITY, 4, 0.72),
+      createShading(completePath('M214 506 Q250 518 300 518'), 4, 2),
+      createShading(completePath('M208 514 Q226 534 242 534 H300'), 1.4, 0.5),
+      createLettering('LACQUER', {
+        x: 300,
+        y: 392,
+        size: 13,
+        material: WHITE_PRINT,
+      }),
+      createLettering('ROOM', {x: 300, y: 416, size: 8, material: WHITE_PRINT}),
     ],
   });
   scene.pitch = 3;

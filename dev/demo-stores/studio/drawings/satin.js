@@ -1,5 +1,5 @@
 import {SATIN} from '../engine/materials.js';
-import {noise, rotate} from '../engine/math.js';
+import {noise, rotatePoint} from '../engine/math.js';
 import {addSwatch} from '../parts.js';
 
 export default function drawSatin(scene) {
@@ -8,7 +8,7 @@ export default function drawSatin(scene) {
 
 /** Folds that cross the image in an S and merge into one another. */
 function getWaveHeight(x, y) {
-  const [along, across] = rotate(x - 300, y - 300, 38);
+  const [along, across] = rotatePoint(x - 300, y - 300, 38);
   const flow =
     (across + 74 * Math.sin(along / 135 + 0.4)) *
     (1 + 0.3 * Math.sin(along / 230));

@@ -1,4 +1,4 @@
-import {drape, fold, ripple} from '../engine/details.js';
+import {createDrape, createFold, createRipple} from '../engine/details.js';
 import {WOOL} from '../engine/materials.js';
 import {lerp, noise} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -15,8 +15,8 @@ export default function drawScarf(scene) {
     base: 0,
     albedo: 0.8,
     details: [
-      fold('M210 96 Q300 56 390 96', 6, 6),
-      fold('M220 116 Q300 80 380 116', 5, 4),
+      createFold('M210 96 Q300 56 390 96', 6, 6),
+      createFold('M220 116 Q300 80 380 116', 5, 4),
     ],
   });
   addFringe(scene, [286, 474], [420, 452], 4);
@@ -24,9 +24,9 @@ export default function drawScarf(scene) {
     outline: 'M286 240 H340 C380 290 408 380 424 456 Q356 474 282 480 Z',
     base: 2,
     details: [
-      drape('M324 240 Q366 340 384 476', 13, 12),
-      drape('M312 250 Q330 350 336 484', 10, 8),
-      ripple(),
+      createDrape('M324 240 Q366 340 384 476', 13, 12),
+      createDrape('M312 250 Q330 350 336 484', 10, 8),
+      createRipple(),
     ],
   });
   addFringe(scene, [186, 490], [326, 506], 16);
@@ -35,11 +35,11 @@ export default function drawScarf(scene) {
       'M266 240 H330 C334 320 332 420 330 510 Q256 508 182 494 C196 400 222 300 266 240 Z',
     base: 14,
     details: [
-      drape('M280 230 Q236 350 218 510', 12, 13),
-      drape('M300 230 Q284 360 280 520', 14, 15),
-      drape('M320 240 Q318 330 316 520', 5, 3),
-      fold('M290 230 Q266 300 256 400', 4, -6),
-      ripple(),
+      createDrape('M280 230 Q236 350 218 510', 12, 13),
+      createDrape('M300 230 Q284 360 280 520', 14, 15),
+      createDrape('M320 240 Q318 330 316 520', 5, 3),
+      createFold('M290 230 Q266 300 256 400', 4, -6),
+      createRipple(),
     ],
   });
   addPiece({
@@ -47,8 +47,8 @@ export default function drawScarf(scene) {
       'M384 72 C412 100 412 150 388 192 C372 220 350 240 326 256 L276 216 C310 190 346 160 358 126 C364 104 368 84 384 72 Z',
     base: 18,
     details: [
-      fold('M392 70 Q400 160 304 246', 7, 8),
-      fold('M378 90 Q366 170 286 226', 4, -5),
+      createFold('M392 70 Q400 160 304 246', 7, 8),
+      createFold('M378 90 Q366 170 286 226', 4, -5),
     ],
   });
   addPiece({
@@ -56,8 +56,8 @@ export default function drawScarf(scene) {
       'M216 72 C188 100 188 150 212 192 C228 220 250 240 274 256 L324 216 C290 190 254 160 242 126 C236 104 232 84 216 72 Z',
     base: 22,
     details: [
-      fold('M206 70 Q200 160 296 246', 7, 8),
-      fold('M222 90 Q234 170 314 226', 4, -5),
+      createFold('M206 70 Q200 160 296 246', 7, 8),
+      createFold('M222 90 Q234 170 314 226', 4, -5),
     ],
   });
   addPiece({
@@ -66,9 +66,9 @@ export default function drawScarf(scene) {
     base: 38,
     bevel: 36,
     details: [
-      fold('M230 244 Q300 240 372 204', 6, 7),
-      fold('M236 272 Q310 266 370 234', 5, 6),
-      fold('M240 256 Q290 256 340 236', 3, -3),
+      createFold('M230 244 Q300 240 372 204', 6, 7),
+      createFold('M236 272 Q310 266 370 234', 5, 6),
+      createFold('M240 256 Q290 256 340 236', 3, -3),
     ],
   });
 }

@@ -1,11 +1,11 @@
 import {
-  drape,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {OXFORD, PEARL} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -26,8 +26,8 @@ export default function drawShirt(scene) {
     material: OXFORD,
     base: 0,
     details: [
-      seam(completePath('M256 76 Q280 82 300 82')),
-      stitches(completePath('M260 58 Q276 62 300 62')),
+      createSeam(completePath('M256 76 Q280 82 300 82')),
+      createStitches(completePath('M260 58 Q276 62 300 62')),
     ],
   });
   addNeckLabel(scene, 87);
@@ -41,16 +41,16 @@ export default function drawShirt(scene) {
     bevel: 56,
     inflation: 0.42,
     details: [
-      ripple({size: 46, height: 1.6, angle: 84}),
-      pair(seam, 'M254 98 L174 129', {depth: 0.6}),
-      pair(stitches, 'M254 95 L173 126'),
-      pair(stitches, 'M176 116 C184 150 192 196 188 240'),
-      pair(fold, 'M184 196 Q200 270 222 350', 5, 4),
-      drape('M226 290 Q218 420 232 550', 14, 7),
-      drape('M380 280 Q388 400 366 550', 13, 7),
-      fold('M196 380 Q240 420 292 420', 7, 2.4),
-      fold('M410 340 Q366 400 308 420', 7, 2.4),
-      wrinkles({
+      createRipple({size: 46, height: 1.6, angle: 84}),
+      createMirroredPair(createSeam, 'M254 98 L174 129', {depth: 0.6}),
+      createMirroredPair(createStitches, 'M254 95 L173 126'),
+      createMirroredPair(createStitches, 'M176 116 C184 150 192 196 188 240'),
+      createMirroredPair(createFold, 'M184 196 Q200 270 222 350', 5, 4),
+      createDrape('M226 290 Q218 420 232 550', 14, 7),
+      createDrape('M380 280 Q388 400 366 550', 13, 7),
+      createFold('M196 380 Q240 420 292 420', 7, 2.4),
+      createFold('M410 340 Q366 400 308 420', 7, 2.4),
+      createWrinkles({
         area: [300, 390, 96, 120],
         angle: 70,
         spread: 35,
@@ -59,7 +59,7 @@ export default function drawShirt(scene) {
         width: 3,
         height: 0.6,
       }),
-      stitches(completePath(offsetPath(HEM, -4))),
+      createStitches(completePath(offsetPath(HEM, -4))),
     ],
   });
   addPanel(scene, {
@@ -68,8 +68,8 @@ export default function drawShirt(scene) {
     lift: 0.7,
     bevel: 2,
     details: [
-      pair(stitches, 'M292.5 112 V542'),
-      ripple({angle: 0, size: 22, height: 0.5}),
+      createMirroredPair(createStitches, 'M292.5 112 V542'),
+      createRipple({angle: 0, size: 22, height: 0.5}),
     ],
   });
   addPanel(scene, {
@@ -79,8 +79,8 @@ export default function drawShirt(scene) {
     lift: 0.6,
     bevel: 2,
     details: [
-      stitches('M337 193 V249 L361 255 L385 249 V193'),
-      stitches('M334 202 H388'),
+      createStitches('M337 193 V249 L361 255 L385 249 V193'),
+      createStitches('M334 202 H388'),
     ],
   });
   drawBothSides(orientPath =>
@@ -93,10 +93,10 @@ export default function drawShirt(scene) {
       bevel: 9,
       inflation: 0.7,
       details: [
-        stitches(
+        createStitches(
           orientPath('M294 116 Q277 129 262.5 151 C251 132 246 106 249.5 84'),
         ),
-        drape(orientPath('M262 70 L264 160'), 16, 6),
+        createDrape(orientPath('M262 70 L264 160'), 16, 6),
       ],
     }),
   );
@@ -115,14 +115,14 @@ function addSleeve(scene, orientPath, sign) {
     bevel: 30,
     inflation: 0.6,
     details: [
-      ripple({size: 28, height: 1.5, angle: 90 + 10 * sign}),
-      fold(orientPath('M180 170 Q152 230 134 310'), 6, 6),
-      fold(orientPath('M182 290 Q146 310 110 360'), 4, 4),
-      fold(orientPath('M106 320 Q136 350 176 356'), 4, 3.5),
-      fold(orientPath('M174 360 Q140 384 112 420'), 4, 3),
-      drape(orientPath('M126 380 L130 470'), 3, -5),
-      drape(orientPath('M152 400 L146 470'), 3, -4),
-      wrinkles({
+      createRipple({size: 28, height: 1.5, angle: 90 + 10 * sign}),
+      createFold(orientPath('M180 170 Q152 230 134 310'), 6, 6),
+      createFold(orientPath('M182 290 Q146 310 110 360'), 4, 4),
+      createFold(orientPath('M106 320 Q136 350 176 356'), 4, 3.5),
+      createFold(orientPath('M174 360 Q140 384 112 420'), 4, 3),
+      createDrape(orientPath('M126 380 L130 470'), 3, -5),
+      createDrape(orientPath('M152 400 L146 470'), 3, -4),
+      createWrinkles({
         area: [300 - 158 * sign, 320, 20, 110],
         angle: 90 + 30 * sign,
         spread: 50,
@@ -139,9 +139,9 @@ function addSleeve(scene, orientPath, sign) {
     base: 6,
     bevel: 14,
     details: [
-      stitches(orientPath('M116 466 L160 468')),
-      stitches(orientPath('M117 497 Q138 502 159 498')),
-      seam(orientPath('M126 464 V504')),
+      createStitches(orientPath('M116 466 L160 468')),
+      createStitches(orientPath('M117 497 Q138 502 159 498')),
+      createSeam(orientPath('M126 464 V504')),
     ],
   });
   addButton(scene, {x: 300 - 167 * sign, y: 484, radius: 3.8, material: PEARL});

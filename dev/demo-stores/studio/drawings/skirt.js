@@ -1,4 +1,4 @@
-import {emboss, stitches} from '../engine/details.js';
+import {createEmbossing, createStitches} from '../engine/details.js';
 import {CREPE} from '../engine/materials.js';
 import {fract, lerp, noise, smoothstep, TAU} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -43,9 +43,11 @@ export default function drawSkirt(scene) {
     base: 8,
     bevel: 1.5,
     details: [
-      emboss(x => 44 * Math.sqrt(Math.max(1 - ((x - 300) / 76) ** 2, 0))),
-      stitches(completePath('M228 70 Q252 80 300 80')),
-      stitches(completePath('M227 89 Q252 100 300 100')),
+      createEmbossing(
+        x => 44 * Math.sqrt(Math.max(1 - ((x - 300) / 76) ** 2, 0)),
+      ),
+      createStitches(completePath('M228 70 Q252 80 300 80')),
+      createStitches(completePath('M227 89 Q252 100 300 100')),
     ],
   });
 }

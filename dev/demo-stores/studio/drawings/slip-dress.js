@@ -1,11 +1,11 @@
 import {
-  drape,
-  emboss,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
+  createDrape,
+  createEmbossing,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
 } from '../engine/details.js';
 import {BRASS, SATIN} from '../engine/materials.js';
 import {gaussian} from '../engine/math.js';
@@ -52,23 +52,26 @@ export default function drawSlipDress(scene) {
     bevel: 60,
     inflation: 0.55,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           9 *
           gaussian((Math.abs(x - 300) - 30) / 22) *
           gaussian((y - 146) / 24),
       ),
-      ripple({size: 64, height: 0.9, angle: 80}),
-      pair(seam, 'M240 164 Q270 180 300 160', {depth: 0.4, puckering: 0.2}),
-      pair(stitches, 'M260 103 Q275 133 300 147'),
-      fold('M350 190 Q310 250 236 300', 9, 3),
-      fold('M352 236 Q310 290 244 340', 10, 2.4),
-      fold('M250 186 Q262 226 256 270', 4, 2),
-      drape('M246 290 Q234 440 208 574', 14, 14, 0.1),
-      drape('M284 300 Q268 440 264 580', 16, 20, 0.1),
-      drape('M326 270 Q316 430 324 580', 16, 19, 0.1),
-      drape('M352 300 Q364 440 386 574', 15, 15, 0.1),
-      drape('M300 380 L294 576', 6, -5),
+      createRipple({size: 64, height: 0.9, angle: 80}),
+      createMirroredPair(createSeam, 'M240 164 Q270 180 300 160', {
+        depth: 0.4,
+        puckering: 0.2,
+      }),
+      createMirroredPair(createStitches, 'M260 103 Q275 133 300 147'),
+      createFold('M350 190 Q310 250 236 300', 9, 3),
+      createFold('M352 236 Q310 290 244 340', 10, 2.4),
+      createFold('M250 186 Q262 226 256 270', 4, 2),
+      createDrape('M246 290 Q234 440 208 574', 14, 14, 0.1),
+      createDrape('M284 300 Q268 440 264 580', 16, 20, 0.1),
+      createDrape('M326 270 Q316 430 324 580', 16, 19, 0.1),
+      createDrape('M352 300 Q364 440 386 574', 15, 15, 0.1),
+      createDrape('M300 380 L294 576', 6, -5),
     ],
   });
 }

@@ -1,4 +1,11 @@
-import {emboss, fold, inlay, seam, shade, stitches} from '../engine/details.js';
+import {
+  createEmbossing,
+  createFold,
+  createInlay,
+  createSeam,
+  createShading,
+  createStitches,
+} from '../engine/details.js';
 import {
   createMaterial,
   sampleFibers,
@@ -40,7 +47,7 @@ export default function drawSneaker(scene) {
     material: LINING,
     base: -6,
     bevel: 8,
-    details: [shade('M90 250 Q160 280 220 240', 20, 0.45)],
+    details: [createShading('M90 250 Q160 280 220 240', 20, 0.45)],
   });
   addPanel(scene, {
     outline:
@@ -49,7 +56,9 @@ export default function drawSneaker(scene) {
     base: 2,
     bevel: 16,
     details: [
-      stitches('M218 226 C218 206 224 187 236 186 C250 186 262 204 286 220'),
+      createStitches(
+        'M218 226 C218 206 224 187 236 186 C250 186 262 204 286 220',
+      ),
     ],
   });
   addPanel(scene, {
@@ -60,19 +69,19 @@ export default function drawSneaker(scene) {
     bevel: 90,
     inflation: 0.85,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) => -11 * gaussian((x - 220) / 80) * gaussian((y - 350) / 50),
       ),
-      seam(offsetPath(COLLAR, 15), {depth: 2, puckering: 0.15}),
-      stitches(offsetPath(COLLAR, 19), {pitch: 4.5}),
-      fold('M440 286 Q430 312 438 344', 4, -1.4),
-      fold('M458 290 Q450 310 456 334', 3, -1),
+      createSeam(offsetPath(COLLAR, 15), {depth: 2, puckering: 0.15}),
+      createStitches(offsetPath(COLLAR, 19), {pitch: 4.5}),
+      createFold('M440 286 Q430 312 438 344', 4, -1.4),
+      createFold('M458 290 Q450 310 456 334', 3, -1),
       createRange(12).map(index => {
         const [x, y] = [
           214 + (index % 4) * 17 + Math.floor(index / 4) * -8,
           300 + (index % 4) * 7 + Math.floor(index / 4) * 14,
         ];
-        return shade(`M${x} ${y} h0.5`, 1.7, 0.15);
+        return createShading(`M${x} ${y} h0.5`, 1.7, 0.15);
       }),
     ],
   });
@@ -108,7 +117,7 @@ function addOverlay(scene, outline, stitchPath) {
     lift: 2,
     bevel: 1.6,
     stiffness: 1.5,
-    details: [stitches(stitchPath, {pitch: 4.5, width: 0.7})],
+    details: [createStitches(stitchPath, {pitch: 4.5, width: 0.7})],
   });
 }
 
@@ -121,7 +130,7 @@ function addLaces(scene) {
       material: STEEL,
       lift: 0.5,
       inflation: 0.7,
-      details: [shade(`M${x} ${y} h0.5`, 3, 0.05)],
+      details: [createShading(`M${x} ${y} h0.5`, 3, 0.05)],
     });
     const lacePaths = [
       `M${x} ${y} q0 -22 ${16 - index} ${-42 + index * 2.4}`,
@@ -150,10 +159,12 @@ function addSole(scene) {
     bevel: 4,
     inflation: 1,
     details: [
-      emboss(x => 36 * Math.sqrt(Math.max(1 - ((x - 302) / 262) ** 4, 0))),
-      seam(translatePath(WELT, 0, 10), {depth: 1.2, puckering: 0}),
-      stitches(translatePath(WELT, 0, 10), {pitch: 7, width: 0.9}),
-      inlay(
+      createEmbossing(
+        x => 36 * Math.sqrt(Math.max(1 - ((x - 302) / 262) ** 4, 0)),
+      ),
+      createSeam(translatePath(WELT, 0, 10), {depth: 1.2, puckering: 0}),
+      createStitches(translatePath(WELT, 0, 10), {pitch: 7, width: 0.9}),
+      createInlay(
         'M40 402 C140 407 260 407 380 406 C460 405 520 398 562 378 V420 H40 Z',
         GUM_RUBBER,
         -0.6,

@@ -1,4 +1,11 @@
-import {emboss, fold, pair, ripple, seam, wrinkles} from '../engine/details.js';
+import {
+  createEmbossing,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createWrinkles,
+} from '../engine/details.js';
 import {KNIT, RIB} from '../engine/materials.js';
 import {gaussian, smoothstep, TAU} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
@@ -33,7 +40,7 @@ export default function drawSweater(scene) {
     base: 3,
     bevel: 24,
     inflation: 0.45,
-    details: [ripple({height: 1.5})],
+    details: [createRipple({height: 1.5})],
   });
   addPanel(scene, {
     outline: completePath(
@@ -44,15 +51,15 @@ export default function drawSweater(scene) {
     bevel: 45,
     inflation: 0.5,
     details: [
-      emboss(
+      createEmbossing(
         (x, y) =>
           CABLES.reduce((sum, cable) => sum + getCableHeight(cable, x, y), 0) *
           smoothstep(492, 478, y),
       ),
-      ripple({size: 70, height: 3, angle: 70, stretch: 2}),
-      pair(fold, 'M172 210 Q186 290 226 350', 10, 6),
-      fold('M176 430 Q250 470 350 456', 9, 5),
-      fold('M430 400 Q380 446 300 474', 8, 4),
+      createRipple({size: 70, height: 3, angle: 70, stretch: 2}),
+      createMirroredPair(createFold, 'M172 210 Q186 290 226 350', 10, 6),
+      createFold('M176 430 Q250 470 350 456', 9, 5),
+      createFold('M430 400 Q380 446 300 474', 8, 4),
     ],
   });
   drawBothSides((orientPath, sign) => {
@@ -73,11 +80,11 @@ export default function drawSweater(scene) {
       inflation: 0.62,
       grain: 10 * sign,
       details: [
-        ripple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
-        fold(orientPath('M176 226 Q140 250 104 310'), 8, 5),
-        fold(orientPath('M164 316 Q128 326 88 366'), 7, 5),
-        fold(orientPath('M80 330 Q110 366 156 372'), 6, 4),
-        wrinkles({
+        createRipple({size: 36, height: 1.8, angle: 90 + 14 * sign}),
+        createFold(orientPath('M176 226 Q140 250 104 310'), 8, 5),
+        createFold(orientPath('M164 316 Q128 326 88 366'), 7, 5),
+        createFold(orientPath('M80 330 Q110 366 156 372'), 6, 4),
+        createWrinkles({
           area: [300 - 188 * sign, 432, 14, 26],
           angle: 16 * sign,
           count: 5,
@@ -85,7 +92,9 @@ export default function drawSweater(scene) {
           width: 5,
           height: 3.4,
         }),
-        seam(orientPath('M155 122 C170 152 176 200 174 246'), {depth: 0.8}),
+        createSeam(orientPath('M155 122 C170 152 176 200 174 246'), {
+          depth: 0.8,
+        }),
       ],
     });
   });

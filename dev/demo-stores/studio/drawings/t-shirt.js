@@ -1,11 +1,11 @@
 import {
-  drape,
-  fold,
-  pair,
-  ripple,
-  seam,
-  stitches,
-  wrinkles,
+  createDrape,
+  createFold,
+  createMirroredPair,
+  createRipple,
+  createSeam,
+  createStitches,
+  createWrinkles,
 } from '../engine/details.js';
 import {FINE_RIB, JERSEY} from '../engine/materials.js';
 import {addPanel} from '../engine/panel.js';
@@ -40,12 +40,12 @@ export default function drawTShirt(scene) {
       bevel: 30,
       inflation: 0.5,
       details: [
-        ripple({size: 30, height: 1.3, angle: 90 + 25 * sign}),
-        drape(orientPath('M168 160 Q146 210 126 284'), 8, 7),
-        drape(orientPath('M174 212 Q158 240 146 284'), 4, -5),
-        fold(orientPath('M150 140 Q118 190 100 256'), 7, 3),
+        createRipple({size: 30, height: 1.3, angle: 90 + 25 * sign}),
+        createDrape(orientPath('M168 160 Q146 210 126 284'), 8, 7),
+        createDrape(orientPath('M174 212 Q158 240 146 284'), 4, -5),
+        createFold(orientPath('M150 140 Q118 190 100 256'), 7, 3),
         [0, -3].map(distance =>
-          stitches(offsetPath(orientPath(SLEEVE_HEM), distance * sign)),
+          createStitches(offsetPath(orientPath(SLEEVE_HEM), distance * sign)),
         ),
       ],
     }),
@@ -59,15 +59,17 @@ export default function drawTShirt(scene) {
     bevel: 64,
     inflation: 0.45,
     details: [
-      ripple({size: 70, height: 2, angle: 80}),
-      pair(seam, 'M246 92 C218 102 186 112 162 123', {depth: 0.6}),
-      pair(fold, 'M168 200 Q184 270 204 350', 7, 5),
-      drape('M214 260 Q200 420 206 540', 17, 8),
-      drape('M384 270 Q402 400 396 540', 16, 9),
-      drape('M290 380 Q292 470 300 540', 22, 4),
-      fold('M190 270 Q250 400 390 480', 15, 6),
-      fold('M176 390 Q230 460 330 500', 10, 4),
-      wrinkles({
+      createRipple({size: 70, height: 2, angle: 80}),
+      createMirroredPair(createSeam, 'M246 92 C218 102 186 112 162 123', {
+        depth: 0.6,
+      }),
+      createMirroredPair(createFold, 'M168 200 Q184 270 204 350', 7, 5),
+      createDrape('M214 260 Q200 420 206 540', 17, 8),
+      createDrape('M384 270 Q402 400 396 540', 16, 9),
+      createDrape('M290 380 Q292 470 300 540', 22, 4),
+      createFold('M190 270 Q250 400 390 480', 15, 6),
+      createFold('M176 390 Q230 460 330 500', 10, 4),
+      createWrinkles({
         area: [300, 400, 105, 90],
         angle: 55,
         spread: 16,
@@ -76,10 +78,10 @@ export default function drawTShirt(scene) {
         width: 5,
         height: 0.9,
       }),
-      fold('M236 130 Q290 176 370 136', 5, 1.6),
-      stitches(HEM),
-      stitches(translatePath(HEM, 0, 3.5)),
-      stitches(completePath(offsetPath(COLLAR_SEAM, 3))),
+      createFold('M236 130 Q290 176 370 136', 5, 1.6),
+      createStitches(HEM),
+      createStitches(translatePath(HEM, 0, 3.5)),
+      createStitches(completePath(offsetPath(COLLAR_SEAM, 3))),
     ],
   });
   addPanel(scene, {
@@ -87,9 +89,9 @@ export default function drawTShirt(scene) {
     material: JERSEY,
     lift: 0.8,
     details: [
-      stitches('M337 191 V244 L363 254 L389 244 V191'),
-      stitches('M334 200 H392'),
-      fold('M330 188 Q362 204 396 190', 7, 2),
+      createStitches('M337 191 V244 L363 254 L389 244 V191'),
+      createStitches('M334 200 H392'),
+      createFold('M330 188 Q362 204 396 190', 7, 2),
     ],
   });
   addPanel(scene, {

@@ -1,11 +1,11 @@
-import {drape, fold, ripple} from '../engine/details.js';
+import {createDrape, createFold, createRipple} from '../engine/details.js';
 import {SILK_TWILL} from '../engine/materials.js';
-import {rotate} from '../engine/math.js';
+import {rotatePoint} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
 
 export default function drawTie(scene) {
   scene.warp = ([x, y]) => {
-    const [offsetX, offsetY] = rotate(x - 300, y - 300, -14);
+    const [offsetX, offsetY] = rotatePoint(x - 300, y - 300, -14);
     return [292 + offsetX, 300 + offsetY];
   };
   const addPiece = options =>
@@ -39,10 +39,10 @@ export default function drawTie(scene) {
     bevel: 26,
     inflation: 0.55,
     details: [
-      drape('M302 270 Q301 210 300 156', 5, -12),
-      fold('M286 150 Q280 200 280 290', 8, 4),
-      fold('M314 150 Q322 200 322 280', 8, 4),
-      ripple({size: 70, height: 1.4, angle: 10}),
+      createDrape('M302 270 Q301 210 300 156', 5, -12),
+      createFold('M286 150 Q280 200 280 290', 8, 4),
+      createFold('M314 150 Q322 200 322 280', 8, 4),
+      createRipple({size: 70, height: 1.4, angle: 10}),
     ],
   });
   addPiece({
@@ -52,6 +52,6 @@ export default function drawTie(scene) {
     bevel: 40,
     inflation: 0.9,
     grain: 90,
-    details: [fold('M262 116 Q300 140 324 160', 4, 1)],
+    details: [createFold('M262 116 Q300 140 324 160', 4, 1)],
   });
 }

@@ -1,5 +1,5 @@
 import {FINE_RIB, TERRY} from '../engine/materials.js';
-import {clamp, lerp, noise, rotate, smoothstep} from '../engine/math.js';
+import {clamp, lerp, noise, rotatePoint, smoothstep} from '../engine/math.js';
 import {createCurve, toPoints} from '../engine/paths.js';
 import {addSurface} from '../engine/surface.js';
 
@@ -41,7 +41,7 @@ export default function drawTowels(scene) {
 }
 
 function turnPoint(x, y, z, yaw) {
-  const [turnedX, turnedZ] = rotate(x, z, YAW_DEGREES + yaw);
+  const [turnedX, turnedZ] = rotatePoint(x, z, YAW_DEGREES + yaw);
   return [300 + turnedX, y, turnedZ];
 }
 

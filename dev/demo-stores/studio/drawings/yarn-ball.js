@@ -1,5 +1,5 @@
 import {WOOL} from '../engine/materials.js';
-import {addScaled, cross, normalize, TAU} from '../engine/math.js';
+import {addScaled, cross, normalizeVector, TAU} from '../engine/math.js';
 import {createCurve, createEllipse} from '../engine/paths.js';
 import {addLathe} from '../engine/surface.js';
 import {addYarn} from '../parts.js';
@@ -45,8 +45,8 @@ export default function drawYarnBall(scene) {
 
 function addTurn(scene, {axis, radius}, turn) {
   const jitter = () => (scene.random() - 0.5) * 0.035;
-  const normal = normalize(axis.map(value => value + jitter()));
-  const side = normalize(cross(normal, [0, 0, 1]));
+  const normal = normalizeVector(axis.map(value => value + jitter()));
+  const side = normalizeVector(cross(normal, [0, 0, 1]));
   const front = cross(side, normal);
   const latitude = (turn * YARN_RADIUS * 1.95) / radius;
   const turnRadius = radius * Math.cos(latitude);

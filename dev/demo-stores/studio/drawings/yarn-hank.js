@@ -1,8 +1,8 @@
-import {emboss, stroke} from '../engine/details.js';
+import {createEmbossing, createStroke} from '../engine/details.js';
 import {INK, PAPER} from '../engine/materials.js';
-import {noise, rotate, TAU} from '../engine/math.js';
+import {noise, rotatePoint, TAU} from '../engine/math.js';
 import {addPanel} from '../engine/panel.js';
-import {lettering} from '../lettering.js';
+import {createLettering} from '../lettering.js';
 import {addYarn} from '../parts.js';
 
 const TILT_DEGREES = 38;
@@ -31,8 +31,8 @@ export default function drawYarnHank(scene) {
   addBand(scene);
 }
 
-function tilt(x, y) {
-  const [offsetX, offsetY] = rotate(x, y, TILT_DEGREES);
+function tiltPoint(x, y) {
+  const [offsetX, offsetY] = rotatePoint(x, y, TILT_DEGREES);
   return [300 + offsetX, 298 + offsetY];
 }
 
@@ -47,13 +47,13 @@ function getStrandPoint(ratio, side, distance, phase) {
     taper * (39 * Math.sin(twist) + strandDistance * Math.sin(strandAngle));
   const z =
     taper * (32 * Math.cos(twist) + strandDistance * Math.cos(strandAngle));
-  return [...tilt(x, along * HALF_LENGTH), z];
+  return [...tiltPoint(x, along * HALF_LENGTH), z];
 }
 
 function addBand(scene) {
-  scene.warp = ([x, y]) => tilt(x, y + 7 * (1 - (x / 70) ** 2));
+  scene.warp = ([x, y]) => tiltPoint(x, y + 7 * (1 - (x / 70) ** 2));
   const getCylinderHeight = (x, y) => {
-    const [across] = rotate(x - 300, y - 298, -TILT_DEGREES);
+    const [across] = rotatePoint(x - 300, y - 298, -TILT_DEGREES);
     return 40 * Math.sqrt(Math.max(1 - (across / 76) ** 2, 0));
   };
   addPanel(scene, {
@@ -62,11 +62,11 @@ function addBand(scene) {
     base: 46,
     bevel: 1,
     details: [
-      emboss(getCylinderHeight),
-      lettering('BOLT', {x: 0, y: -16, size: 11, material: INK}),
-      lettering('BOBBIN', {x: 0, y: 3, size: 11, material: INK}),
-      stroke('M-70 -26 H70', 1, INK),
-      stroke('M-70 24 H70', 1, INK),
+      createEmbossing(getCylinderHeight),
+      createLettering('BOLT', {x: 0, y: -16, size: 11, material: INK}),
+      createLettering('BOBBIN', {x: 0, y: 3, size: 11, material: INK}),
+      createStroke('M-70 -26 H70', 1, INK),
+      createStroke('M-70 24 H70', 1, INK),
     ],
   });
 }

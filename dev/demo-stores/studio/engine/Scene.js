@@ -1,6 +1,6 @@
 import seedrandom from 'seedrandom';
 
-import {rotate, toRadians} from './math.js';
+import {rotatePoint, toRadians} from './math.js';
 import {toPoints} from './paths.js';
 import {Raster, RASTER_SIZE} from './Raster.js';
 import {IMAGE_SIZE} from '../../images/layers.js';
@@ -35,7 +35,7 @@ export class Scene {
   }
 
   project([x, y, z]) {
-    const [depth, offsetY] = rotate(z, y - CENTER, this.pitch);
+    const [depth, offsetY] = rotatePoint(z, y - CENTER, this.pitch);
     return [x, CENTER + offsetY, depth];
   }
 

@@ -5,7 +5,7 @@ import {
   gaussian,
   lerp,
   noise,
-  rotate,
+  rotatePoint,
   smoothstep,
 } from './math.js';
 import {mirrorPath} from './paths.js';
@@ -20,12 +20,12 @@ function traceStroke(path, radius, visit) {
 }
 
 /** Applies `createDetail` to `path` and to its mirror image. */
-export function pair(createDetail, path, ...options) {
+export function createMirroredPair(createDetail, path, ...options) {
   return [path, mirrorPath(path)].map(side => createDetail(side, ...options));
 }
 
 /** A ridge (or, with a negative `height`, a valley) that fades at both ends. `skew` steepens one side. */
-export function fold(path, width, height, skew = 0.45) {
+export function createFold(path, width, height, skew = 0.45) {
   return traceStroke(path, width * 4.5, (panel, index, distance, _, ratio) => {
     const envelope = Math.sin(Math.PI * ratio) ** 2;
     const sideWidth = width * (1 + skew * Math.tanh((2 * distance) / width));
@@ -37,7 +37,7 @@ export function fold(path, width, height, skew = 0.45) {
 }
 
 /** A fold that starts as a point and grows toward its end, as cloth does when it hangs. */
-export function drape(path, width, height, skew = 0.35) {
+export function createDrape(path, width, height, skew = 0.35) {
   return traceStroke(path, width * 4.5, (panel, index, distance, _, ratio) => {
     const localWidth = width * lerp(0.3, 1, ratio);
     const sideWidth =
@@ -51,7 +51,7 @@ export function drape(path, width, height, skew = 0.35) {
 }
 
 /** Scatters `count` small folds over `area` ([x, y, radiusX, radiusY]), at about `angle` degrees. */
-export function wrinkles({
+export function createWrinkles({
   area,
   angle,
   count,
@@ -70,17 +70,22 @@ export function wrinkles({
       const bend = jitter(0.3);
       const points = createRange(41).map(index => {
         const along = index / 40 - 0.5;
-        const offset = rotate(along, bend * along * along, direction);
+        const offset = rotatePoint(along, bend * along * along, direction);
         return [x + offset[0] * length * size, y + offset[1] * length * size];
       });
       const sign = jitter(1) > -0.4 ? 1 : -1;
-      fold(points, width * size, height * size * sign, jitter(0.8))(panel);
+      createFold(
+        points,
+        width * size,
+        height * size * sign,
+        jitter(0.8),
+      )(panel);
     }
   };
 }
 
 /** The uneven lie of cloth: noise stretched along `angle` degrees. */
-export function ripple({
+export function createRipple({
   angle = 90,
   size = 40,
   height = 1.5,
@@ -89,7 +94,7 @@ export function ripple({
   return ({raster, relief, scene}) => {
     const seed = scene.random() * 100;
     raster.forEach((index, x, y) => {
-      const [along, across] = rotate(x / size, y / size, -angle);
+      const [along, across] = rotatePoint(x / size, y / size, -angle);
       const u = along / stretch + seed;
       const v = across + 0.3 * noise(along * 0.5, across * 0.5 + seed);
       relief[index] += height * (noise(u, v) + 0.2 * noise(u * 2.9, v * 2.3));
@@ -98,7 +103,10 @@ export function ripple({
 }
 
 /** A groove where two pieces meet, with the puckers that sewing leaves beside it. */
-export function seam(path, {depth = 1, puckering = 0.35, width = 1} = {}) {
+export function createSeam(
+  path,
+  {depth = 1, puckering = 0.35, width = 1} = {},
+) {
   return traceStroke(
     path,
     20 * width,
@@ -120,7 +128,7 @@ export function seam(path, {depth = 1, puckering = 0.35, width = 1} = {}) {
 }
 
 /** Topstitching, in the panel's own color unless `thread` is a material. */
-export function stitches(path, {pitch = 3.4, thread, width = 0.55} = {}) {
+export function createStitches(path, {pitch = 3.4, thread, width = 0.55} = {}) {
   return traceStroke(path, 8, (panel, index, distance, arcLength) => {
     const dash = Math.sin(Math.PI * fract(arcLength / pitch));
     const strand = gaussian(distance / width);
@@ -136,21 +144,21 @@ export function stitches(path, {pitch = 3.4, thread, width = 0.55} = {}) {
 }
 
 /** Draws a line of `material`. */
-export function stroke(path, width, material) {
+export function createStroke(path, width, material) {
   return traceStroke(path, width / 2, (panel, index) => {
     panel.materials[index] = material;
   });
 }
 
 /** Multiplies the albedo by `factor` along a soft line. */
-export function shade(path, width, factor) {
+export function createShading(path, width, factor) {
   return traceStroke(path, width * 3, (panel, index, distance) => {
     panel.albedo[index] *= lerp(1, factor, gaussian(distance / width));
   });
 }
 
 /** Covers the inside of `outline` with `material`, raised by `height`. */
-export function inlay(outline, material, height = 0) {
+export function createInlay(outline, material, height = 0) {
   return ({raster, scene, materials, relief}) => {
     const mask = raster.createMask(scene.tracePath(outline));
     const softMask = raster.blur(mask, 0.7);
@@ -164,7 +172,7 @@ export function inlay(outline, material, height = 0) {
 }
 
 /** Adds `getHeight(x, y)` to the relief. */
-export function emboss(getHeight) {
+export function createEmbossing(getHeight) {
   return ({raster, relief}) =>
     raster.forEach((index, x, y) => {
       relief[index] += getHeight(x, y);

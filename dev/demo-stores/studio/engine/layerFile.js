@@ -15,10 +15,10 @@ const DROP_SHADOWS = [
 export async function writeLayerFile(scene, path) {
   const mask = scene.depth.map(depth => Number(depth > -Infinity));
   const {shading, fixedLight} = lightScene(scene, mask);
-  const coverage = downsample(mask);
-  const shadow = downsample(createShadow(scene, mask));
-  const leftChannels = fixedLight.map(downsample);
-  const rightChannel = downsample(shading);
+  const coverage = downsampleBuffer(mask);
+  const shadow = downsampleBuffer(createShadow(scene, mask));
+  const leftChannels = fixedLight.map(downsampleBuffer);
+  const rightChannel = downsampleBuffer(shading);
 
   const pixels = Buffer.alloc(2 * IMAGE_SIZE ** 2 * 4, 255);
   coverage.forEach((covered, index) => {
@@ -74,7 +74,7 @@ function shiftMask(mask, [offsetX, offsetY]) {
   return mask.map((_, index) => mask[index - offset] ?? 0);
 }
 
-function downsample(buffer) {
+function downsampleBuffer(buffer) {
   const result = new Float32Array(IMAGE_SIZE ** 2);
   buffer.forEach((value, index) => {
     const row = Math.floor(index / RASTER_SIZE / SUPERSAMPLING);

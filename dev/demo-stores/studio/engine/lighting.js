@@ -1,11 +1,11 @@
-import {clamp, gaussian, lerp, normalize, smoothstep} from './math.js';
+import {clamp, gaussian, lerp, normalizeVector, smoothstep} from './math.js';
 import {KEY_LIGHT, measureVisibility} from './occlusion.js';
 import {RASTER_SIZE, SUPERSAMPLING} from './Raster.js';
 import {CENTER} from './Scene.js';
 import {MAX_BODY_SPECULAR} from '../../images/layers.js';
 
-const FILL_LIGHT = normalize([0.75, 0.05, 0.66]);
-const HALF_VECTOR = normalize([
+const FILL_LIGHT = normalizeVector([0.75, 0.05, 0.66]);
+const HALF_VECTOR = normalizeVector([
   KEY_LIGHT[0],
   KEY_LIGHT[1] * 0.6,
   KEY_LIGHT[2] + 1,
@@ -88,7 +88,7 @@ function getBumpedNormal(scene, index) {
     partIds[index + stride] === partIds[index - stride]
       ? ((bump[index + stride] - bump[index - stride]) * SUPERSAMPLING) / 2 || 0
       : 0;
-  return normalize([
+  return normalizeVector([
     scene.normalX[index] - getSlope(1),
     scene.normalY[index] - getSlope(RASTER_SIZE),
     scene.normalZ[index],
@@ -113,7 +113,7 @@ function getDiffuseLight({x, y, material, normal, ambient, key}) {
 }
 
 function getSpecularLight({x, y, material, normal, ambient, key}) {
-  const view = normalize([CENTER - x, CENTER - y, CAMERA_DISTANCE]);
+  const view = normalizeVector([CENTER - x, CENTER - y, CAMERA_DISTANCE]);
   const facing = clamp(dot(normal, view));
   const reflection = normal.map(
     (value, axis) => 2 * facing * value - view[axis],

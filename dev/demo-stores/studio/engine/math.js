@@ -36,12 +36,12 @@ export const cross = ([ax, ay, az], [bx, by, bz]) => [
   ax * by - ay * bx,
 ];
 
-export function normalize(vector) {
+export function normalizeVector(vector) {
   const length = Math.hypot(...vector) || 1;
   return vector.map(value => value / length);
 }
 
-export function rotate(x, y, degrees) {
+export function rotatePoint(x, y, degrees) {
   const cos = Math.cos(toRadians(degrees));
   const sin = Math.sin(toRadians(degrees));
   return [x * cos - y * sin, x * sin + y * cos];

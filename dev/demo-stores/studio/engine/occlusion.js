@@ -1,7 +1,7 @@
-import {clamp, normalize, smoothstep, TAU} from './math.js';
+import {clamp, normalizeVector, smoothstep, TAU} from './math.js';
 import {RASTER_SIZE, SUPERSAMPLING} from './Raster.js';
 
-export const KEY_LIGHT = normalize([-0.56, -0.56, 0.66]);
+export const KEY_LIGHT = normalizeVector([-0.56, -0.56, 0.66]);
 
 const AZIMUTH_COUNT = 3;
 const SHADOW_RAY_COUNT = 2;

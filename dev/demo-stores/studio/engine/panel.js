@@ -1,5 +1,5 @@
 import {inflateMask} from './inflation.js';
-import {rotate} from './math.js';
+import {rotatePoint} from './math.js';
 import {Raster, SUPERSAMPLING} from './Raster.js';
 
 /**
@@ -58,7 +58,7 @@ function writePanel(panel, {mask, depth, grain}) {
     // Shifting the texture by the relief makes ribs and weave bend over folds.
     const shift = panel.relief[index] * 0.5;
     const texel =
-      material.texture?.(...rotate(x - shift, y - shift, -grain)) ?? 0;
+      material.texture?.(...rotatePoint(x - shift, y - shift, -grain)) ?? 0;
     const slopeX = getSlope(index, 1);
     const slopeY = getSlope(index, raster.width);
     const length = Math.hypot(slopeX, slopeY, 1);

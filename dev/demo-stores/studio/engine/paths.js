@@ -1,6 +1,13 @@
 import {svgPathProperties as PathProperties} from 'svg-path-properties';
 
-import {clamp, createRange, lerp, normalize, subtract, TAU} from './math.js';
+import {
+  clamp,
+  createRange,
+  lerp,
+  normalizeVector,
+  subtract,
+  TAU,
+} from './math.js';
 import {IMAGE_SIZE} from '../../images/layers.js';
 
 // A path is SVG path data or an array of [x, y] points, in image pixels with y down.
@@ -37,7 +44,7 @@ export function offsetPath(path, distance) {
   return points.map(([x, y], index) => {
     const next = points[Math.min(index + 3, points.length - 1)];
     const previous = points[Math.max(index - 3, 0)];
-    const [tangentX, tangentY] = normalize(subtract(next, previous));
+    const [tangentX, tangentY] = normalizeVector(subtract(next, previous));
     return [x - tangentY * distance, y + tangentX * distance];
   });
 }

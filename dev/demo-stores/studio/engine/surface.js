@@ -2,7 +2,7 @@ import {
   addScaled,
   createRange,
   cross,
-  normalize,
+  normalizeVector,
   subtract,
   TAU,
 } from './math.js';
@@ -31,7 +31,7 @@ export function addSurface(scene, options) {
         line[vIndex + 1] ?? position,
         line[vIndex - 1] ?? position,
       );
-      const normal = normalize(cross(uTangent, vTangent));
+      const normal = normalizeVector(cross(uTangent, vTangent));
       const [x, y] = scene.raster.toLocal(position);
       return [x, y, position[2], ...normal, uIndex / uCount, vIndex / vCount];
     }),
@@ -96,8 +96,8 @@ export function addTube(
     steps: [200, 24],
     getPoint: (u, v) => {
       const tangent = subtract(getCenter(u + 0.002), getCenter(u - 0.002));
-      const side = normalize(cross(tangent, up));
-      const front = normalize(cross(side, tangent));
+      const side = normalizeVector(cross(tangent, up));
+      const front = normalizeVector(cross(side, tangent));
       const angle = v * TAU;
       const radius = getRadius(u, angle);
       const offset = addScaled(

@@ -17,7 +17,7 @@ ALLOWED_ADDRESS = "127.0.0.1"
 REFUSED_ADDRESS = "::ffff:127.0.0.1"
 
 
-def download(url, resolver):
+def download_url(url, resolver):
     output = BytesIO()
     downloader = Downloader(is_address_allowed=ALLOWED_ADDRESS.__eq__, resolver=resolver)
     with closing(downloader):
@@ -54,7 +54,7 @@ def test_refuses_loopback_with_the_default_settings(store):
 
 def test_refuses_a_name_if_any_of_its_addresses_is_private(store):
     with pytest.raises(DownloadError, match=r"shop\.test resolves to the private address"):
-        download(
+        download_url(
             f"http://shop.test:{store.server_port}/", lambda _: [ALLOWED_ADDRESS, REFUSED_ADDRESS]
         )
 
@@ -68,7 +68,7 @@ def test_refuses_a_redirect_to_a_private_address(store):
         store.routes["/feed"] = Response(status=302, headers={"Location": location})
 
         with pytest.raises(DownloadError, match=r"intranet\.test resolves to the private"):
-            download(f"http://shop.test:{store.server_port}/feed", addresses.__getitem__)
+            download_url(f"http://shop.test:{store.server_port}/feed", addresses.__getitem__)
 
     assert intranet.requests == []
 
@@ -77,7 +77,7 @@ def test_connects_to_the_checked_address_without_resolving_again(store):
     store.routes["/feed"] = b"feed"
     answers = [[ALLOWED_ADDRESS], [REFUSED_ADDRESS]]
 
-    body = download(f"http://shop.test:{store.server_port}/feed", lambda _: answers.pop(0))
+    body = download_url(f"http://shop.test:{store.server_port}/feed", lambda _: answers.pop(0))
 
     assert (body, answers) == (b"feed", [[REFUSED_ADDRESS]])
     assert store.requests[0].headers["Host"] == f"shop.test:{store.server_port}"
@@ -88,4 +88,4 @@ def test_refuses_a_redirect_to_another_scheme(store):
     store.routes["/feed"] = Response(status=302, headers={"Location": location})
 
     with pytest.raises(DownloadError, match="not an http or https URL"):
-        download(f"{store.url}/feed", lambda host: [host])
+        download_url(f"{store.url}/feed", lambda host: [host])

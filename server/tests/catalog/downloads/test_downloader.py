@@ -23,7 +23,7 @@ TRUNCATED_RESPONSE = Response(b"a long but partial body", headers={"Content-Leng
 
 
 @pytest.fixture
-def download(downloader, store):
+def download_from_store(downloader, store):
     """Answer with `responses` in turn, repeating the last, and return the downloaded body."""
 
     def download_responses(*responses, limits=LIMITS):
@@ -36,71 +36,73 @@ def download(downloader, store):
     return download_responses
 
 
-def test_sends_the_huelark_user_agent(download, store):
-    download(b"feed")
+def test_sends_the_huelark_user_agent(download_from_store, store):
+    download_from_store(b"feed")
 
     assert store.requests[0].headers["User-Agent"].startswith("Huelark/")
 
 
-def test_follows_a_redirect(download, store):
+def test_follows_a_redirect(download_from_store, store):
     store.routes["/moved"] = b"feed"
 
-    assert download(Response(status=301, headers={"Location": "/moved"})) == b"feed"
+    assert download_from_store(Response(status=301, headers={"Location": "/moved"})) == b"feed"
 
 
-def test_stops_a_redirect_loop(download):
+def test_stops_a_redirect_loop(download_from_store):
     with pytest.raises(DownloadError, match="exceeds 5 redirects"):
-        download(Response(status=302, headers={"Location": "/feed"}))
+        download_from_store(Response(status=302, headers={"Location": "/feed"}))
 
 
-def test_retries_a_server_error(download):
-    assert download(Response(status=503), b"feed") == b"feed"
+def test_retries_a_server_error(download_from_store):
+    assert download_from_store(Response(status=503), b"feed") == b"feed"
 
 
-def test_discards_a_partial_body_before_retrying(download):
-    assert download(TRUNCATED_RESPONSE, b"feed") == b"feed"
+def test_discards_a_partial_body_before_retrying(download_from_store):
+    assert download_from_store(TRUNCATED_RESPONSE, b"feed") == b"feed"
 
 
-def test_fails_on_a_body_shorter_than_its_content_length(download):
+def test_fails_on_a_body_shorter_than_its_content_length(download_from_store):
     with pytest.raises(DownloadError, match="truncated"):
-        download(TRUNCATED_RESPONSE)
+        download_from_store(TRUNCATED_RESPONSE)
 
 
-def test_does_not_retry_a_client_error(download, store):
+def test_does_not_retry_a_client_error(download_from_store, store):
     with pytest.raises(DownloadError, match="HTTP 404 Not Found"):
-        download(Response(status=404))
+        download_from_store(Response(status=404))
 
     assert len(store.requests) == 1
 
 
-def test_backs_off_exponentially_on_429(download, sleep_durations):
+def test_backs_off_exponentially_on_429(download_from_store, sleep_durations):
     with pytest.raises(DownloadError, match="HTTP 429"):
-        download(Response(status=429))
+        download_from_store(Response(status=429))
 
     assert sleep_durations == [1, 2, 4, 8]
 
 
 @pytest.mark.parametrize(("retry_after", "expected_seconds"), [("7", 7), ("86400", 120)])
-def test_honors_retry_after_up_to_a_limit(download, sleep_durations, retry_after, expected_seconds):
-    download(Response(status=429, headers={"Retry-After": retry_after}), b"feed")
+def test_honors_retry_after_up_to_a_limit(
+    download_from_store, sleep_durations, retry_after, expected_seconds
+):
+    download_from_store(Response(status=429, headers={"Retry-After": retry_after}), b"feed")
 
     assert sleep_durations == [expected_seconds]
 
 
-def test_refuses_a_body_above_the_size_limit(download):
+def test_refuses_a_body_above_the_size_limit(download_from_store):
     with pytest.raises(DownloadError, match="larger than 1,000 bytes"):
-        download(b"a" * 1001)
+        download_from_store(b"a" * 1001)
 
 
-def test_aborts_a_body_after_the_timeout(download):
+def test_aborts_a_body_after_the_timeout(download_from_store):
     with pytest.raises(DownloadError, match="took over 0 seconds"):
-        download(b"feed", limits=replace(LIMITS, timeout_seconds=0))
+        download_from_store(b"feed", limits=replace(LIMITS, timeout_seconds=0))
 
 
-def test_stops_requesting_from_a_host_that_keeps_failing(download, store):
+def test_stops_requesting_from_a_host_that_keeps_failing(download_from_store, store):
     for _ in range(MAX_HOST_FAILURE_COUNT + 5):
         with suppress(DownloadError):
-            download(Response(status=500))
+            download_from_store(Response(status=500))
 
     assert len(store.requests) == MAX_HOST_FAILURE_COUNT * MAX_ATTEMPT_COUNT
 
