@@ -83,6 +83,30 @@ def test_analysis_that_hangs_times_out(occupy_workers, monkeypatch):
     assert isinstance(future.exception(), AnalysisUnavailableError)
 
 
+def test_timeout_is_reported_before_the_killed_worker_exits(monkeypatch):
+    events = []
+
+    async def run_worker_that_exits_slowly(*args, **kwargs):
+        try:
+            await anyio.sleep_forever()
+        finally:
+            with anyio.CancelScope(shield=True):
+                await anyio.wait_all_tasks_blocked()
+            events.append("worker exited")
+
+    async def request_analysis():
+        with pytest.raises(AnalysisUnavailableError):
+            await workers.AnalysisWorkers().analyze_photo(b"photo")
+        events.append("timeout reported")
+
+    monkeypatch.setattr(anyio.to_process, "run_sync", run_worker_that_exits_slowly)
+    monkeypatch.setattr(workers, "TIMEOUT_SECONDS", 0.01)
+
+    anyio.run(request_analysis)
+
+    assert events[0] == "timeout reported"
+
+
 def test_crashed_worker_is_replaced(client, run_analysis, portrait, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(workers, "_analyze_in_worker", os._exit)

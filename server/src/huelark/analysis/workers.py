@@ -5,6 +5,7 @@ no interpreter lock with searches, and it can be killed if a photo hangs or cras
 The photo reaches it through a pipe.
 """
 
+import asyncio
 import logging
 import os
 from collections.abc import Callable
@@ -35,6 +36,7 @@ Result = TypeVar("Result")
 class AnalysisWorkers:
     def __init__(self) -> None:
         self._limiter = anyio.CapacityLimiter(WORKER_COUNT)
+        self._pending_count = 0
 
     async def start_first_worker(self) -> None:
         """Start a worker and load its models, which takes seconds, ahead of the first photo."""
@@ -49,19 +51,28 @@ class AnalysisWorkers:
             self._limiter.total_tokens = WORKER_COUNT
 
     async def analyze_photo(self, photo_data: bytes) -> Analysis:
-        if self._limiter.statistics().tasks_waiting >= MAX_WAITING_COUNT:
+        if self._pending_count >= WORKER_COUNT + MAX_WAITING_COUNT:
             raise AnalysisUnavailableError(f"{MAX_WAITING_COUNT} photos are already waiting.")
+        self._pending_count += 1
         try:
             return await self._run_in_worker(partial(_analyze_in_worker, photo_data))
         except (TimeoutError, anyio.BrokenWorkerProcess) as error:
             logger.error("An analysis failed with %s", type(error).__name__)
             raise AnalysisUnavailableError from error
+        finally:
+            self._pending_count -= 1
 
     async def _run_in_worker(self, function: Callable[[], Result]) -> Result:
-        with anyio.fail_after(TIMEOUT_SECONDS):
-            return await anyio.to_process.run_sync(
-                function, cancellable=True, limiter=self._limiter
-            )
+        # A cancelled `run_sync` kills its process and waits for the exit. It has its own task, so
+        # that a request that has ended does not stay pending for that long.
+        task = asyncio.create_task(
+            anyio.to_process.run_sync(function, cancellable=True, limiter=self._limiter)
+        )
+        try:
+            with anyio.fail_after(TIMEOUT_SECONDS):
+                return await asyncio.shield(task)
+        finally:
+            task.cancel()
 
 
 def _preload_pipeline() -> None:
