@@ -1,13 +1,9 @@
 import {useEffect, useRef} from 'react';
-import {LogBox} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ToastContainer from 'react-native-toast-notifications';
 
 import Toast from './Toast';
 import {sizes, spacing} from '../theme/theme';
-
-// react-native-toast-notifications 3.4 renders React Native's SafeAreaView.
-LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 6000;

@@ -18,9 +18,6 @@ jest.mock(
 
 setUpTests();
 
-// react-native-toast-notifications 3.4 renders React Native's SafeAreaView.
-const EXPECTED_WARNING = /^SafeAreaView has been deprecated/;
-
 let consoleCalls;
 
 beforeEach(() => {
@@ -35,12 +32,7 @@ beforeEach(() => {
 
 // A test that expects console output replaces the mock's implementation.
 afterEach(() => {
-  const unexpectedCalls = consoleCalls.filter(
-    message => !EXPECTED_WARNING.test(message),
-  );
-  if (unexpectedCalls.length > 0) {
-    throw new Error(
-      `Unexpected console output:\n${unexpectedCalls.join('\n')}`,
-    );
+  if (consoleCalls.length > 0) {
+    throw new Error(`Unexpected console output:\n${consoleCalls.join('\n')}`);
   }
 });
