@@ -7,6 +7,10 @@ const BYTES_PER_PIXEL = 4;
 const ALPHA_OFFSET = 3;
 const WHITE_CHANNEL = 255;
 
+export function getCenterPixel({width, height}) {
+  return {x: Math.floor(width / 2), y: Math.floor(height / 2)};
+}
+
 /**
  * Returns the 5x5 pixel area centered on `pixel`. At an edge the area shifts
  * inward, so that every sample averages the same number of pixels.

@@ -1,5 +1,8 @@
-import {selectCurrentSearch} from '@huelark/core/history/selectors';
 import {startSearch} from '@huelark/core/history/thunks';
+import {
+  PICKER_TABS,
+  selectInitialPickerHex,
+} from '@huelark/core/picker/controls';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
@@ -8,7 +11,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import ColorFooter from './ColorFooter';
 import PhotoPrompt from './PhotoPrompt';
 import PhotoTab from './PhotoTab';
-import usePickedColor from './usePickedColor';
+import useAnimatedPickedColor from './useAnimatedPickedColor';
 import useSampledPhoto from './useSampledPhoto';
 import WheelTab from './WheelTab';
 import CameraView from '../../components/CameraView';
@@ -18,19 +21,13 @@ import usePhotoSource from '../../components/usePhotoSource';
 import useShowResults from '../../navigation/useShowResults';
 import {spacing} from '../../theme/theme';
 
-const DEFAULT_HEX = '#3366CC';
-const TABS = [
-  {slug: 'wheel', name: 'Wheel'},
-  {slug: 'photo', name: 'Photo'},
-];
-
 export default function PickColorScreen() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const showResults = useShowResults();
-  const currentSearch = useSelector(selectCurrentSearch);
+  const initialHex = useSelector(selectInitialPickerHex);
   const [tabSlug, setTabSlug] = useState('wheel');
-  const pickedColor = usePickedColor(currentSearch?.colors[0] ?? DEFAULT_HEX);
+  const pickedColor = useAnimatedPickedColor(initialHex);
   const sampledPhoto = useSampledPhoto(pickedColor.changeHexText);
   const photoSource = usePhotoSource(sampledPhoto.openPhoto);
 
@@ -59,7 +56,7 @@ export default function PickColorScreen() {
       <SegmentedControl
         label="Color source"
         onSelect={setTabSlug}
-        options={TABS}
+        options={PICKER_TABS}
         selectedSlug={tabSlug}
         style={styles.tabs}
       />

@@ -1,4 +1,4 @@
-import {convertHsvToHex} from '@huelark/core/picker/hsv';
+import {listSliders} from '@huelark/core/picker/controls';
 import {StyleSheet, View} from 'react-native';
 
 import ColorSlider from './ColorSlider';
@@ -9,10 +9,6 @@ import {spacing} from '../../theme/theme';
 const MAX_WHEEL_SIZE = 380;
 const HUE_STEP = 10;
 const HUE_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
-const SLIDERS = [
-  {component: 'saturation', label: 'Saturation'},
-  {component: 'brightness', label: 'Brightness'},
-];
 
 /** The wheel takes the space that is left, so this tab never scrolls. */
 export default function WheelTab({pickedColor}) {
@@ -48,16 +44,14 @@ export default function WheelTab({pickedColor}) {
         )}
       </View>
       <View>
-        {SLIDERS.map(({component, label}) => (
+        {listSliders(hsv).map(({component, label, percent, gradientHexes}) => (
           <ColorSlider
-            gradientHexes={[0, 100].map(value =>
-              convertHsvToHex({...hsv, [component]: value}),
-            )}
+            gradientHexes={gradientHexes}
             key={component}
             label={label}
             onChange={value => changeHsv({[component]: value})}
             thumbHex={colorHex}
-            value={Math.round(hsv[component])}
+            value={percent}
           />
         ))}
       </View>

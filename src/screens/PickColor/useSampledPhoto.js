@@ -1,5 +1,5 @@
 import {preparePhoto} from '@huelark/core/analysis/preparePhoto';
-import {sampleColor} from '@huelark/core/picker/sampling';
+import {getCenterPixel, sampleColor} from '@huelark/core/picker/sampling';
 import {useCallback, useState} from 'react';
 
 import decodePhoto from './decodePhoto';
@@ -30,10 +30,7 @@ export default function useSampledPhoto(onSample) {
       const decodedPhoto = await preparePhoto(services, file, decodePhoto);
       const {bitmap} = decodedPhoto;
       setPhoto(decodedPhoto);
-      samplePixel(bitmap, {
-        x: Math.floor(bitmap.width / 2),
-        y: Math.floor(bitmap.height / 2),
-      });
+      samplePixel(bitmap, getCenterPixel(bitmap));
     } finally {
       setIsLoading(false);
     }

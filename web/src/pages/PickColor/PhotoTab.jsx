@@ -1,4 +1,4 @@
-import {sampleColor} from '@huelark/core/picker/sampling';
+import {getCenterPixel, sampleColor} from '@huelark/core/picker/sampling';
 import {ImageOff, Pipette} from 'lucide-react';
 import {useState} from 'react';
 
@@ -24,11 +24,7 @@ export default function PhotoTab({colorHex, onPick}) {
       const bitmap = canvas
         .getContext('2d')
         .getImageData(0, 0, canvas.width, canvas.height);
-      const pixel = {
-        x: Math.floor(bitmap.width / 2),
-        y: Math.floor(bitmap.height / 2),
-      };
-      samplePhoto({id: uri, bitmap, pixel});
+      samplePhoto({id: uri, bitmap, pixel: getCenterPixel(bitmap)});
       setHasFailed(false);
     } catch {
       setHasFailed(true);

@@ -1,4 +1,8 @@
-import {selectCurrentSearch} from '@huelark/core/history/selectors';
+import {
+  PICKER_TABS,
+  selectInitialPickerHex,
+} from '@huelark/core/picker/controls';
+import usePickedColor from '@huelark/core/picker/usePickedColor';
 import {useSelector} from 'react-redux';
 
 import ColorForm from './ColorForm';
@@ -6,20 +10,12 @@ import ColorSliders from './ColorSliders';
 import ColorWheel from './ColorWheel';
 import PhotoTab from './PhotoTab';
 import styles from './PickColorPage.module.css';
-import usePickedColor from './usePickedColor';
 import Page from '../../components/Page';
 import SegmentedControl from '../../components/SegmentedControl';
 import useRetainedState from '../../navigation/useRetainedState';
 
-const DEFAULT_COLOR = '#3366CC';
-const TABS = [
-  {slug: 'wheel', name: 'Wheel'},
-  {slug: 'photo', name: 'Photo'},
-];
-
 export default function PickColorPage() {
-  const search = useSelector(selectCurrentSearch);
-  const pickedColor = usePickedColor(search?.colors[0] ?? DEFAULT_COLOR);
+  const pickedColor = usePickedColor(useSelector(selectInitialPickerHex));
   const [tab, setTab] = useRetainedState('pickColorTab', 'wheel');
   const {colorHex, hsv, changeHsv, changeHexText} = pickedColor;
 
@@ -30,7 +26,7 @@ export default function PickColorPage() {
           <SegmentedControl
             label="Color source"
             onChange={setTab}
-            options={TABS}
+            options={PICKER_TABS}
             value={tab}
           />
           {tab === 'wheel' ? (

@@ -1,13 +1,7 @@
+import {measurePinch} from '@huelark/core/picker/viewport';
 import {useRef} from 'react';
 
 import {getLocalPoint} from './input';
-
-function measurePinch([first, second]) {
-  return {
-    center: {x: (first.x + second.x) / 2, y: (first.y + second.y) / 2},
-    distance: Math.max(1, Math.hypot(first.x - second.x, first.y - second.y)),
-  };
-}
 
 /**
  * Returns pointer handlers: one pointer picks, one with Shift pans, and two zoom and pan.
@@ -35,13 +29,7 @@ export default function usePhotoPointers({onPick, onTransform}) {
     points.set(event.pointerId, point);
 
     if (points.size > 1) {
-      const before = measurePinch(previousPoints);
-      const after = measurePinch([...points.values()]);
-      onTransform({
-        from: before.center,
-        to: after.center,
-        zoomFactor: after.distance / before.distance,
-      });
+      onTransform(measurePinch(previousPoints, [...points.values()]));
     } else if (hasTransformedRef.current) {
       onTransform({from: previousPoints[0], to: point, zoomFactor: 1});
     } else {
