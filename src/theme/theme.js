@@ -1,11 +1,10 @@
 import {
   COLORS,
-  DOTTED_RING_COLORS,
+  DRAWING_COLORS,
   DURATIONS_MS,
   RADII,
   SIZES,
   SPACING,
-  STATE_DRAWING,
   TEXT_STYLES,
 } from '@huelark/core/theme/tokens';
 
@@ -14,13 +13,7 @@ export const spacing = SPACING;
 export const radii = RADII;
 export const sizes = {...SIZES, header: 48, tabBar: 56};
 export const durationsMs = DURATIONS_MS;
-export const dottedRingColors = DOTTED_RING_COLORS;
-
-/** The three paint cards of a `StateDrawing`. */
-export const drawingColors = {
-  bright: STATE_DRAWING.brightColors,
-  muted: STATE_DRAWING.mutedColors,
-};
+export const drawingColors = DRAWING_COLORS;
 
 /** Text follows the system size up to this factor. */
 export const MAX_FONT_SCALE = 1.6;

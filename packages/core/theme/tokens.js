@@ -53,21 +53,10 @@ export const DOTTED_RING_COLORS = [
   '#E8627C',
 ];
 
-/** The fan deck of paint cards on an empty state (bright) or an error state (muted). */
-export const STATE_DRAWING = {
-  cardAngles: [-34, -6, 22],
-  tintOpacities: [1, 0.62, 0.3],
-  brightColors: ['#2A9D8F', '#E9A23B', '#D8572A'],
-  mutedColors: ['#B4B4B4', '#9A9A9A', '#7E7E7E'],
-};
-
-/** The swatch fan on an analysis result, in view box units with the pivot at the origin. */
-export const PALETTE_FAN = {
-  cardLength: 100,
-  cardWidth: 28,
-  hubRadius: 26,
-  spreadDegrees: 164,
-  viewBox: '-104 -102 208 128',
+/** The three paint cards of an empty state (bright) or an error state (muted). */
+export const DRAWING_COLORS = {
+  bright: ['#2A9D8F', '#E9A23B', '#D8572A'],
+  muted: ['#B4B4B4', '#9A9A9A', '#7E7E7E'],
 };
 
 /** The colors of the three products pictured on the start screen. */

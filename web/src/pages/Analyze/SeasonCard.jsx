@@ -4,16 +4,17 @@ import {
   SWATCHES,
 } from '@huelark/core/analysis/text';
 import {getColorName} from '@huelark/core/color/names';
+import {createPaletteFan} from '@huelark/core/theme/drawings';
 
-import PaletteFan from './PaletteFan';
 import styles from './SeasonCard.module.css';
 import Button from '../../components/Button';
+import Drawing from '../../components/Drawing';
 import Swatch from '../../components/Swatch';
 
 export default function SeasonCard({caption, result, onAdjust}) {
   return (
     <div className={styles.card}>
-      <PaletteFan colors={result.palette} skinHex={result.skinHex} />
+      <Drawing drawing={createPaletteFan(result.palette, result.skinHex)} />
       <div>
         <p className={styles.caption}>{caption}</p>
         <h1>{formatSeason(result.subSeason)}</h1>
