@@ -6,6 +6,7 @@ import {selectCurrentSearch} from '../history/selectors.js';
 import {selectEnabledCategories, selectFilters} from '../settings/selectors.js';
 
 const NO_PRODUCTS = [];
+const ALL_CATEGORIES_CHIP = {slug: null, name: 'All'};
 
 export function getSectionKey(colorHex, {retailers, categories, department}) {
   return [stripHash(colorHex), department, categories, retailers].join('/');
@@ -25,6 +26,13 @@ export function selectActiveCategory(state) {
   );
   return isEnabled ? slug : null;
 }
+
+/** Returns `{slug, name}` for each category chip. One category alone leaves nothing to choose. */
+export const selectCategoryChips = createSelector(
+  [selectEnabledCategories],
+  categories =>
+    categories.length > 1 ? [ALL_CATEGORIES_CHIP, ...categories] : [],
+);
 
 /** Returns `{colors, filters}` of the current search under the current filters, or null. */
 export const selectQuery = createSelector(

@@ -1,8 +1,9 @@
 import {filterOptionsRequested} from './filterOptionsSlice.js';
 import {FILTER_OPTIONS_MAX_AGE_MS} from './saga.js';
-import {selectRetailerToggles} from './selectors.js';
+import {selectCategoryToggles, selectRetailerToggles} from './selectors.js';
 import {chooseDepartment, toggleCategory, toggleRetailer} from './thunks.js';
 import {startSearch} from '../history/thunks.js';
+import {selectCategoryChips} from '../search/selectors.js';
 import {chooseCategory} from '../search/thunks.js';
 import {createJsonResponse, RETAILERS} from '../testing/createFakeApi.js';
 import {advanceTime, startTestStore} from '../testing/startTestStore.js';
@@ -67,6 +68,17 @@ test('narrows the current search to a category chip', async () => {
   await app.dispatchAction(chooseCategory('clothing'));
 
   expect(getLastQuery(app).categories).toBe('clothing');
+});
+
+test('offers no category chip when one category is enabled', async () => {
+  const app = await startWithSearch();
+  const [, ...otherCategories] = app.selectState(selectCategoryToggles);
+
+  for (const {slug} of otherCategories) {
+    await app.dispatchAction(toggleCategory(slug));
+  }
+
+  expect(app.selectState(selectCategoryChips)).toEqual([]);
 });
 
 test('does not carry a category chip to the next search', async () => {

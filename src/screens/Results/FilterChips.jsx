@@ -1,7 +1,9 @@
-import {selectActiveCategory} from '@huelark/core/search/selectors';
+import {
+  selectActiveCategory,
+  selectCategoryChips,
+} from '@huelark/core/search/selectors';
 import {chooseCategory} from '@huelark/core/search/thunks';
 import {DEPARTMENTS} from '@huelark/core/settings/departments';
-import {selectEnabledCategories} from '@huelark/core/settings/selectors';
 import {selectDepartment} from '@huelark/core/settings/slice';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {StyleSheet, View} from 'react-native';
@@ -12,11 +14,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import Chip from '../../components/Chip';
 import {colors, spacing} from '../../theme/theme';
 
-const ALL_CATEGORIES = {slug: null, name: 'All'};
-
 export default function FilterChips({onDepartmentPress}) {
   const dispatch = useDispatch();
-  const categories = useSelector(selectEnabledCategories);
+  const chips = useSelector(selectCategoryChips);
   const activeCategory = useSelector(selectActiveCategory);
   const department = useSelector(selectDepartment);
   const departmentName = DEPARTMENTS.find(
@@ -36,10 +36,10 @@ export default function FilterChips({onDepartmentPress}) {
         onPress={onDepartmentPress}
         trailingIcon={ChevronDown}
       />
-      {categories.length > 1 && (
+      {chips.length > 0 && (
         <>
           <View style={styles.divider} />
-          {[ALL_CATEGORIES, ...categories].map(({slug, name}) => (
+          {chips.map(({slug, name}) => (
             <Chip
               isSelected={slug === activeCategory}
               key={slug}

@@ -1,7 +1,9 @@
-import {selectActiveCategory} from '@huelark/core/search/selectors';
+import {
+  selectActiveCategory,
+  selectCategoryChips,
+} from '@huelark/core/search/selectors';
 import {chooseCategory} from '@huelark/core/search/thunks';
 import {DEPARTMENTS} from '@huelark/core/settings/departments';
-import {selectEnabledCategories} from '@huelark/core/settings/selectors';
 import {selectDepartment} from '@huelark/core/settings/slice';
 import {chooseDepartment} from '@huelark/core/settings/thunks';
 import {ChevronDown} from 'lucide-react';
@@ -9,14 +11,11 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import styles from './FilterChips.module.css';
 
-const ALL_CATEGORIES = {slug: null, name: 'All'};
-
 export default function FilterChips() {
   const dispatch = useDispatch();
   const department = useSelector(selectDepartment);
-  const categories = useSelector(selectEnabledCategories);
+  const chips = useSelector(selectCategoryChips);
   const activeCategory = useSelector(selectActiveCategory);
-  const chips = categories.length > 0 ? [ALL_CATEGORIES, ...categories] : [];
 
   return (
     <div aria-label="Filters" className={styles.chips} role="group">
