@@ -11,7 +11,9 @@ from huelark.catalog.limits import MAX_PRICE_AMOUNT
 # Exactly one number, with an optional currency on either side. The price-parser library accepts
 # too much: it reads "-5" as 5 and "10-20" as 10.
 PRICE_PATTERN = re.compile(
-    r"(?P<prefix>[^\d()−+-]{0,8}?)(?P<number>[.,]?[0-9]([0-9.,'’\s]{0,24}[0-9])?)"
+    r"(?P<prefix>[^\d()−+-]{0,8}?)"
+    # The period of "Rs.499" or "S/.120" ends an abbreviation. That of "$.99" starts the number.
+    r"(?P<number>((?<![\w/])[.,])?[0-9]([0-9.,'’\s]{0,24}[0-9])?)"
     r"(?P<suffix>([.,]-)?[^\d()%−+-]{0,8})"
 )
 NUMBER_PATTERN = re.compile(
@@ -19,11 +21,14 @@ NUMBER_PATTERN = re.compile(
     r"((?(group)(?!(?P=group)))(?P<decimal>[.,])[0-9]+)?"
 )
 THOUSANDS_OR_DECIMALS_PATTERN = re.compile(r"[1-9][0-9]{0,2}(?P<separator>[.,])[0-9]{3}")
+# A word or a symbol, without the punctuation of "€*" or "£/m".
+LABEL_PATTERN = re.compile(r"[^\s*/.,:-]+")
 CURRENCY_CODE_PATTERN = re.compile(r"\b[A-Z]{3}\b")
 # "$", "kr" and "¥" are absent because several currencies use each.
 CURRENCIES_BY_SYMBOL = {
     "€": "EUR", "£": "GBP", "₹": "INR", "₩": "KRW", "ZŁ": "PLN", "KČ": "CZK", "LEI": "RON",
     "US$": "USD", "A$": "AUD", "AU$": "AUD", "CA$": "CAD", "NZ$": "NZD", "R$": "BRL",
+    "EURO": "EUR", "EUROS": "EUR",
 }  # fmt: skip
 # Three-letter words that stores write beside a price, as in "Now $12".
 NON_CURRENCY_WORDS = frozenset({"INC", "NET", "NOW", "PER", "RRP", "TTC", "VAT", "WAS"})
@@ -84,12 +89,10 @@ def _parse_price(text: str, default_currency: str) -> Price | None:
 
 
 def _find_currency(text: str) -> str | None:
-    words = [word for word in text.upper().split() if word not in NON_CURRENCY_WORDS]
-    label = " ".join(words)
-    if label in CURRENCIES_BY_SYMBOL:
-        return CURRENCIES_BY_SYMBOL[label]
-    code = CURRENCY_CODE_PATTERN.search(label)
-    return code[0] if code else None
+    words = [word for word in LABEL_PATTERN.findall(text.upper()) if word not in NON_CURRENCY_WORDS]
+    if code := CURRENCY_CODE_PATTERN.search(" ".join(words)):
+        return CURRENCIES_BY_SYMBOL.get(code[0], code[0])
+    return next(filter(None, map(CURRENCIES_BY_SYMBOL.get, words)), None)
 
 
 def _parse_amount(number: str, currency: str) -> Decimal | None:
