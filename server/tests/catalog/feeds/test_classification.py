@@ -29,6 +29,8 @@ def create_item(product_type="", title="Aria", product_url="", **values):
         ("Home > Lighting", Category.HOME),
         ("Dress Shoes", Category.SHOES),
         ("Shoes > Dress", Category.SHOES),
+        ("Clothing & Shoes > Dresses", Category.CLOTHING),
+        ("Bags & Shoes > Bags", Category.ACCESSORIES),
         ("Boot Socks", Category.CLOTHING),
         ("Health & Beauty > Cosmetics > Nail Care > Nail Polishes", Category.NAIL_POLISH),
         ("Top Coat", Category.NAIL_POLISH),

@@ -59,7 +59,8 @@ CATEGORY_KEYWORDS = {
 # Phrases that contain a category keyword without naming that category.
 NEUTRAL_CATEGORY_PHRASES = """
     apparel accessories, apparel and accessories, clothing and accessories,
-    shoes and accessories, health and beauty, top rated, top seller, top pick, tie dye, cap sleeve,
+    shoes and accessories, accessories and shoes, apparel and shoes, clothing and shoes,
+    bags and shoes, health and beauty, top rated, top seller, top pick, tie dye, cap sleeve,
     boot cut, cat eye, home page, ring spun
 """
 
