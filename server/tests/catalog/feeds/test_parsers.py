@@ -76,6 +76,14 @@ class TestGoogle:
 
         assert read_feed_bytes(feed).listings[0].title == "Soft new linen"
 
+    def test_takes_the_first_of_several_product_types(self):
+        product_types = (
+            b"<g:product_type>Yarn</g:product_type><g:product_type>Sale</g:product_type>"
+        )
+        feed = load_fixture("google_rss.xml").replace(b"<item>", b"<item>" + product_types)
+
+        assert read_feed_bytes(feed).listings[0].category is Category.YARN
+
     def test_refuses_xml_entity_declarations(self):
         feed = load_fixture("google_rss.xml").replace(
             b"<rss ", b'<!DOCTYPE rss [<!ENTITY brand "Acme">]><rss '
@@ -184,6 +192,14 @@ class TestWooCommerce:
         contents = read_feed_bytes(json.dumps([product]).encode(), FeedFormat.WOOCOMMERCE)
 
         assert contents.listings[0].price_amount == expected_amount
+
+    def test_keeps_a_variation_sold_out_when_its_parent_is_on_two_pages(self):
+        parent, variation, *_ = json.loads(load_fixture("woocommerce.json"))
+        feed = json.dumps([parent, parent, variation | {"is_in_stock": False}]).encode()
+
+        contents = read_feed_bytes(feed, FeedFormat.WOOCOMMERCE)
+
+        assert ("Moss",) not in select_fields(contents, "color_name")
 
     def test_reads_a_variation_without_its_parent(self):
         variation = json.loads(load_fixture("woocommerce.json"))[1]

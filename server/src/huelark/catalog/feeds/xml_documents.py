@@ -58,14 +58,18 @@ def _validate_root(file: BinaryIO) -> None:
 
 
 def _read_fields(item: etree._Element, field_names: Collection[str]) -> dict[str, str]:
-    """Read direct children only, because <g:shipping> contains its own <g:price>."""
-    fields = dict.fromkeys(field_names, "")
+    """Take the first value of each field, preferring Google's namespace.
+
+    Only direct children are read, because <g:shipping> contains its own <g:price>.
+    """
+    google_fields: dict[str, str] = {}
+    other_fields: dict[str, str] = {}
     for child in item.iterchildren(etree.Element):
         namespace, _, name = str(child.tag).lower().rpartition("}")
-        if name not in fields or child.get("rel", "alternate") != "alternate":
+        if name not in field_names or child.get("rel", "alternate") != "alternate":
             continue
         text = "".join(child.itertext()) if len(child) else child.text or ""
-        value = text.strip() or child.get("href", "")
-        if value and (not fields[name] or GOOGLE_NAMESPACE_HOST in namespace):
-            fields[name] = value
-    return fields
+        if value := text.strip() or child.get("href", ""):
+            fields = google_fields if GOOGLE_NAMESPACE_HOST in namespace else other_fields
+            fields.setdefault(name, value)
+    return dict.fromkeys(field_names, "") | other_fields | google_fields

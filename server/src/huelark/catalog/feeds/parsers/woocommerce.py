@@ -1,6 +1,7 @@
 """The products endpoint of the WooCommerce Store API."""
 
 from collections.abc import Iterator
+from contextlib import closing
 from dataclasses import replace
 from decimal import Decimal
 from typing import BinaryIO
@@ -10,6 +11,7 @@ from pydantic import Field
 
 from huelark.catalog.errors import FeedError
 from huelark.catalog.feeds.files import seek_to_content
+from huelark.catalog.feeds.item_store import ItemStore
 from huelark.catalog.feeds.json_documents import FeedModel, read_json_products, read_json_values
 from huelark.catalog.feeds.records import FeedItem, ParsedRow, SkippedRow
 from huelark.catalog.feeds.variant_options import find_color_name, has_only_size_options
@@ -67,11 +69,17 @@ class WooProduct(FeedModel):
 
 def parse_woocommerce_feed(file: BinaryIO) -> Iterator[ParsedRow]:
     """Join variations, which have the price, stock and image, to parents, which have the rest."""
-    variation_items = {
-        row[1].id: _create_item(*row)
-        for row in _read_products(file)
-        if not isinstance(row, SkippedRow) and row[1].type == "variation"
-    }
+    with closing(ItemStore()) as variations:
+        variations.add_items(
+            _create_item(*row)
+            for row in _read_products(file)
+            if not isinstance(row, SkippedRow) and row[1].type == "variation"
+        )
+        yield from _expand_parents(file, variations)
+        yield from variations.iterate_unclaimed_items()
+
+
+def _expand_parents(file: BinaryIO, variations: ItemStore) -> Iterator[ParsedRow]:
     for row in _read_products(file):
         if isinstance(row, SkippedRow):
             yield row
@@ -85,9 +93,8 @@ def parse_woocommerce_feed(file: BinaryIO) -> Iterator[ParsedRow]:
         for variation_number, reference in enumerate(product.variations, start=1):
             item = _create_variation_item(parent_item, product, reference)
             item.location = f"{location}, variation {variation_number}"
-            variation_item = variation_items.pop(reference.id, None)
+            variation_item = variations.claim_item(reference.id)
             yield _merge_variation(item, variation_item) if variation_item else item
-    yield from variation_items.values()
 
 
 def _read_products(file: BinaryIO) -> Iterator[tuple[str, WooProduct] | SkippedRow]:
