@@ -39,6 +39,12 @@ def test_check_names_a_missing_file(run_cli, tmp_path):
     assert "absent.csv: No such file or directory" in result.stderr
 
 
+def test_check_refuses_a_url_without_printing_its_key(run_cli):
+    result = run_cli("catalog", "check", "https://feeds.example/SECRET/a.csv", "--format", "awin")
+
+    assert "'https://feeds.example/...' is a URL. Download it" in result.stderr
+
+
 def test_extract_color_continues_after_an_unreadable_file(run_cli, tmp_path):
     image_path = tmp_path / "shirt.png"
     image_path.write_bytes(create_product_image("#C01820"))

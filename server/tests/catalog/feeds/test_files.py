@@ -3,8 +3,10 @@
 import codecs
 import csv
 import gzip
+import os
 import zipfile
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 
@@ -122,5 +124,17 @@ def test_stops_decompressing_at_the_limit(tmp_path):
     with (
         pytest.raises(FeedError, match="more than 1,000 bytes"),
         open_feed_file(path, max_decompressed_bytes=1000),
+    ):
+        pass
+
+
+def test_refuses_a_pipe():
+    read_descriptor, write_descriptor = os.pipe()
+
+    with (
+        os.fdopen(read_descriptor),
+        os.fdopen(write_descriptor, "w"),
+        pytest.raises(FeedError, match="is a pipe"),
+        open_feed_file(Path(f"/dev/fd/{read_descriptor}")),
     ):
         pass

@@ -16,6 +16,7 @@ from huelark.catalog.commands.parameters import (
     DefaultCategoryOption,
     DefaultDepartmentOption,
     SiteUrlOption,
+    parse_feed_path,
 )
 from huelark.catalog.feeds.reader import read_feed
 from huelark.catalog.feeds.records import FeedFormat, FeedOptions, Listing, SkippedRow
@@ -37,7 +38,10 @@ class SkipPrinter:
 
 @exit_on_error()
 def check_feed(
-    file: Annotated[Path, typer.Argument(help="A feed file: plain, gzip or ZIP.")],
+    file: Annotated[
+        Path,
+        typer.Argument(parser=parse_feed_path, metavar="FILE", help="A feed: plain, gzip or ZIP."),
+    ],
     feed_format: Annotated[FeedFormat, FORMAT_OPTION],
     currency: CurrencyOption = None,
     site_url: SiteUrlOption = None,

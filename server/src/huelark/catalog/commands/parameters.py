@@ -49,6 +49,12 @@ def parse_source(value: str) -> str:
     return str(path.absolute())
 
 
+def parse_feed_path(value: str) -> Path:
+    if "://" in value:
+        raise typer.BadParameter(f"{redact_url(value)!r} is a URL. Download it to a file first.")
+    return Path(value)
+
+
 def parse_site_url(value: str) -> str:
     """End the path with "/", so that a relative link is appended to all of it."""
     url = _parse_http_url(value)

@@ -38,6 +38,8 @@ def open_feed_file(
             raise FeedError(
                 f"Cannot open the feed file {path.absolute()}: {error.strerror}."
             ) from None
+        if not file.seekable():
+            raise FeedError(f"The feed {path} is a pipe. Save it to a file first.")
 
         if seek_to_content(file).startswith((GZIP_SIGNATURE, ZIP_SIGNATURE)):
             archive, file = file, stack.enter_context(TemporaryFile())
