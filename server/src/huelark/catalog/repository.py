@@ -59,8 +59,19 @@ def find_job(session: Session, job_id: UUID) -> SyncJob | None:
 
 
 def find_latest_job(session: Session, retailer_id: int) -> SyncJob | None:
-    query = select(SyncJob).where(SyncJob.retailer_id == retailer_id)
-    return session.scalar(query.order_by(SyncJob.created_at.desc()).limit(1))
+    """Return the running job, else the last to be queued or to finish.
+
+    A job that a running one made fail was created after it, and must not hide its outcome.
+    """
+    query = (
+        select(SyncJob)
+        .where(SyncJob.retailer_id == retailer_id)
+        .order_by(
+            (SyncJob.status == JobStatus.RUNNING).desc(),
+            func.coalesce(SyncJob.finished_at, SyncJob.created_at).desc(),
+        )
+    )
+    return session.scalar(query.limit(1))
 
 
 def fail_interrupted_jobs(session: Session) -> None:

@@ -27,6 +27,12 @@ def test_lists_an_added_retailer_without_its_key(add_retailer, run_cli):
     ]
 
 
+def test_lists_the_optional_settings(add_retailer, run_cli):
+    add_retailer(currency="gbp", default_category="yarn")
+
+    assert "--currency GBP --default-category yarn\n" in run_cli("retailers", "list").stdout
+
+
 def test_stores_a_file_source_as_an_absolute_path(
     add_retailer, committing_session, tmp_path, monkeypatch
 ):
@@ -80,6 +86,15 @@ def test_update_changes_only_the_given_settings(add_retailer, run_cli, committin
     assert (retailer.name, retailer.currency) == ("Acme Outlet", "GBP")
 
 
+def test_update_removes_an_unset_setting(add_retailer, run_cli, committing_session):
+    add_retailer(currency="gbp", default_department="women")
+
+    run_cli("retailers", "update", "acme", "--unset", "default-department")
+
+    retailer = repository.get_retailer(committing_session, "acme")
+    assert (retailer.default_department, retailer.currency) == (None, "GBP")
+
+
 def test_a_new_source_keeps_products_and_measured_colors(run_cli, sync_feed, store):
     store.routes["/a.png"] = create_product_image("#AA0000")
     store.routes["/moved.tsv"] = create_feed(create_row("a", color="Red"))
@@ -100,6 +115,16 @@ def test_lists_the_error_of_the_last_sync(run_cli, sync_feed):
 
     assert "acme: Acme, 1 product\n" in output
     assert "error: The feed is empty." in output
+
+
+def test_lists_the_outcome_of_a_sync_that_made_a_later_one_fail(run_cli, sync_feed):
+    def respond_after_a_second_sync(_):
+        run_cli("catalog", "sync", "acme", "--inline")
+        return create_feed(create_row("a"))
+
+    sync_feed(respond_after_a_second_sync)
+
+    assert "Succeeded: 1 product" in run_cli("retailers", "list").stdout
 
 
 def test_remove_deletes_the_products(run_cli, sync_feed, load_products):

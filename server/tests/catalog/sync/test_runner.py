@@ -41,6 +41,15 @@ def test_stores_the_currency_that_shopify_served(retailer, store, create_job, lo
     assert job.warnings == ["The store served prices in NOK, not USD."]
 
 
+def test_names_the_command_that_sets_a_missing_shopify_currency(retailer, store, create_job):
+    retailer.feed_format, retailer.feed_source = FeedFormat.SHOPIFY, store.url
+    store.routes["/products.json"] = create_json_response({"products": [create_shopify_product(1)]})
+
+    job = run_sync_job(create_job().id)
+
+    assert "`huelark retailers update acme --currency CODE`" in job.error
+
+
 def test_keeps_the_path_of_the_source_out_of_product_links(
     retailer, store, create_job, load_products
 ):

@@ -1,3 +1,4 @@
+from enum import StrEnum
 from textwrap import indent
 from typing import Annotated
 
@@ -23,6 +24,15 @@ from huelark.catalog.feeds.urls import is_http_url
 from huelark.catalog.locks import lock_retailer_for_transaction
 from huelark.catalog.models import Retailer
 from huelark.database import create_session
+
+
+class OptionalSetting(StrEnum):
+    """Maps an attribute of Retailer, in upper case, to the name of its option."""
+
+    CURRENCY = "currency"
+    SITE_URL = "site-url"
+    DEFAULT_CATEGORY = "default-category"
+    DEFAULT_DEPARTMENT = "default-department"
 
 
 @exit_on_error()
@@ -66,10 +76,15 @@ def update_retailer(
     site_url: SiteUrlOption = None,
     default_category: DefaultCategoryOption = None,
     default_department: DefaultDepartmentOption = None,
+    unset: Annotated[
+        list[OptionalSetting] | None, typer.Option(help="A setting to remove. Can be repeated.")
+    ] = None,
 ) -> None:
     """Change the given settings, keeping the products and their measured colors."""
     with create_session() as session:
         retailer = repository.get_retailer(session, slug)
+        for setting in unset or []:
+            setattr(retailer, setting.name.lower(), None)
         retailer.name = name or retailer.name
         retailer.feed_format = feed_format or retailer.feed_format
         retailer.feed_source = source or retailer.feed_source
@@ -96,9 +111,7 @@ def list_retailers() -> None:
             typer.echo(
                 f"{retailer.slug}: {retailer.name}, {format_count(product_count, 'product')}"
             )
-            typer.echo(
-                f"  {retailer.feed_format} {redact_url(retailer.feed_source or 'no source')}"
-            )
+            typer.echo(f"  {_describe_feed(retailer)}")
             if job := repository.find_latest_job(session, retailer.id):
                 outcome = "\n".join(describe_job(job))
                 typer.echo(indent(f"{job.created_at:%Y-%m-%d %H:%M %Z} {outcome}", "  "))
@@ -116,6 +129,14 @@ def remove_retailer(slug: SlugArgument) -> None:
         session.delete(retailer)
         session.commit()
     typer.echo(f"Removed {slug} and its {format_count(product_count, 'product')}.")
+
+
+def _describe_feed(retailer: Retailer) -> str:
+    words = [retailer.feed_format.value, redact_url(retailer.feed_source or "no source")]
+    for setting in OptionalSetting:
+        if value := getattr(retailer, setting.name.lower()):
+            words.append(f"--{setting} {redact_url(value)}")
+    return " ".join(words)
 
 
 def _validate_retailer(retailer: Retailer) -> None:

@@ -122,6 +122,11 @@ class RetailerSync:
             file.flush()
 
             currency = download.currency or options.currency
+            if is_shopify and currency is None:
+                raise FeedError(
+                    "The store names no currency. Set it with "
+                    f"`huelark retailers update {retailer.slug} --currency CODE`."
+                )
             if options.currency not in (None, currency):
                 download.warnings.append(
                     f"The store served prices in {currency}, not {options.currency}."
