@@ -9,6 +9,7 @@ import {
   openResults,
   routeApiToStub,
 } from './site.js';
+import {storeMaxProfiles} from './storeMaxProfiles.js';
 import {readAstronautPhoto} from '../../phone/support/photos.js';
 import {storeProfiles} from '../../phone/support/storeProfiles.js';
 import {expect} from '../../support/fixtures.js';
@@ -149,6 +150,20 @@ export const WEB_STATES = {
   async 'analyze-adjust'({page}) {
     await analyzePhoto('Your palette')({page});
     await getButton(page, 'Adjust').click();
+  },
+  async 'analyze-unsaved'({page}) {
+    await analyzePhoto('Your palette')({page});
+    await getButton(page, 'Try another photo').click();
+  },
+  async 'analyze-replace'({page}) {
+    await storeMaxProfiles(page);
+    await analyzePhoto('Your palette')({page});
+    await getButton(page, 'Save').click();
+  },
+  async 'results-unsaved'({page}) {
+    await analyzePhoto('Your palette')({page});
+    await getButton(page, 'Shop these colors').click();
+    await expect(getProducts(page).first()).toBeVisible();
   },
   'profiles-empty': visitPath('/profiles', 'No saved palettes yet'),
   profiles: openProfiles,

@@ -4,7 +4,12 @@ import {normalizeLabel} from '../profiles/thunks.js';
 
 const DEFAULT_LABELS = {self: 'Me', friend: 'Friend'};
 
-/** Returns the profile that saving the job's result would store. A blank `label` gets a default. */
+/** A blank `label` gets the default of its `subject`. */
+export function getProfileLabel({subject, label}) {
+  return normalizeLabel(label) || DEFAULT_LABELS[subject];
+}
+
+/** Returns the profile that saving the job's result would store. */
 export function createProfileDraft(state, {subject, label}) {
   const {id, result} = selectAnalysisJob(state);
   const {skinHex, hairHex, eyeHex, season, subSeason, palette} = result;
@@ -21,7 +26,7 @@ export function createProfileDraft(state, {subject, label}) {
     subSeason,
     palette,
     subject,
-    label: normalizeLabel(label) || DEFAULT_LABELS[subject],
+    label: getProfileLabel({subject, label}),
     updatedAt: now,
   };
 }

@@ -6,6 +6,11 @@ export const CONSENT_NOTE =
 export const OFFLINE_MESSAGE = 'Analyze needs a connection.';
 export const WARNINGS_TITLE = 'About this photo';
 
+export const UNSAVED_RESULT_TEXT = {
+  title: 'Save these colors?',
+  message: 'The photo isn’t kept, so getting them back takes a new analysis.',
+};
+
 export const INTRO_TITLES = {
   self: 'Find your colors',
   friend: 'Find their colors',

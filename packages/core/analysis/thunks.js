@@ -16,6 +16,9 @@ export function selectIsAnalysisSaved(state) {
   );
 }
 
+export const selectHasUnsavedResult = state =>
+  selectAnalysisJob(state).status === 'done' && !selectIsAnalysisSaved(state);
+
 /** Takes `{subject, label}`. The thunk returns false if the profile limit is reached. */
 export function saveAnalysis(person) {
   return (dispatch, getState) =>

@@ -1,5 +1,10 @@
 import {profileDeleted, selectProfiles} from './slice.js';
-import {renameProfile, saveProfile, shopProfile} from './thunks.js';
+import {
+  renameProfile,
+  replaceProfile,
+  saveProfile,
+  shopProfile,
+} from './thunks.js';
 import {selectHistoryEntries} from '../history/selectors.js';
 import {startSearch} from '../history/thunks.js';
 import {selectDepartment} from '../settings/slice.js';
@@ -28,6 +33,19 @@ test('refuses the 51st profile and drops none', async () => {
 
   expect(isSaved).toBe(false);
   expect(app.selectState(selectProfiles)).toBe(profiles);
+});
+
+test('replaces a profile at the limit', async () => {
+  const app = await startWithProfiles(50);
+  const [oldProfile, ...otherProfiles] = app.selectState(selectProfiles);
+  const newProfile = {...oldProfile, id: 'profile-51'};
+
+  await app.dispatchAction(replaceProfile(oldProfile, newProfile));
+
+  expect(app.selectState(selectProfiles)).toEqual([
+    newProfile,
+    ...otherProfiles,
+  ]);
 });
 
 test('restores a deleted profile at its index', async () => {

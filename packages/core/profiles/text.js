@@ -1,3 +1,4 @@
+import {MAX_PROFILE_COUNT} from './thunks.js';
 import {formatSeason} from '../analysis/text.js';
 import {formatDate} from '../format/date.js';
 
@@ -7,7 +8,11 @@ export const EMPTY_PROFILES_TEXT = {
 };
 
 export const PROFILE_SAVED_MESSAGE = 'Saved to Profiles';
-export const PROFILE_LIMIT_TITLE = 'No room to save another';
+
+export const REPLACE_PROFILE_TEXT = {
+  title: 'No room to save another',
+  message: `You have ${MAX_PROFILE_COUNT} saved palettes. Replace one to keep these colors.`,
+};
 
 /** Returns the line under a profile's label, such as "Deep Autumn · Jan 10". */
 export function describeProfile({subSeason, createdAt}) {
@@ -16,4 +21,8 @@ export function describeProfile({subSeason, createdAt}) {
 
 export function describeDeletion({label}) {
   return `Deleted “${label}”`;
+}
+
+export function describeReplacement({label}) {
+  return `Replaced “${label}”`;
 }

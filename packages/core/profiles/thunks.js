@@ -1,4 +1,9 @@
-import {profileSaved, selectProfileById, selectProfiles} from './slice.js';
+import {
+  profileDeleted,
+  profileSaved,
+  selectProfileById,
+  selectProfiles,
+} from './slice.js';
 import {startSearch} from '../history/thunks.js';
 import {departmentChanged, selectDepartment} from '../settings/slice.js';
 
@@ -24,6 +29,14 @@ export function saveProfile(profile) {
     }
     dispatch(profileSaved(profile));
     return true;
+  };
+}
+
+/** Saves `newProfile` instead of `oldProfile`. Swapping the arguments undoes it. */
+export function replaceProfile(oldProfile, newProfile) {
+  return dispatch => {
+    dispatch(profileDeleted(oldProfile.id));
+    dispatch(saveProfile(newProfile));
   };
 }
 

@@ -33,7 +33,7 @@ export default function AnalysisResult({job, person}) {
   const adjustSheetRef = useRef(null);
   const replaceSheetRef = useRef(null);
   const unsavedSheetRef = useRef(null);
-  const {isSaved, saveResult, replaceProfile, shopResult, confirmDiscard} =
+  const {isSaved, saveResult, saveResultOver, shopResult, confirmDiscard} =
     useResultActions({person, replaceSheetRef, unsavedSheetRef});
   const warningMessages = listWarningMessages(result.warnings);
   const {seasonCaption, paletteTitle} = getResultHeadings(person);
@@ -92,7 +92,7 @@ export default function AnalysisResult({job, person}) {
         </View>
       </ModalFooter>
       <AdjustSheet job={job} ref={adjustSheetRef} />
-      <ReplaceProfileSheet onReplace={replaceProfile} ref={replaceSheetRef} />
+      <ReplaceProfileSheet onReplace={saveResultOver} ref={replaceSheetRef} />
       <UnsavedResultSheet
         onSave={saveResult}
         palette={result.palette}

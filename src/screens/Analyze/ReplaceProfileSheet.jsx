@@ -1,9 +1,8 @@
 import {selectProfiles} from '@huelark/core/profiles/slice';
 import {
   describeProfile,
-  PROFILE_LIMIT_TITLE,
+  REPLACE_PROFILE_TEXT,
 } from '@huelark/core/profiles/text';
-import {MAX_PROFILE_COUNT} from '@huelark/core/profiles/thunks';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
@@ -18,10 +17,9 @@ export default function ReplaceProfileSheet({ref, onReplace}) {
   const profiles = useSelector(selectProfiles);
 
   return (
-    <Sheet ref={ref} title={PROFILE_LIMIT_TITLE}>
+    <Sheet ref={ref} title={REPLACE_PROFILE_TEXT.title}>
       <AppText color={colors.textSecondary} style={styles.message}>
-        You have {MAX_PROFILE_COUNT} saved palettes. Replace one to keep these
-        colors.
+        {REPLACE_PROFILE_TEXT.message}
       </AppText>
       {[...profiles].reverse().map(profile => (
         <View key={profile.id} style={styles.row}>

@@ -1,3 +1,4 @@
+import {UNSAVED_RESULT_TEXT} from '@huelark/core/analysis/text';
 import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -29,9 +30,9 @@ export default function UnsavedResultSheet({ref, palette, onSave}) {
   }
 
   return (
-    <Sheet ref={sheetRef} title="Save these colors?">
+    <Sheet ref={sheetRef} title={UNSAVED_RESULT_TEXT.title}>
       <AppText color={colors.textSecondary}>
-        The photo isn’t kept, so getting them back takes a new analysis.
+        {UNSAVED_RESULT_TEXT.message}
       </AppText>
       <ColorStrip colorHexes={palette} style={styles.strip} />
       <View style={styles.buttons}>

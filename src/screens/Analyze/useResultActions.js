@@ -4,9 +4,11 @@ import {
   selectIsAnalysisSaved,
   shopAnalysis,
 } from '@huelark/core/analysis/thunks';
-import {profileDeleted} from '@huelark/core/profiles/slice';
-import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
-import {saveProfile} from '@huelark/core/profiles/thunks';
+import {
+  describeReplacement,
+  PROFILE_SAVED_MESSAGE,
+} from '@huelark/core/profiles/text';
+import {replaceProfile} from '@huelark/core/profiles/thunks';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
@@ -51,16 +53,12 @@ export default function useResultActions({
     return wasSaved;
   }
 
-  function replaceProfile(oldProfile) {
+  function saveResultOver(oldProfile) {
     const newProfile = createProfileDraft(store.getState(), person);
-    dispatch(profileDeleted(oldProfile.id));
-    dispatch(saveProfile(newProfile));
-    showToast(`Replaced “${oldProfile.label}”`, {
+    dispatch(replaceProfile(oldProfile, newProfile));
+    showToast(describeReplacement(oldProfile), {
       label: 'Undo',
-      onPress() {
-        dispatch(profileDeleted(newProfile.id));
-        dispatch(saveProfile(oldProfile));
-      },
+      onPress: () => dispatch(replaceProfile(newProfile, oldProfile)),
     });
   }
 
@@ -74,5 +72,5 @@ export default function useResultActions({
     showResults({profileDraft});
   }
 
-  return {isSaved, saveResult, replaceProfile, shopResult, confirmDiscard};
+  return {isSaved, saveResult, saveResultOver, shopResult, confirmDiscard};
 }

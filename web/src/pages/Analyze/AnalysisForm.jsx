@@ -8,14 +8,8 @@ import {
   SUBJECTS,
 } from '@huelark/core/analysis/text';
 import {selectIsOnline} from '@huelark/core/connectivity/slice';
-import {selectProfiles} from '@huelark/core/profiles/slice';
-import {PROFILE_LIMIT_TITLE} from '@huelark/core/profiles/text';
-import {
-  MAX_LABEL_LENGTH,
-  MAX_PROFILE_COUNT,
-  PROFILE_LIMIT_MESSAGE,
-} from '@huelark/core/profiles/thunks';
-import {Check, Lock, Palette, WifiOff} from 'lucide-react';
+import {MAX_LABEL_LENGTH} from '@huelark/core/profiles/thunks';
+import {Check, Lock, WifiOff} from 'lucide-react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import styles from './AnalysisForm.module.css';
@@ -29,8 +23,6 @@ import TextField from '../../components/TextField';
 export default function AnalysisForm({person, onPersonChange}) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const isAtProfileLimit =
-    useSelector(selectProfiles).length >= MAX_PROFILE_COUNT;
 
   return (
     <div className={layout.columns}>
@@ -77,13 +69,6 @@ export default function AnalysisForm({person, onPersonChange}) {
         </div>
         {!isOnline && (
           <Notice icon={WifiOff} message={OFFLINE_MESSAGE} title="Offline" />
-        )}
-        {isAtProfileLimit && (
-          <Notice
-            icon={Palette}
-            message={PROFILE_LIMIT_MESSAGE}
-            title={PROFILE_LIMIT_TITLE}
-          />
         )}
       </PhotoSource>
     </div>

@@ -1,14 +1,11 @@
 import {analysisReset} from '@huelark/core/analysis/slice';
 import {getResultHeadings, WARNINGS_TITLE} from '@huelark/core/analysis/text';
 import {
-  saveAnalysis,
   selectIsAnalysisSaved,
   shopAnalysis,
 } from '@huelark/core/analysis/thunks';
 import {listWarningMessages} from '@huelark/core/analysis/warnings';
 import {getColorName} from '@huelark/core/color/names';
-import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
-import {PROFILE_LIMIT_MESSAGE} from '@huelark/core/profiles/thunks';
 import {Check, Info} from 'lucide-react';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
@@ -18,25 +15,28 @@ import styles from './AnalysisResult.module.css';
 import SeasonCard from './SeasonCard';
 import ShadeGrid from './ShadeGrid';
 import layout from './TwoColumns.module.css';
+import UnsavedResultDialog from './UnsavedResultDialog';
+import useSaveResult from '../../analysis/useSaveResult';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import useShowToast from '../../components/useShowToast';
 import useShowSearch from '../../navigation/useShowSearch';
 
 export default function AnalysisResult({result, person}) {
   const dispatch = useDispatch();
   const isSaved = useSelector(selectIsAnalysisSaved);
   const showSearch = useShowSearch();
-  const showToast = useShowToast();
+  const {saveResult, replaceDialog} = useSaveResult(person);
   const [isAdjusting, setIsAdjusting] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const {seasonCaption, paletteTitle} = getResultHeadings(person);
   const warningMessages = listWarningMessages(result.warnings);
+  const resetAnalysis = () => dispatch(analysisReset());
 
-  function saveResult() {
-    const hasSaved = dispatch(saveAnalysis(person));
-    showToast({
-      message: hasSaved ? PROFILE_SAVED_MESSAGE : PROFILE_LIMIT_MESSAGE,
-    });
+  function saveAndReset() {
+    setIsConfirming(false);
+    if (saveResult()) {
+      resetAnalysis();
+    }
   }
 
   return (
@@ -54,7 +54,9 @@ export default function AnalysisResult({result, person}) {
             title={WARNINGS_TITLE}
           />
         )}
-        <Button onClick={() => dispatch(analysisReset())} variant="text">
+        <Button
+          onClick={isSaved ? resetAnalysis : () => setIsConfirming(true)}
+          variant="text">
           Try another photo
         </Button>
       </div>
@@ -67,7 +69,10 @@ export default function AnalysisResult({result, person}) {
           }))}
         />
         <div className={styles.actions}>
-          <Button disabled={isSaved} onClick={saveResult} variant="secondary">
+          <Button
+            disabled={isSaved}
+            onClick={() => saveResult()}
+            variant="secondary">
             {isSaved && <Check size={18} />}
             {isSaved ? 'Saved' : 'Save'}
           </Button>
@@ -77,6 +82,15 @@ export default function AnalysisResult({result, person}) {
         </div>
       </div>
       {isAdjusting && <AdjustDialog onClose={() => setIsAdjusting(false)} />}
+      {isConfirming && (
+        <UnsavedResultDialog
+          onClose={() => setIsConfirming(false)}
+          onDiscard={resetAnalysis}
+          onSave={saveAndReset}
+          palette={result.palette}
+        />
+      )}
+      {replaceDialog}
     </div>
   );
 }

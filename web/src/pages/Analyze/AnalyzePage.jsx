@@ -1,44 +1,40 @@
 import {analysisReset, selectAnalysisJob} from '@huelark/core/analysis/slice';
-import {selectIsAnalysisSaved} from '@huelark/core/analysis/thunks';
+import {selectHasUnsavedResult} from '@huelark/core/analysis/thunks';
 import {TOOL_TEXT} from '@huelark/core/search/text';
-import {useEffect} from 'react';
+import {useEffect, useLayoutEffect} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
 import AnalysisFailure from './AnalysisFailure';
 import AnalysisForm from './AnalysisForm';
 import AnalysisProgress from './AnalysisProgress';
 import AnalysisResult from './AnalysisResult';
+import useAnalysisPerson, {
+  DEFAULT_PERSON,
+} from '../../analysis/useAnalysisPerson';
 import useFocusRecovery from '../../navigation/useFocusRecovery';
 import usePageTitle from '../../navigation/usePageTitle';
-import useRetainedState, {
-  clearRetainedState,
-} from '../../navigation/useRetainedState';
 import useUnloadWarning from '../../navigation/useUnloadWarning';
-
-const PERSON_KEY = 'analysisPerson';
-const DEFAULT_PERSON = {subject: 'self', label: ''};
-
-const selectHasUnsavedResult = state =>
-  selectAnalysisJob(state).status === 'done' && !selectIsAnalysisSaved(state);
 
 export default function AnalyzePage() {
   const store = useStore();
   const job = useSelector(selectAnalysisJob);
-  const [person, setPerson] = useRetainedState(PERSON_KEY, DEFAULT_PERSON);
+  const [person, setPerson] = useAnalysisPerson();
   usePageTitle(TOOL_TEXT.analyze.title);
   useFocusRecovery(job.status);
   useUnloadWarning(useSelector(selectHasUnsavedResult));
 
-  // Leaving cancels the upload and releases the photo. An unsaved result stays for a return.
-  useEffect(
-    () => () => {
+  // Only an unsaved result stays between visits, and Results can save it in the meantime.
+  // The reset on leaving also cancels the upload and releases the photo.
+  useLayoutEffect(() => {
+    function resetUnlessUnsaved() {
       if (!selectHasUnsavedResult(store.getState())) {
         store.dispatch(analysisReset());
-        clearRetainedState(PERSON_KEY);
+        setPerson(DEFAULT_PERSON);
       }
-    },
-    [store],
-  );
+    }
+    resetUnlessUnsaved();
+    return resetUnlessUnsaved;
+  }, [setPerson, store]);
 
   useEffect(() => {
     if (job.status !== 'idle') {

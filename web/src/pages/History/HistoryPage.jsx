@@ -28,10 +28,7 @@ export default function HistoryPage() {
   if (entries.length === 0) {
     return (
       <Page title="History" width="narrow">
-        <StateMessage
-          icon={History}
-
-          {...EMPTY_HISTORY_TEXT}>
+        <StateMessage icon={History} {...EMPTY_HISTORY_TEXT}>
           <Button href="/pick">Pick a color</Button>
         </StateMessage>
       </Page>

@@ -5,6 +5,7 @@ import {
   EMPTY_PROFILES_TEXT,
 } from '@huelark/core/profiles/text';
 import {
+  MAX_PROFILE_COUNT,
   PROFILE_LIMIT_MESSAGE,
   saveProfile,
 } from '@huelark/core/profiles/thunks';
@@ -42,10 +43,7 @@ export default function ProfilesPage() {
   if (profiles.length === 0) {
     return (
       <Page title="Profiles">
-        <StateMessage
-          icon={Palette}
-
-          {...EMPTY_PROFILES_TEXT}>
+        <StateMessage icon={Palette} {...EMPTY_PROFILES_TEXT}>
           <Button disabled={!isOnline} href="/analyze">
             Find my colors
           </Button>
@@ -64,6 +62,9 @@ export default function ProfilesPage() {
         )
       }
       title="Profiles">
+      {profiles.length >= MAX_PROFILE_COUNT && (
+        <p className={styles.limit}>{PROFILE_LIMIT_MESSAGE}</p>
+      )}
       <ul className={styles.grid}>
         {profiles.map(profile => (
           <ProfileCard

@@ -1,3 +1,4 @@
+import {getProfileLabel} from '@huelark/core/analysis/profileDraft';
 import {getEntryTitle} from '@huelark/core/history/selectors';
 import {selectProfileById} from '@huelark/core/profiles/slice';
 import {selectIsOffline, selectSections} from '@huelark/core/search/selectors';
@@ -6,6 +7,7 @@ import {useSelector} from 'react-redux';
 
 import SearchResults from './SearchResults';
 import useSearchFromLocation from './useSearchFromLocation';
+import useUnsavedPerson from './useUnsavedPerson';
 import OfflineBanner from '../../components/OfflineBanner';
 import usePageTitle from '../../navigation/usePageTitle';
 
@@ -13,9 +15,13 @@ export default function ResultsPage({colors}) {
   const search = useSearchFromLocation(colors);
   const sections = useSelector(selectSections);
   const isOffline = useSelector(selectIsOffline);
-  const profile = useSelector(state =>
+  const savedProfile = useSelector(state =>
     selectProfileById(state, search?.sourceProfileId),
   );
+  const unsavedPerson = useUnsavedPerson(search);
+  const profile = unsavedPerson
+    ? {label: getProfileLabel(unsavedPerson)}
+    : savedProfile;
   const title = getEntryTitle({search: {colors}, profile});
   usePageTitle(title);
 
@@ -33,6 +39,7 @@ export default function ResultsPage({colors}) {
         key={search.id}
         sections={sections}
         title={title}
+        unsavedPerson={unsavedPerson}
       />
     </>
   );

@@ -7,17 +7,24 @@ import FilterChips from './FilterChips';
 import SchemePanel from './SchemePanel';
 import SearchError from './SearchError';
 import styles from './SearchResults.module.css';
+import UnsavedPaletteNotice from './UnsavedPaletteNotice';
 import useVisibleColor from './useVisibleColor';
 import Dialog from '../../components/Dialog';
 import useFocusRecovery from '../../navigation/useFocusRecovery';
 
-export default function SearchResults({title, colors, sections}) {
+export default function SearchResults({
+  title,
+  colors,
+  sections,
+  unsavedPerson,
+}) {
   const hasFailed = sections.every(section => section.status === 'failed');
   const visibleColor = useVisibleColor(colors, !hasFailed);
   const [harmoniesColor, setHarmoniesColor] = useState(null);
   const closeHarmonies = () => setHarmoniesColor(null);
   const isPalette = colors.length > 1;
   useFocusRecovery(hasFailed);
+  useFocusRecovery(unsavedPerson);
 
   return (
     <>
@@ -31,6 +38,7 @@ export default function SearchResults({title, colors, sections}) {
       ) : (
         <h1 className="visually-hidden">{title}</h1>
       )}
+      {unsavedPerson && <UnsavedPaletteNotice person={unsavedPerson} />}
       {/* The chips stay beside an error, since another chip's results can be cached. */}
       <FilterChips />
       {hasFailed ? (
