@@ -49,7 +49,14 @@ def create_if_missing() -> None:
 
 @app.command()
 def drop_if_present() -> None:
-    execute_on_server(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"))
+    # DROP DATABASE WITH (FORCE) fails for a non-superuser while autovacuum runs.
+    with connect_database(dbname="postgres") as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND backend_type = 'client backend'",
+            [get_database_name()],
+        )
+    execute_on_server(sql.SQL("DROP DATABASE IF EXISTS {}"))
 
 
 if __name__ == "__main__":

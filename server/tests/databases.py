@@ -14,6 +14,11 @@ SERVER_URL = make_url(os.environ.get("DATABASE_URL") or "postgresql://localhost/
     drivername="postgresql"
 )
 ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
+# Replaces DROP DATABASE WITH (FORCE), which fails for a non-superuser while autovacuum runs.
+TERMINATE_CLIENTS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND backend_type = 'client backend'"
+)
 
 
 @contextmanager
@@ -27,7 +32,8 @@ def create_temporary_database(template: str = "template1") -> Iterator[str]:
         yield SERVER_URL.set(database=name).render_as_string(hide_password=False)
     finally:
         with engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
+            connection.execute(TERMINATE_CLIENTS, {"name": name})
+            connection.execute(text(f"DROP DATABASE {name}"))
 
 
 def create_alembic_config(connection: Connection) -> Config:
