@@ -37,6 +37,10 @@ class TcpProxy:
             self.writers.pop().transport.abort()
 
     async def forward(self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
+        # A connection accepted just before `stop` gets here after it.
+        if not self.server.is_serving():
+            writer.transport.abort()
+            return
         self.writers.append(writer)
         upstream_reader, upstream_writer = await asyncio.open_connection(*self.upstream_address)
         await asyncio.gather(
