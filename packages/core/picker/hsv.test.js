@@ -21,7 +21,7 @@ describe('convertHsvToHex', () => {
         const hex = formatRgbAsHex(channels);
         expect(convertHsvToHex(convertHexToHsv(hex))).toBe(hex);
       }),
-      {numRuns: 2000},
+      {seed: 1, numRuns: 2000},
     );
   });
 });

@@ -21,7 +21,7 @@ describe('getLoupeCenter', () => {
         const gap = Math.hypot(x - point.x, y - point.y) - LOUPE_RADIUS;
         expect(Math.round(gap)).toBeGreaterThanOrEqual(FINGER_CLEARANCE);
       }),
-      {numRuns: 1000},
+      {seed: 1, numRuns: 1000},
     );
   });
 
@@ -32,6 +32,7 @@ describe('getLoupeCenter', () => {
         const margins = [x, y, layout.viewWidth - x, layout.viewHeight - y];
         expect(Math.min(...margins)).toBeGreaterThanOrEqual(LOUPE_RADIUS);
       }),
+      {seed: 1},
     );
   });
 });

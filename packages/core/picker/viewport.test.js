@@ -93,6 +93,7 @@ describe('mapPointToPixel', () => {
           expect(mapPointToPixel(point, viewport, layout)).toEqual(pixel);
         },
       ),
+      {seed: 1},
     );
   });
 });

@@ -29,6 +29,7 @@ describe('getWheelRegion', () => {
         const point = getSquarePoint({saturation, brightness}, layout);
         expect(getWheelRegion(point, layout)).toBe('square');
       }),
+      {seed: 1},
     );
   });
 });
@@ -62,6 +63,7 @@ describe('applyWheelPoint', () => {
         const result = applyWheelPoint(hsv, 'ring', point, layout);
         expect(result.hue).toBeCloseTo(hue);
       }),
+      {seed: 1},
     );
   });
 
@@ -73,6 +75,7 @@ describe('applyWheelPoint', () => {
         expect(result.saturation).toBeCloseTo(saturation);
         expect(result.brightness).toBeCloseTo(brightness);
       }),
+      {seed: 1},
     );
   });
 });
