@@ -17,14 +17,20 @@ async function openPhoto(page, image) {
   return page.getByRole('application');
 }
 
-async function expectPickedColorNear(page, expectedChannels) {
+async function measurePickError(page, expectedChannels) {
   const hex = await getHexField(page).inputValue();
   const channels = [...Buffer.from(hex.slice(1), 'hex')];
   const errors = channels.map((channel, index) =>
     Math.abs(channel - expectedChannels[index]),
   );
-  // A lossy encoding or a profile conversion moves a channel by a level or two.
-  expect(Math.max(...errors)).toBeLessThanOrEqual(2);
+  return Math.max(...errors);
+}
+
+// A lossy encoding or a profile conversion moves a channel by a level or two.
+function expectPickedColorNear(page, expectedChannels) {
+  return expect
+    .poll(() => measurePickError(page, expectedChannels))
+    .toBeLessThanOrEqual(2);
 }
 
 test.beforeEach(async ({page}) => {
