@@ -80,6 +80,14 @@ def test_lists_an_id_whose_earlier_row_was_skipped():
     assert [colorway.location for colorway in contents.colorways] == ["line 3"]
 
 
+@pytest.mark.parametrize("column_name", ["id", "item_group_id"])
+@pytest.mark.parametrize("rounded_id", ["4.72571E+13", "4,72571E+13"])
+def test_ignores_ids_that_a_spreadsheet_rounded(column_name, rounded_id):
+    rows = [create_row(item_id, **{column_name: rounded_id}) for item_id in "ab"]
+
+    assert len(read_rows(*rows).listings) == 2
+
+
 def test_keeps_rows_that_have_no_id():
     assert len(read_rows(create_row("a", id=""), create_row("b", id="")).listings) == 2
 

@@ -26,6 +26,8 @@ from huelark.products.taxonomy import Category, Department
 
 # The "#" is required, because stores also use six-digit numbers as color codes.
 FEED_COLOR_PATTERN = re.compile(r"#[0-9A-Fa-f]{6}")
+# A spreadsheet saves a long number as "4.72571E+13", which many different ids share.
+ROUNDED_ID_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 KEY_SEPARATOR = "\x1f"
 
 CREATE_TABLES = """
@@ -66,21 +68,21 @@ DELETE_DUPLICATE_VARIANTS = """
 SELECT_DUPLICATES = "SELECT location, item_id FROM duplicates WHERE location NOT NULL ORDER BY id"
 GROUP_VARIANTS = """
     CREATE TABLE colorways (variant_id INTEGER PRIMARY KEY, colorway_key TEXT);
+    -- A rank is fixed-width text that ends with the variant's id, so min() selects a variant. A
+    -- window function takes twice as long.
     INSERT INTO colorways
-    SELECT id, iif(has_stable_group_key OR min_item_id IS NULL,
-        'group:' || group_key, 'item:' || min_item_id)
+    SELECT CAST(substr(min_rank, -12) AS INTEGER) AS variant_id,
+        iif(has_stable_group_key OR min_item_id IS NULL,
+            'group:' || group_key, 'item:' || min_item_id)
     FROM (
-        SELECT id, group_key, has_stable_group_key, title IS NOT NULL AS is_listed,
-            min(item_id) OVER sizes AS min_item_id, row_number() OVER sizes AS size_rank
+        SELECT group_key, has_stable_group_key, min(item_id) AS min_item_id,
+            min(printf('%d %013.2f %012d', NOT has_variant_image, price_amount, id))
+                FILTER (WHERE title NOT NULL) AS min_rank
         FROM variants
-        WINDOW sizes AS (
-            PARTITION BY group_key
-            ORDER BY title IS NULL, has_variant_image DESC, CAST(price_amount AS REAL), id
-            ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING
-        )
+        GROUP BY group_key
     )
-    WHERE size_rank = 1 AND is_listed
-    ORDER BY id;
+    WHERE min_rank NOT NULL
+    ORDER BY variant_id;
 
     -- An image that the feed assigns to a variant shows that variant's color, whichever other
     -- colors fall back to it.
@@ -210,13 +212,14 @@ def _create_grouping_values(
     item: FeedItem, title: str, color_name: str, image_url: str
 ) -> tuple[str | None, str, int, str, int, str, str | None]:
     """Return the columns of `variants` from `item_id` to `feed_color_hex`."""
+    item_id, style_id = _discard_rounded_id(item.item_id), _discard_rounded_id(item.style_id)
     color_key = color_name.lower()
     # Without a style id or a color name, the title or the image identifies the colorway. Those
     # change over time, so such a colorway takes its external id from its items' ids.
-    has_stable_group_key = bool(item.style_id and color_key)
-    group_values = (item.style_id or title, color_key, "" if has_stable_group_key else image_url)
+    has_stable_group_key = bool(style_id and color_key)
+    group_values = (style_id or title, color_key, "" if has_stable_group_key else image_url)
     return (
-        item.item_id or None,
+        item_id or None,
         KEY_SEPARATOR.join(group_values),
         # sqlite3 binds int and str directly. For a bool or an enum it looks for an adapter first.
         int(has_stable_group_key),
@@ -225,3 +228,7 @@ def _create_grouping_values(
         color_key,
         color_name.upper() if FEED_COLOR_PATTERN.fullmatch(color_name) else None,
     )
+
+
+def _discard_rounded_id(feed_id: str) -> str:
+    return "" if "E+" in feed_id and ROUNDED_ID_PATTERN.fullmatch(feed_id) else feed_id

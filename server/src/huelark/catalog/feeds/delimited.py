@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from io import TextIOWrapper
 from operator import itemgetter
-from typing import BinaryIO
+from typing import BinaryIO, Self
 
 from huelark.catalog.errors import FeedError
 from huelark.catalog.feeds.files import seek_to_content
@@ -17,6 +17,9 @@ from huelark.catalog.limits import MAX_LINE_LENGTH
 DELIMITERS = "\t,;|"
 MAX_HEADER_LINE_NUMBER = 20
 DOCUMENT_PATTERNS = {"XML": re.compile(rb"<"), "JSON": re.compile(rb'(\[\s*)?\{\s*"')}
+# What spreadsheets and database exports write for "no value". Read as text, one would become a
+# relative link, or a style id that merges unrelated products.
+NULL_MARKERS = frozenset({"-", "N/A", "n/a", "#N/A", "#REF!", "#VALUE!", "NULL", "null", "\\N"})
 
 # The default of 128 KiB is smaller than some HTML descriptions.
 csv.field_size_limit(MAX_LINE_LENGTH)
@@ -37,16 +40,28 @@ class LineReader:
 
     def __init__(self, text: TextIOWrapper) -> None:
         self._text = text
+        self._is_line_unread = False
         self.line = ""
         self.line_number = 0
 
-    def __iter__(self) -> Iterator[str]:
-        while line := self._text.readline(MAX_LINE_LENGTH):
-            self.line = line
-            self.line_number += 1
-            if len(line) == MAX_LINE_LENGTH:
-                raise FeedError(f"Line {self.line_number} exceeds {MAX_LINE_LENGTH:,} characters.")
-            yield line
+    def __iter__(self) -> Self:
+        return self
+
+    def __next__(self) -> str:
+        if self._is_line_unread:
+            self._is_line_unread = False
+            return self.line
+        self.line = self._text.readline(MAX_LINE_LENGTH)
+        if not self.line:
+            raise StopIteration
+        self.line_number += 1
+        if len(self.line) == MAX_LINE_LENGTH:
+            raise FeedError(f"Line {self.line_number} exceeds {MAX_LINE_LENGTH:,} characters.")
+        return self.line
+
+    def unread_line(self) -> None:
+        """Make the next iteration return the current line again."""
+        self._is_line_unread = True
 
 
 def read_delimited_rows(
@@ -67,7 +82,10 @@ def read_delimited_rows(
                 continue
             location, cells = row
             cells.append("")
-            yield location, dict(zip(columns, map(str.strip, select_cells(cells)), strict=True))
+            values = list(map(str.strip, select_cells(cells)))
+            if not NULL_MARKERS.isdisjoint(values):
+                values = ["" if value in NULL_MARKERS else value for value in values]
+            yield location, dict(zip(columns, values, strict=True))
 
 
 @contextmanager
@@ -127,24 +145,11 @@ def _read_cells(lines: LineReader, header: Header) -> Iterator[tuple[str, list[s
     # Strict mode stops an unbalanced quote from silently absorbing the rows after it.
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
     has_short_rows = False
-    while True:
-        line_number = lines.line_number + 1
-        try:
-            cells = next(reader)
-        except StopIteration:
-            return
-        except csv.Error as error:
-            if lines.line_number > line_number or "end of data" in str(error):
-                raise FeedError(
-                    f"A quote in the row at line {line_number} is not closed: "
-                    "the feed is truncated or incorrectly quoted."
-                ) from None
-            # Unquoted TSV has cells such as `"Luna" dress`, which only strict mode rejects.
-            cells = _split_line(lines.line, header.delimiter)
-
+    for line in lines:
+        location = f"line {lines.line_number}"
+        cells = _split_whole_row(line, header) or _read_quoted_row(reader, lines, header)
         if not any(map(str.strip, cells)):
             continue
-        location = f"line {line_number}"
         if len(cells) == header.column_count:
             yield location, cells
             continue
@@ -162,3 +167,31 @@ def _read_cells(lines: LineReader, header: Header) -> Iterator[tuple[str, list[s
             has_short_rows = True
             cells += [""] * (header.column_count - len(cells))
         yield location, cells
+
+
+def _split_whole_row(line: str, header: Header) -> list[str] | None:
+    """Return None if a quoted cell can contain a delimiter or continue on the next line."""
+    if '"' not in line:
+        return line.split(header.delimiter)
+    if header.delimiter == "\t":
+        # TSV is often unquoted, so `"Luna dress` must not absorb the rows up to `Leggings 25"`.
+        cells = line.split("\t")
+        if len(cells) == header.column_count and not cells[-1].lstrip().startswith('"'):
+            return ["".join(_split_line(cell, "\t")) if '"' in cell else cell for cell in cells]
+    return None
+
+
+def _read_quoted_row(reader: Iterator[list[str]], lines: LineReader, header: Header) -> list[str]:
+    """Return the row that starts at the current line. `reader` reads from `lines`."""
+    line_number = lines.line_number
+    lines.unread_line()
+    try:
+        return next(reader)
+    except csv.Error as error:
+        if lines.line_number > line_number or "end of data" in str(error):
+            raise FeedError(
+                f"A quote in the row at line {line_number} is not closed: "
+                "the feed is truncated or incorrectly quoted."
+            ) from None
+        # Only strict mode rejects a cell such as `"Luna" dress`.
+        return _split_line(lines.line, header.delimiter)
