@@ -1,6 +1,7 @@
 """Streams the items of an RSS or Atom feed, without expanding entities."""
 
 from collections.abc import Collection, Iterator
+from functools import lru_cache
 from typing import BinaryIO
 
 from lxml import etree
@@ -12,6 +13,7 @@ from huelark.catalog.limits import MAX_XML_ITEM_BYTES
 ROOT_ELEMENT_NAMES = ("rss", "feed", "RDF")
 ITEM_TAGS = ("{*}item", "{*}entry")
 GOOGLE_NAMESPACE_HOST = "base.google.com"
+PAGE_RELATIONS = (None, "alternate")
 CHUNK_BYTES = 32 * 1024
 
 
@@ -65,11 +67,19 @@ def _read_fields(item: etree._Element, field_names: Collection[str]) -> dict[str
     google_fields: dict[str, str] = {}
     other_fields: dict[str, str] = {}
     for child in item.iterchildren(etree.Element):
-        namespace, _, name = str(child.tag).lower().rpartition("}")
-        if name not in field_names or child.get("rel", "alternate") != "alternate":
+        name, is_google_field = _parse_tag(str(child.tag))
+        # An Atom entry also has links to its images and to itself.
+        if name not in field_names or (name == "link" and child.get("rel") not in PAGE_RELATIONS):
             continue
         text = "".join(child.itertext()) if len(child) else child.text or ""
         if value := text.strip() or child.get("href", ""):
-            fields = google_fields if GOOGLE_NAMESPACE_HOST in namespace else other_fields
+            fields = google_fields if is_google_field else other_fields
             fields.setdefault(name, value)
     return dict.fromkeys(field_names, "") | other_fields | google_fields
+
+
+@lru_cache(maxsize=256)
+def _parse_tag(tag: str) -> tuple[str, bool]:
+    """Return the local name in lower case, and whether the namespace is Google's."""
+    namespace, _, name = tag.lower().rpartition("}")
+    return name, GOOGLE_NAMESPACE_HOST in namespace
