@@ -1,12 +1,21 @@
 import os
+from contextlib import nullcontext
+from functools import partial
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
-from sqlalchemy.orm import Session, sessionmaker
+from sqlalchemy.orm import Session
 
 from huelark.config import Settings, get_settings
-from huelark.database import Base, create_session, get_engine, get_session, get_snapshot_factory
+from huelark.database import (
+    Base,
+    create_session,
+    get_engine,
+    get_session,
+    get_snapshot_engine,
+    get_snapshot_factory,
+)
 from huelark.rate_limit import get_rate_limiter
 from tests.databases import create_temporary_database, migrate_database
 
@@ -56,8 +65,10 @@ def database_url(isolated_environment):
         isolated_environment.setenv("DATABASE_URL", url)
         get_settings.cache_clear()
         get_engine.cache_clear()
+        get_snapshot_engine.cache_clear()
         yield url
         get_engine().dispose()
+        get_snapshot_engine().dispose()
 
 
 @pytest.fixture
@@ -100,8 +111,8 @@ def committing_client(app):
 def client(app, committing_client, session):
     """A client whose requests share the test's rolled-back `session`."""
     app.dependency_overrides[get_session] = lambda: session
-    app.dependency_overrides[get_snapshot_factory] = lambda: sessionmaker(
-        session.connection(), join_transaction_mode="create_savepoint"
+    app.dependency_overrides[get_snapshot_factory] = lambda: partial(
+        nullcontext, session.connection()
     )
     yield committing_client
     app.dependency_overrides.clear()

@@ -56,7 +56,7 @@ def test_upgrade_keeps_every_row(upgraded_session):
 
 
 def test_upgraded_catalog_is_searchable_without_a_sync(upgraded_session):
-    (section,) = search_products(upgraded_session, ProductQuery(colors=["1A2B3C"]))
+    (section,) = search_products(upgraded_session.connection(), ProductQuery(colors=["1A2B3C"]))
 
     assert [product.title for product in section.products] == ["Silk tie", "Crêpe fabric"]
 

@@ -1,14 +1,15 @@
-"""The engine, sessions and the base class of every table."""
+"""The engines, sessions and the base class of every table."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
+from contextlib import AbstractContextManager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
-from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+from sqlalchemy import Connection, DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy.orm import DeclarativeBase, Session
 
 from huelark.config import get_settings
 
@@ -42,10 +43,11 @@ class Base(DeclarativeBase):
     }
 
 
-@cache
-def get_engine() -> Engine:
+def create_pooled_engine(*, isolation_level: str, prepare_threshold: int | None) -> Engine:
+    """A connection prepares a statement after `prepare_threshold` runs, or never with None."""
     return create_engine(
         get_settings().database_url,
+        isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         # Overflow connections close after each use: under load, 3 requests in 10 opened one.
         max_overflow=0,
@@ -55,11 +57,21 @@ def get_engine() -> Engine:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
-            # A prepared statement switches to a generic plan, which ignores how selective a
-            # search's filters are.
-            "prepare_threshold": None,
+            "prepare_threshold": prepare_threshold,
         },
     )
+
+
+@cache
+def get_engine() -> Engine:
+    # A sync's best plan depends on the retailer's size, which a prepared plan would ignore.
+    return create_pooled_engine(isolation_level="READ COMMITTED", prepare_threshold=None)
+
+
+@cache
+def get_snapshot_engine() -> Engine:
+    """For the routes that only read. They repeat a few statements, so it prepares them."""
+    return create_pooled_engine(isolation_level="REPEATABLE READ", prepare_threshold=5)
 
 
 def create_session() -> Session:
@@ -74,21 +86,17 @@ def get_session() -> Iterator[Session]:
 
 SessionDependency = Annotated[Session, Depends(get_session, scope="function")]
 
-
-@cache
-def create_snapshot_factory(engine: Engine) -> sessionmaker[Session]:
-    return sessionmaker(
-        engine.execution_options(isolation_level="REPEATABLE READ", postgresql_readonly=True)
-    )
+SnapshotFactory = Callable[[], AbstractContextManager[Connection]]
 
 
-async def get_snapshot_factory() -> sessionmaker[Session]:
-    """Provide read-only sessions whose statements all see one state, even while a sync commits.
+async def get_snapshot_factory() -> SnapshotFactory:
+    """Provide connections whose statements all see one state, even while a sync commits.
 
     A route opens one in a `with` block, which returns the connection before the response is
     serialized. Serializing needs a thread, and under load every thread awaits a connection.
     """
-    return create_snapshot_factory(get_engine())
+    # `begin` ends with a commit. After a rollback, psycopg discards its prepared statements.
+    return get_snapshot_engine().begin
 
 
-SnapshotFactoryDependency = Annotated[sessionmaker[Session], Depends(get_snapshot_factory)]
+SnapshotFactoryDependency = Annotated[SnapshotFactory, Depends(get_snapshot_factory)]

@@ -12,7 +12,7 @@ from threadpoolctl import threadpool_limits
 
 from huelark.analysis.router import router as analysis_router
 from huelark.catalog.router import router as catalog_router
-from huelark.database import get_engine
+from huelark.database import get_engine, get_snapshot_engine
 from huelark.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from huelark.errors import (
     ApiError,
@@ -33,12 +33,13 @@ MAX_BODY_BYTES = 4 * 1024 * 1024
 
 @asynccontextmanager
 async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
-    # Fails at start-up on invalid settings. The engine itself connects on first use.
-    engine = get_engine()
+    # Fails at start-up on invalid settings. An engine connects on first use.
+    engines = [get_engine(), get_snapshot_engine()]
     # OpenBLAS's threads spin after each call, which adds half to the CPU time of a wide search.
     with threadpool_limits(limits=1):
         yield
-    engine.dispose()
+    for engine in engines:
+        engine.dispose()
 
 
 def create_app() -> FastAPI:

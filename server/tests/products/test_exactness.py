@@ -77,7 +77,7 @@ def test_page_equals_the_full_scan(catalog, query):
     session, full_scan = catalog
     page_end = query.offset + query.limit
 
-    sections = search_products(session, query)
+    sections = search_products(session.connection(), query)
 
     for color_hex, section in zip(query.colors, sections, strict=True):
         expected_ids = full_scan.rank_product_ids(
@@ -94,7 +94,7 @@ def test_following_next_page_visits_every_match_once(catalog, color_hex):
 
     while page is not None:
         query = ProductQuery(colors=[color_hex], page=page, retailers=["medium,small"])
-        (section,) = search_products(session, query)
+        (section,) = search_products(session.connection(), query)
         product_ids += [product.id for product in section.products]
         page = section.next_page
 

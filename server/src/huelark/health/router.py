@@ -17,7 +17,7 @@ class Health(ApiModel):
 @router.get("/health", responses=document_errors(DatabaseUnavailableError))
 def get_health(snapshots: SnapshotFactoryDependency, response: Response) -> Health:
     """Report whether the database is reachable."""
-    with snapshots() as session:
-        session.execute(select(1))
+    with snapshots() as connection:
+        connection.execute(select(1))
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")

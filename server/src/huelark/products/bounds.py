@@ -18,6 +18,7 @@ from huelark.color.din99o import (
 # A region is a range along each of these. The diagonals halve the candidates around blues, whose
 # regions are long and tilted.
 AXIS_NAMES = ("l", "a", "b", "a_plus_b", "a_minus_b")
+AXIS_VECTORS = np.array([[1, 0, 0], [0, 1, 0], [0, 0, 1], [0, 1, 1], [0, 1, -1]], dtype=float)
 
 # CIEDE2000 divides a lightness difference by at most 1 + slope × |mean lightness − 50|.
 LIGHTNESS_WEIGHT_SLOPE = 0.015
@@ -42,8 +43,7 @@ SAMPLE_OFFSETS = SAMPLE_RADIUS * create_disk_samples(SAMPLE_COUNT)
 
 def project_onto_axes(points: FloatArray) -> FloatArray:
     """Turn DIN99o points into their coordinates along `AXIS_NAMES`."""
-    lightness, a, b = np.moveaxis(points, -1, 0)
-    return np.stack([lightness, a, b, a + b, a - b], axis=-1)
+    return np.asarray(points @ AXIS_VECTORS.T)
 
 
 def compute_lightness_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:
@@ -69,8 +69,10 @@ def compute_chromatic_ranges(target_labs: FloatArray, cutoffs: FloatArray) -> Fl
     # Move the samples near the region's edge onto it, and collapse the distant ones.
     scales = radii / delta_es[..., np.newaxis]
     scales = np.where(scales < 1 / SAMPLE_TOLERANCE, 0, np.minimum(scales, SAMPLE_TOLERANCE))
-    edge_points = project_onto_axes(centers + SAFETY_FACTOR * scales * offsets)[..., 1:]
-    return np.stack([edge_points.min(axis=1), edge_points.max(axis=1)], axis=-1)
+    edge_points = centers + SAFETY_FACTOR * scales * offsets
+    # (target, axis, sample), because NumPy reduces the last dimension fastest.
+    coordinates = AXIS_VECTORS[1:] @ edge_points.swapaxes(1, 2)
+    return np.stack([coordinates.min(axis=-1), coordinates.max(axis=-1)], axis=-1)
 
 
 def compute_match_bounds(target_labs: FloatArray, cutoffs: FloatArray) -> FloatArray:

@@ -39,8 +39,8 @@ async def search_products(
     """Find the products within ΔE2000 12 of each color, closest first."""
 
     def run_search() -> SearchResult:
-        with snapshots() as session:
-            return SearchResult(sections=service.search_products(session, query))
+        with snapshots() as connection:
+            return SearchResult(sections=service.search_products(connection, query))
 
     # FastAPI would hand a synchronous route's result to a second thread, only to validate it.
     return await run_in_threadpool(run_search)
@@ -49,8 +49,8 @@ async def search_products(
 @router.get("/retailers", responses=document_errors(DatabaseUnavailableError))
 def list_retailers(snapshots: SnapshotFactoryDependency) -> RetailerList:
     """List the retailers that have products, by name."""
-    with snapshots() as session:
-        rows = repository.list_retailers_with_products(session)
+    with snapshots() as connection:
+        rows = repository.list_retailers_with_products(connection)
     return RetailerList(retailers=[RetailerOption.model_validate(row) for row in rows])
 
 

@@ -4,7 +4,7 @@ from itertools import chain
 from typing import NamedTuple
 
 import numpy as np
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
@@ -37,23 +37,25 @@ class Neighborhood(NamedTuple):
     delta_es: FloatArray
 
 
-def search_products(session: Session, query: ProductQuery) -> list[Section]:
-    """Return a section per color. `session` must read one snapshot across its statements."""
+def search_products(connection: Connection, query: ProductQuery) -> list[Section]:
+    """Return a section per color. `connection` must read one snapshot across its statements."""
     target_labs = convert_hexes_to_lab(query.colors)
-    filters = resolve_filters(session, query)
+    filters = resolve_filters(connection, query)
+    if query.retailers or query.categories:
+        repository.force_custom_plans(connection)
     page_end = query.offset + query.limit
     # One product past the page tells whether a next page exists.
     ranks = slice(query.offset, page_end + 1)
 
-    probes = probe_neighborhoods(session, target_labs, ranks.stop, filters)
+    probes = probe_neighborhoods(connection, target_labs, ranks.stop, filters)
     cutoffs = [estimate_cutoff(probe.groups, probe.delta_es, ranks.stop) for probe in probes]
     match_bounds = compute_match_bounds(target_labs, np.array(cutoffs))
-    neighborhoods = widen_neighborhoods(session, target_labs, probes, match_bounds, filters)
+    neighborhoods = widen_neighborhoods(connection, target_labs, probes, match_bounds, filters)
     rankings = [
         rank_products(neighborhood.groups, neighborhood.delta_es, cutoff, ranks)
         for neighborhood, cutoff in zip(neighborhoods, cutoffs, strict=True)
     ]
-    pages = load_pages(session, [ranking[: query.limit] for ranking in rankings])
+    pages = load_pages(connection, [ranking[: query.limit] for ranking in rankings])
 
     next_page = query.page + 1 if page_end < MAX_PAGE_DEPTH else None
     return [
@@ -66,23 +68,23 @@ def search_products(session: Session, query: ProductQuery) -> list[Section]:
     ]
 
 
-def resolve_filters(session: Session, query: ProductQuery) -> Filters:
+def resolve_filters(connection: Connection, query: ProductQuery) -> Filters:
     # Ids are looked up first because the planner can estimate a filter's size only from values.
     retailer_ids = (
-        repository.find_retailer_ids(session, query.retailers) if query.retailers else None
+        repository.find_retailer_ids(connection, query.retailers) if query.retailers else None
     )
     return Filters(retailer_ids, query.categories or None, query.department)
 
 
 def probe_neighborhoods(
-    session: Session, target_labs: FloatArray, product_count: int, filters: Filters
+    connection: Connection, target_labs: FloatArray, product_count: int, filters: Filters
 ) -> list[Neighborhood]:
     """Per color, fetch the smallest cube around it with more than `product_count` products."""
     cubes_by_color = [
         compute_cube_bounds(point, PROBE_RADII) for point in convert_lab_to_din99o(target_labs)
     ]
     rows = repository.find_nearby_groups(
-        session,
+        connection,
         [[locate_region(cube) for cube in cubes] for cubes in cubes_by_color],
         product_count + PROBE_SURPLUS_COUNT // len(target_labs),
         filters,
@@ -92,7 +94,7 @@ def probe_neighborhoods(
 
 
 def widen_neighborhoods(
-    session: Session,
+    connection: Connection,
     target_labs: FloatArray,
     probes: list[Neighborhood],
     match_bounds: FloatArray,
@@ -108,7 +110,9 @@ def widen_neighborhoods(
         return probes
 
     bounds = list(match_bounds[indices])
-    groups = repository.find_groups_in_regions(session, list(map(locate_region, bounds)), filters)
+    groups = repository.find_groups_in_regions(
+        connection, list(map(locate_region, bounds)), filters
+    )
     widened = create_neighborhoods(target_labs[indices], bounds, groups)
     widened_by_index = dict(zip(indices, widened, strict=True))
     return [widened_by_index.get(index, probe) for index, probe in enumerate(probes)]
@@ -120,6 +124,6 @@ def create_neighborhoods(
     return list(map(Neighborhood, bounds, groups, compute_candidate_delta_es(target_labs, groups)))
 
 
-def load_pages(session: Session, pages: list[list[RankedProduct]]) -> list[list[Product]]:
-    rows = iter(repository.load_products(session, list(chain.from_iterable(pages))))
+def load_pages(connection: Connection, pages: list[list[RankedProduct]]) -> list[list[Product]]:
+    rows = iter(repository.load_products(connection, list(chain.from_iterable(pages))))
     return [[Product(**next(rows), delta_e=ranked.delta_e) for ranked in page] for page in pages]
