@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 
 import numpy as np
-from sqlalchemy import Connection, Row, RowMapping, select, text
+from sqlalchemy import Connection, Row, select, text
 
 from huelark.catalog.models import Retailer
 from huelark.products.grid import GridRegion
@@ -133,12 +133,17 @@ def find_groups_in_regions(
     return [create_candidates(row) for row in rows]
 
 
-def load_products(connection: Connection, ranked: Sequence[RankedProduct]) -> Sequence[RowMapping]:
+def load_products(connection: Connection, ranked: Sequence[RankedProduct]) -> list[dict[str, Any]]:
     parameters = {
         "group_ids": [product.group_id for product in ranked],
         "indices": [product.index_in_group for product in ranked],
     }
-    return connection.execute(SELECT_PRODUCTS, parameters).mappings().all()
+    result = connection.execute(SELECT_PRODUCTS, parameters)
+    column_names = list(result.keys())
+    return [
+        dict(zip(column_names, row, strict=True), delta_e=product.delta_e)
+        for row, product in zip(result.all(), ranked, strict=True)
+    ]
 
 
 def find_retailer_ids(connection: Connection, slugs: Sequence[str]) -> list[int]:

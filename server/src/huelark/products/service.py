@@ -1,9 +1,10 @@
 """The color search. Its results equal those of a CIEDE2000 scan of the whole catalog."""
 
-from itertools import chain
+from itertools import chain, islice
 from typing import NamedTuple
 
 import numpy as np
+from pydantic import TypeAdapter
 from sqlalchemy import Connection
 
 from huelark.color.conversion import FloatArray, convert_hexes_to_lab
@@ -27,6 +28,9 @@ PROBE_RADII = np.array([0.3, 0.6, 1, 1.5, 2.2, 3.3, 5, 8])
 # A cube with this many products beyond the page usually holds every match, which saves a
 # statement. The colors of a request share that statement, so they divide the surplus.
 PROBE_SURPLUS_COUNT = 200
+
+# Validates a list in half the time that constructing each product takes.
+PRODUCT_LIST_ADAPTER = TypeAdapter(list[Product])
 
 
 class Neighborhood(NamedTuple):
@@ -125,5 +129,6 @@ def create_neighborhoods(
 
 
 def load_pages(connection: Connection, pages: list[list[RankedProduct]]) -> list[list[Product]]:
-    rows = iter(repository.load_products(connection, list(chain.from_iterable(pages))))
-    return [[Product(**next(rows), delta_e=ranked.delta_e) for ranked in page] for page in pages]
+    rows = repository.load_products(connection, list(chain.from_iterable(pages)))
+    products = iter(PRODUCT_LIST_ADAPTER.validate_python(rows))
+    return [list(islice(products, len(page))) for page in pages]
