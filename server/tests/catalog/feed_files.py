@@ -43,7 +43,7 @@ def read_feed_bytes(data, feed_format=FeedFormat.GOOGLE, options=STORE_OPTIONS):
     with NamedTemporaryFile(buffering=0) as file:
         file.write(data)
         with read_feed(Path(file.name), feed_format, options, contents) as index:
-            contents.colorways = [colorway for colorway, _ in index.iterate_colorways()]
+            contents.colorways = list(index.iterate_colorways())
             contents.images = list(index.iterate_pending_images())
     return contents
 

@@ -52,7 +52,7 @@ def check_feed(
     options = FeedOptions(currency, site_url, default_category, default_department)
     printer = SkipPrinter()
     with read_feed(file, feed_format, options, printer) as index:
-        for colorway, _ in index.iterate_colorways():
+        for colorway in index.iterate_colorways():
             print(_format_listing(colorway.listing))
         product_count = index.count_colorways()
         shared_image_count = sum(

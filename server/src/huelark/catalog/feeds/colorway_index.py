@@ -8,8 +8,6 @@ import json
 import re
 import sqlite3
 from collections.abc import Iterable, Iterator
-from decimal import Decimal
-from hashlib import blake2b
 
 from huelark.catalog.feeds.records import (
     Colorway,
@@ -22,7 +20,7 @@ from huelark.catalog.feeds.records import (
 )
 from huelark.catalog.feeds.text import clean_text
 from huelark.catalog.feeds.validation import normalize_title
-from huelark.products.taxonomy import Category, Department
+from huelark.products.taxonomy import Category
 
 # The "#" is required, because stores also use six-digit numbers as color codes.
 FEED_COLOR_PATTERN = re.compile(r"#[0-9A-Fa-f]{6}")
@@ -110,10 +108,9 @@ SELECT_PENDING_IMAGES = """
     WHERE color_hex IS NULL OR json_array_length(color_keys) > 1
 """
 SELECT_COLORWAYS = """
-    SELECT colorway_key, location, feed_color_hex,
-        title, price_amount, currency, image_url, product_url, category, department,
-        variants.color_name,
-        image_url, color_hex, image_outcomes.color_name, skip_reason, skip_detail
+    SELECT colorway_key, location, title, price_amount, currency, image_url, product_url,
+        category, nullif(department, ''), variants.color_name, feed_color_hex,
+        color_hex, image_outcomes.color_name, skip_reason, skip_detail
     FROM colorways
     JOIN variants ON id = variant_id
     LEFT JOIN image_outcomes ON url = image_url
@@ -187,25 +184,9 @@ class ColorwayIndex:
     def add_image_outcomes(self, outcomes: Iterable[ImageOutcome]) -> None:
         self._connection.executemany("INSERT INTO image_outcomes VALUES (?, ?, ?, ?, ?)", outcomes)
 
-    def iterate_colorways(self) -> Iterator[tuple[Colorway, ImageOutcome]]:
-        """Yield colorways in feed order. The outcome of an unmeasured image has only its URL."""
-        for (
-            colorway_key, location, feed_color_hex, title, price_amount, currency, image_url,
-            product_url, category, department, color_name, *outcome
-        ) in self._connection.execute(SELECT_COLORWAYS):  # fmt: skip
-            listing = Listing(
-                title,
-                Decimal(price_amount),
-                currency,
-                image_url,
-                product_url,
-                Category(category),
-                Department(department) if department else None,
-                color_name,
-            )
-            # The hash gives untrusted text of any length a fixed size.
-            external_id = blake2b(colorway_key.encode(), digest_size=12).hexdigest()
-            yield Colorway(external_id, location, listing, feed_color_hex), ImageOutcome(*outcome)
+    def iterate_colorways(self) -> Iterator[Colorway]:
+        """Yield colorways in feed order."""
+        return map(Colorway._make, self._connection.execute(SELECT_COLORWAYS))
 
 
 def _create_grouping_values(

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum
+from hashlib import blake2b
 from typing import NamedTuple
 
 from huelark.products.taxonomy import Category, Department
@@ -69,14 +70,46 @@ class Listing(NamedTuple):
 
 
 class Colorway(NamedTuple):
-    """One color of one style, with its sizes collapsed."""
+    """One color of one style, with its sizes collapsed.
 
-    # Identifies the product across syncs.
-    external_id: str
+    Its values are the text that the colorway index stores, which PostgreSQL's COPY takes as is.
+    """
+
+    key: str
     location: str
-    listing: Listing
+    title: str
+    price_amount: str
+    currency: str
+    image_url: str
+    product_url: str
+    category: str
+    department: str | None
+    color_name: str
     # Set when the feed's color is itself #RRGGBB, which makes measuring unnecessary.
     feed_color_hex: str | None
+    # The ImageOutcome of `image_url`. Each is None until the image is measured.
+    image_color_hex: str | None
+    image_color_name: str | None
+    image_skip_reason: str | None
+    image_skip_detail: str | None
+
+    @property
+    def external_id(self) -> str:
+        """Identifies the product across syncs. The hash gives untrusted text a fixed size."""
+        return blake2b(self.key.encode(), digest_size=12).hexdigest()
+
+    @property
+    def listing(self) -> Listing:
+        return Listing(
+            self.title,
+            Decimal(self.price_amount),
+            self.currency,
+            self.image_url,
+            self.product_url,
+            Category(self.category),
+            Department(self.department) if self.department else None,
+            self.color_name,
+        )
 
 
 class ProductImage(NamedTuple):

@@ -87,19 +87,19 @@ def iterate_products(
     index: ColorwayIndex, progress: ProgressRecorder
 ) -> Iterator[tuple[Colorway, str | None]]:
     """Yield each colorway with its #RRGGBB, or with None if its image failed. Record skips."""
-    for colorway, image in index.iterate_colorways():
-        color_name = colorway.listing.color_name
+    for colorway in index.iterate_colorways():
+        color_name = colorway.color_name
         if colorway.feed_color_hex:
             yield colorway, colorway.feed_color_hex
-        elif image.color_hex is None:
-            reason = SkipReason(str(image.skip_reason))
-            progress.record_skip(SkippedRow(colorway.location, reason, image.skip_detail))
+        elif colorway.image_color_hex is None:
+            reason, detail = SkipReason(str(colorway.image_skip_reason)), colorway.image_skip_detail
+            progress.record_skip(SkippedRow(colorway.location, reason, detail or ""))
             yield colorway, None
-        elif color_name and color_name.lower() != image.color_name:
+        elif color_name and color_name.lower() != colorway.image_color_name:
             detail = f"several colors share its image, which is not known to show {color_name!r}"
             progress.record_skip(SkippedRow(colorway.location, SkipReason.SHARED_IMAGE, detail))
         else:
-            yield colorway, image.color_hex
+            yield colorway, colorway.image_color_hex
 
 
 def _measure_image(downloader: Downloader, image: ProductImage) -> ImageOutcome:

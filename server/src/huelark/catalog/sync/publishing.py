@@ -72,17 +72,16 @@ def stage_products(
     with connection.cursor() as cursor:
         with cursor.copy("COPY staged FROM STDIN") as copy:
             for colorway, color_hex in products:
-                listing = colorway.listing
                 copy.write_row(
                     (
                         colorway.external_id,
-                        listing.title,
-                        listing.price_amount,
-                        listing.currency,
-                        listing.image_url,
-                        listing.product_url,
-                        listing.category.value,
-                        listing.department and listing.department.value,
+                        colorway.title,
+                        colorway.price_amount,
+                        colorway.currency,
+                        colorway.image_url,
+                        colorway.product_url,
+                        colorway.category,
+                        colorway.department,
                         color_hex,
                     )
                 )
