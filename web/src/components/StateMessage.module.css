@@ -20,3 +20,9 @@
   justify-content: center;
   margin-top: var(--space-lg);
 }
+.actions:empty {
+  display: none;
+}
+.actions > :is(a, button) {
+  min-width: 200px;
+}

@@ -2,7 +2,10 @@ import {
   adjustmentRequested,
   selectAnalysisJob,
 } from '@huelark/core/analysis/slice';
-import {SWATCH_OPTIONS} from '@huelark/core/analysis/swatchOptions';
+import {
+  SEASON_SAMPLES,
+  SWATCH_OPTIONS,
+} from '@huelark/core/analysis/swatchOptions';
 import {
   ADJUSTMENT_TABS,
   formatSeason,
@@ -54,6 +57,9 @@ export default function AdjustDialog({onClose}) {
               aria-pressed={slug === result.season}
               key={slug}
               onClick={() => adjustField(slug)}>
+              <span className={styles.sample}>
+                <PaletteStrip colors={SEASON_SAMPLES[slug]} />
+              </span>
               <strong>{name}</strong> <span className="caption">{summary}</span>
             </button>
           ))}

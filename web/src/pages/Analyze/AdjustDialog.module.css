@@ -13,9 +13,14 @@
 }
 .seasons button {
   display: grid;
-  padding: var(--space-md);
+  padding: var(--space-sm);
   border: 1px solid var(--color-control-border);
   border-radius: var(--radius-control);
+}
+.sample {
+  height: 34px;
+  margin-bottom: var(--space-xs);
+  border-radius: var(--radius-tile);
 }
 .seasons [aria-pressed='true'] {
   border-color: var(--color-accent);

@@ -11,5 +11,19 @@
 .progress progress {
   width: 220px;
   margin: var(--space-sm) 0 var(--space-xl);
-  accent-color: var(--color-accent);
+  height: var(--space-xxs);
+  overflow: hidden;
+  border: 0;
+  border-radius: var(--radius-full);
+  background: var(--color-divider);
+  appearance: none;
+}
+.progress progress::-webkit-progress-bar {
+  background: none;
+}
+.progress progress::-webkit-progress-value {
+  background: var(--color-accent);
+}
+.progress progress::-moz-progress-bar {
+  background: var(--color-accent);
 }

@@ -6,15 +6,14 @@ import PhotoSampler from './PhotoSampler';
 import Notice from '../../components/Notice';
 import PhotoSource from '../../components/PhotoSource';
 import StateMessage from '../../components/StateMessage';
-import useRetainedState from '../../navigation/useRetainedState';
 import {drawDownscaled} from '../../services/photos';
 
-export default function PhotoTab({colorHex, onPick}) {
-  const [photo, setPhoto] = useRetainedState('pickColorPhoto', null);
+/** `photo` is `{id, bitmap, pixel}`, or null until one is open. */
+export default function PhotoTab({photo, colorHex, onPhotoChange, onPick}) {
   const [hasFailed, setHasFailed] = useState(false);
 
   function samplePhoto(nextPhoto) {
-    setPhoto(nextPhoto);
+    onPhotoChange(nextPhoto);
     onPick(sampleColor(nextPhoto.bitmap, nextPhoto.pixel));
   }
 
@@ -34,7 +33,9 @@ export default function PhotoTab({colorHex, onPick}) {
   }
 
   return (
-    <PhotoSource onPhoto={loadPhoto}>
+    <PhotoSource
+      chooseVariant={photo ? 'secondary' : 'primary'}
+      onPhoto={loadPhoto}>
       {photo ? (
         <PhotoSampler
           bitmap={photo.bitmap}

@@ -17,11 +17,14 @@ import useRetainedState from '../../navigation/useRetainedState';
 export default function PickColorPage() {
   const pickedColor = usePickedColor(useSelector(selectInitialPickerHex));
   const [tab, setTab] = useRetainedState('pickColorTab', 'wheel');
+  const [photo, setPhoto] = useRetainedState('pickColorPhoto', null);
   const {colorHex, hsv, changeHsv, changeHexText} = pickedColor;
 
   return (
     <Page title="Pick a color">
-      <div className={styles.columns}>
+      <div
+        className={styles.columns}
+        data-photo-missing={tab === 'photo' && !photo}>
         <div className={styles.picker}>
           <SegmentedControl
             label="Color source"
@@ -35,7 +38,12 @@ export default function PickColorPage() {
               <ColorSliders hsv={hsv} onChange={changeHsv} />
             </div>
           ) : (
-            <PhotoTab colorHex={colorHex} onPick={changeHexText} />
+            <PhotoTab
+              colorHex={colorHex}
+              onPhotoChange={setPhoto}
+              onPick={changeHexText}
+              photo={photo}
+            />
           )}
         </div>
         <ColorForm pickedColor={pickedColor} />

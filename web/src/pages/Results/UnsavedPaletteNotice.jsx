@@ -15,7 +15,7 @@ export default function UnsavedPaletteNotice({person}) {
     <>
       <Notice
         icon={Palette}
-        message="Keep these colors in Profiles."
+        message="Keep it in Profiles."
         title="Not saved yet">
         <Button onClick={() => saveResult({department})} variant="text">
           Save palette
