@@ -1,3 +1,4 @@
+import {getHarmoniesTitle} from '@huelark/core/search/text';
 import {StyleSheet, View} from 'react-native';
 
 import SchemePanel from './SchemePanel';
@@ -9,7 +10,7 @@ export default function SchemeSection({baseHex, onShopColors}) {
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="heading">
-        Goes well with
+        {getHarmoniesTitle(baseHex)}
       </AppText>
       <SchemePanel baseHex={baseHex} onShopColors={onShopColors} />
     </View>
