@@ -11,7 +11,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import AdjustSheet from './AdjustSheet';
-import ReplaceProfileSheet from './ReplaceProfileSheet';
 import SeasonCard from './SeasonCard';
 import ShadeGrid from './ShadeGrid';
 import UnsavedResultSheet from './UnsavedResultSheet';
@@ -22,6 +21,7 @@ import IconButton from '../../components/IconButton';
 import ModalFooter from '../../components/ModalFooter';
 import ModalHeader from '../../components/ModalHeader';
 import Notice from '../../components/Notice';
+import ReplaceProfileSheet from '../../components/ReplaceProfileSheet';
 import {spacing} from '../../theme/theme';
 
 const TITLES = {self: 'Your colors', friend: 'Their colors'};

@@ -4,15 +4,12 @@ import {
   selectIsAnalysisSaved,
   shopAnalysis,
 } from '@huelark/core/analysis/thunks';
-import {
-  describeReplacement,
-  PROFILE_SAVED_MESSAGE,
-} from '@huelark/core/profiles/text';
-import {replaceProfile} from '@huelark/core/profiles/thunks';
+import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 
+import useReplaceProfile from '../../components/useReplaceProfile';
 import useShowToast from '../../components/useShowToast';
 import useShowResults from '../../navigation/useShowResults';
 
@@ -25,6 +22,7 @@ export default function useResultActions({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const store = useStore();
+  const replaceProfile = useReplaceProfile();
   const showResults = useShowResults();
   const showToast = useShowToast();
   const isSaved = useSelector(selectIsAnalysisSaved);
@@ -55,11 +53,7 @@ export default function useResultActions({
 
   function saveResultOver(oldProfile) {
     const newProfile = createProfileDraft(store.getState(), person);
-    dispatch(replaceProfile(oldProfile, newProfile));
-    showToast(describeReplacement(oldProfile), {
-      label: 'Undo',
-      onPress: () => dispatch(replaceProfile(newProfile, oldProfile)),
-    });
+    replaceProfile({oldProfile, newProfile});
   }
 
   // Results offers to save the draft, so shopping needs no confirmation.

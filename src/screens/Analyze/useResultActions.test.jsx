@@ -1,8 +1,5 @@
 import {profileSaved, selectProfiles} from '@huelark/core/profiles/slice';
-import {
-  MAX_PROFILE_COUNT,
-  PROFILE_LIMIT_MESSAGE,
-} from '@huelark/core/profiles/thunks';
+import {MAX_PROFILE_COUNT} from '@huelark/core/profiles/thunks';
 import {createProfile} from '@huelark/core/testing/factories';
 import {act, screen} from '@testing-library/react-native';
 
@@ -126,13 +123,26 @@ describe('at the profile limit', () => {
     expect(listLabels(store)).not.toContain('Me');
   });
 
-  test('refuses it on Results too', async () => {
-    const {pressByName} = await analyzeAtLimit();
+  test('replaces a profile from Results', async () => {
+    const {pressByName, store} = await analyzeAtLimit();
     await pressByName('Shop these colors');
-
     await pressByName('Save palette');
 
-    expect(screen.getByText(PROFILE_LIMIT_MESSAGE)).toBeOnTheScreen();
+    await pressByName('Replace Friend 7');
+
+    expect(listLabels(store)).toContain('Me');
+    expect(screen.queryByText('Save palette')).not.toBeOnTheScreen();
+  });
+
+  test('offers to save again after Undo on Results', async () => {
+    const {pressByName} = await analyzeAtLimit();
+    await pressByName('Shop these colors');
+    await pressByName('Save palette');
+    await pressByName('Replace Friend 7');
+
+    await pressByName('Undo');
+
+    expect(screen.getByText('Save palette')).toBeOnTheScreen();
   });
 
   test('replaces the chosen profile', async () => {

@@ -5,17 +5,17 @@ import {
 } from '@huelark/core/history/selectors';
 import {selectProfileById} from '@huelark/core/profiles/slice';
 import {PROFILE_SAVED_MESSAGE} from '@huelark/core/profiles/text';
-import {
-  PROFILE_LIMIT_MESSAGE,
-  saveProfile,
-} from '@huelark/core/profiles/thunks';
+import {saveProfile} from '@huelark/core/profiles/thunks';
 import {selectDepartment} from '@huelark/core/settings/slice';
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import AppText from '../../components/AppText';
+import ReplaceProfileSheet from '../../components/ReplaceProfileSheet';
 import TextButton from '../../components/TextButton';
+import useReplaceProfile from '../../components/useReplaceProfile';
 import useShowToast from '../../components/useShowToast';
 import {spacing} from '../../theme/theme';
 
@@ -26,7 +26,9 @@ import {spacing} from '../../theme/theme';
 export default function PaletteTitle() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const replaceProfile = useReplaceProfile();
   const showToast = useShowToast();
+  const replaceSheetRef = useRef(null);
   const {profileDraft} = useRoute().params ?? {};
   const search = useSelector(selectCurrentSearch);
   const department = useSelector(selectDepartment);
@@ -42,8 +44,17 @@ export default function PaletteTitle() {
       navigation.setParams({profileDraft: undefined});
       showToast(PROFILE_SAVED_MESSAGE);
     } else {
-      showToast(PROFILE_LIMIT_MESSAGE);
+      replaceSheetRef.current.open();
     }
+  }
+
+  function saveDraftOver(oldProfile) {
+    navigation.setParams({profileDraft: undefined});
+    replaceProfile({
+      oldProfile,
+      newProfile: {...profileDraft, department},
+      onUndo: () => navigation.setParams({profileDraft}),
+    });
   }
 
   if (!profile) {
@@ -58,6 +69,7 @@ export default function PaletteTitle() {
         </AppText>
       </View>
       {isDraft && <TextButton label="Save palette" onPress={saveDraft} />}
+      <ReplaceProfileSheet onReplace={saveDraftOver} ref={replaceSheetRef} />
     </View>
   );
 }

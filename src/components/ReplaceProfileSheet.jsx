@@ -6,11 +6,11 @@ import {
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import AppText from '../../components/AppText';
-import ColorStrip from '../../components/ColorStrip';
-import Sheet from '../../components/Sheet';
-import TextButton from '../../components/TextButton';
-import {colors, spacing} from '../../theme/theme';
+import AppText from './AppText';
+import ColorStrip from './ColorStrip';
+import Sheet from './Sheet';
+import TextButton from './TextButton';
+import {colors, spacing} from '../theme/theme';
 
 /** Lists the profiles, oldest first. `ref` is a ref object for the `Sheet`. */
 export default function ReplaceProfileSheet({ref, onReplace}) {
