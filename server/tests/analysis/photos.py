@@ -37,6 +37,12 @@ def recolor_hair(image, gains):
     return Image.composite(apply_gains(image.convert("L").convert("RGB"), gains), image, mask)
 
 
+def draw_ellipse(image, rgb, box):
+    covered = image.copy()
+    ImageDraw.Draw(covered).ellipse(box, fill=rgb)
+    return covered
+
+
 def cover_eyes(image, rgb, width, height):
     covered = image.copy()
     for x, y in EYE_CENTERS:

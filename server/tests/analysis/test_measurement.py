@@ -10,6 +10,7 @@ from tests.analysis.photos import (
     cover_eyes,
     cover_hair,
     cover_lower_face,
+    draw_ellipse,
     recolor_hair,
 )
 
@@ -30,7 +31,7 @@ def compute_largest_delta_e(first, second):
 
 def test_swatches_match_the_portraits_fair_skin_blond_hair_and_brown_eyes(portrait_analysis):
     assert compute_hex_delta_e(portrait_analysis.skin_hex, "#DEBEA2") < 6
-    assert compute_hex_delta_e(portrait_analysis.hair_hex, "#8A7040") < 6
+    assert compute_hex_delta_e(portrait_analysis.hair_hex, "#A08850") < 6
     assert compute_hex_delta_e(portrait_analysis.eye_hex, "#6B4E30") < 6
 
 
@@ -47,6 +48,12 @@ def test_swatches_are_corrected_for_the_light(analyze_image, portrait, portrait_
     analysis = analyze_image(apply_gains(portrait, gains))
 
     assert compute_largest_delta_e(analysis, portrait_analysis) < 2.5
+
+
+def test_clipped_red_channel_keeps_the_skin_swatch(analyze_image, portrait, portrait_analysis):
+    analysis = analyze_image(apply_gains(portrait, 1.6))
+
+    assert compute_hex_delta_e(analysis.skin_hex, portrait_analysis.skin_hex) < MAX_DELTA_E
 
 
 @pytest.mark.parametrize("degrees", [-45, 30, 90, 160, 180, 270])
@@ -116,6 +123,19 @@ def test_gray_hair_is_measured_as_gray(analyze_image, portrait):
 
     assert analysis.warnings == []
     assert compute_hex_delta_e(analysis.hair_hex, "#989898") < 8
+
+
+def test_skin_along_the_hairline_is_excluded_from_receding_black_hair(analyze_image, portrait):
+    image = draw_ellipse(recolor_hair(portrait, 0.12), SKIN_RGB, (220, 85, 560, 275))
+
+    assert compute_hex_delta_e(analyze_image(image).hair_hex, "#202020") < MAX_DELTA_E
+
+
+def test_highlight_on_the_forehead_is_excluded_from_black_hair(analyze_image, portrait):
+    high_forehead = draw_ellipse(recolor_hair(portrait, 0.12), SKIN_RGB, (255, 110, 525, 275))
+    image = draw_ellipse(high_forehead, (250, 245, 240), (290, 130, 490, 220))
+
+    assert compute_hex_delta_e(analyze_image(image).hair_hex, "#202020") < MAX_DELTA_E
 
 
 def test_beard_keeps_the_swatches(analyze_image, portrait, portrait_analysis):

@@ -9,6 +9,7 @@ from huelark.analysis.service import analyze_swatches
 TEXTBOOK_SEASONS = {
     "fair golden skin, golden blond hair": ("#F7D9B9", "#D9B36C", "#7FA37A", "spring"),
     "fair peach skin, strawberry blond hair": ("#F6D2B5", "#C98B56", "#6FA0B8", "spring"),
+    "fair neutral skin, pale golden hair": ("#EBC2B2", "#D4C2A6", "#858B8D", "spring"),
     "medium golden skin, honey hair": ("#D9A873", "#B5843F", "#8A7A3C", "spring"),
     "tan golden skin, caramel hair": ("#B98250", "#A8743A", "#96692E", "spring"),
     "deep golden skin, honey hair": ("#8D5A2E", "#A06E34", "#8A5F2A", "spring"),
@@ -26,6 +27,7 @@ TEXTBOOK_SEASONS = {
     "very deep golden skin, copper hair": ("#4E3019", "#B4602F", "#7D6B3A", "autumn"),
     "fair pink skin, black hair": ("#F3DCD6", "#17151A", "#3F6C9E", "winter"),
     "fair pink skin, dark brown hair": ("#EED2CB", "#2E2220", "#4F7A6A", "winter"),
+    "fair neutral skin, plum hair": ("#EBC2B2", "#33202F", "#33241F", "winter"),
     "medium rosy skin, black hair": ("#C79A8A", "#18161A", "#33241F", "winter"),
     "tan rosy skin, black hair": ("#9C6E60", "#141216", "#2B1E1A", "winter"),
     "deep rosy skin, black hair": ("#5E3E38", "#100F12", "#241815", "winter"),

@@ -10,14 +10,14 @@ from huelark.color.conversion import FloatArray, convert_hexes_to_lab
 
 # Skin ranges from pink (about 35°) to golden (about 70°) at every depth. The neutral hue is
 # about the median of photographed skin.
-_NEUTRAL_SKIN_HUE = 47.0
+_NEUTRAL_SKIN_HUE = 46.0
 _SKIN_HUE_PER_WARMTH = 18.0
 _SKIN_WARMTH_RANGE = (-2.0, 2.0)
 
-# Ash hair has a chroma below this line (8 for dark brown, 16 for blond); gold, copper and chestnut
+# Ash hair has a chroma below this line (9 for dark brown, 15 for blond); gold, copper and chestnut
 # are above it. Hair chroma is the most repeatable sign of warmth, so it has the finest unit.
-_NEUTRAL_HAIR_CHROMA = 6.0
-_NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS = 0.14
+_NEUTRAL_HAIR_CHROMA = 7.0
+_NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS = 0.11
 _HAIR_CHROMA_PER_WARMTH = 4.0
 _MAX_HAIR_WARMTH = 2.0
 # Black hair is a sign of cool coloring with fair skin, but the norm with deep skin of any
@@ -32,8 +32,8 @@ _EYE_WARMTH_RANGE = (-0.5, 0.5)
 
 _MAX_NEUTRAL_WARMTH = 0.4
 
-# Exposure scales L* + 16 by one factor for all colors, so ratios of it are independent of exposure.
-_LIGHTNESS_OFFSET = 16.0
+# Exposure scales L* + 16, a* and b* of all colors by one factor, which keeps their ratios.
+LIGHTNESS_OFFSET = 16.0
 
 # The iris is small and often shaded, so the hair dominates.
 _HAIR_LIGHTNESS_WEIGHT = 0.85
@@ -99,8 +99,16 @@ def compute_traits(swatches: Swatches) -> Traits:
         warmth=_compute_warmth(skin, hair, eye),
         feature_lightness=lightness,
         overall_lightness=(skin[0] + lightness) / 2,
-        contrast=1 - (darker + _LIGHTNESS_OFFSET) / (lighter + _LIGHTNESS_OFFSET),
+        contrast=1 - (darker + LIGHTNESS_OFFSET) / (lighter + LIGHTNESS_OFFSET),
     )
+
+
+def compute_excess_hair_chroma(hair_lab: FloatArray) -> float:
+    """Return the chroma above that of neutral hair: positive if golden and negative if ash."""
+    lightness, redness, yellowness = hair_lab
+    # Only red and yellow count, and blue cancels red: blue-black and plum hair are not warm.
+    chroma = math.hypot(max(redness + min(yellowness, 0), 0), max(yellowness, 0))
+    return float(chroma - _NEUTRAL_HAIR_CHROMA - _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS * lightness)
 
 
 def classify_season(traits: Traits) -> Season:
@@ -159,11 +167,8 @@ def _has_defining_trait(traits: Traits, sub_season: SubSeason) -> bool:
 
 def _compute_warmth(skin: FloatArray, hair: FloatArray, eye: FloatArray) -> float:
     skin_hue = math.degrees(math.atan2(skin[2], skin[1]))
-    # Only red and yellow count: blue-black hair is not warm.
-    hair_chroma = math.hypot(max(hair[1], 0), max(hair[2], 0))
-    neutral_hair_chroma = _NEUTRAL_HAIR_CHROMA + _NEUTRAL_HAIR_CHROMA_PER_LIGHTNESS * hair[0]
     skin_warmth = (skin_hue - _NEUTRAL_SKIN_HUE) / _SKIN_HUE_PER_WARMTH
-    hair_warmth = (hair_chroma - neutral_hair_chroma) / _HAIR_CHROMA_PER_WARMTH
+    hair_warmth = compute_excess_hair_chroma(hair) / _HAIR_CHROMA_PER_WARMTH
     min_hair_warmth = np.interp(skin[0], _DEEP_AND_FAIR_SKIN_LIGHTNESSES, _MIN_HAIR_WARMTHS)
     eye_warmth = (eye[2] - _NEUTRAL_EYE_YELLOWNESS) / _EYE_YELLOWNESS_PER_WARMTH
     return float(

@@ -24,6 +24,8 @@ class AlignedFace:
     # False where the frame extends beyond the photo.
     photo_mask: NDArray[np.bool_]
     person_probability: NDArray[np.float32]
+    # The affine transform from the photo to the frame, shaped (2, 3).
+    transform: NDArray[np.float64]
 
 
 def align_face(pixels: NDArray[np.uint8], landmarks: Landmarks, models: FaceModels) -> AlignedFace:
@@ -34,15 +36,31 @@ def align_face(pixels: NDArray[np.uint8], landmarks: Landmarks, models: FaceMode
     frame = np.asarray(
         cv2.warpAffine(pixels, transform, size, borderMode=cv2.BORDER_REPLICATE), dtype=np.uint8
     )
-    coverage = cv2.warpAffine(
-        np.ones(pixels.shape[:2], np.uint8), transform, size, flags=cv2.INTER_NEAREST
-    )
     return AlignedFace(
         pixels=frame,
-        landmarks=landmarks @ transform[:, :2].T + transform[:, 2],
-        photo_mask=coverage.astype(np.bool_),
+        landmarks=_apply_transform(transform, landmarks),
+        photo_mask=_create_photo_mask(pixels, transform),
         person_probability=models.segment_person(frame),
+        transform=transform,
     )
+
+
+def _create_photo_mask(
+    pixels: NDArray[np.uint8], transform: NDArray[np.float64]
+) -> NDArray[np.bool_]:
+    bottom, right = np.array(pixels.shape[:2]) - 1
+    corners = _apply_transform(
+        transform, np.array([[0, 0], [right, 0], [right, bottom], [0, bottom]])
+    )
+    mask = np.zeros((FRAME_HEIGHT, FRAME_WIDTH), np.uint8)
+    cv2.fillConvexPoly(mask, np.rint(corners).astype(np.int32), (1,))
+    return mask.view(np.bool_)
+
+
+def _apply_transform(
+    transform: NDArray[np.float64], points: NDArray[np.float64]
+) -> NDArray[np.float64]:
+    return np.asarray(points @ transform[:, :2].T + transform[:, 2], dtype=np.float64)
 
 
 def _compute_transform(landmarks: Landmarks) -> NDArray[np.float64]:

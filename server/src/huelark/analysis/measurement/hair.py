@@ -1,5 +1,7 @@
 """Samples the hair on the head, and the eyebrows as its fallback."""
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 from numpy.typing import NDArray
@@ -46,7 +48,13 @@ _MIN_CROPPED_HAIR_SCORE = 1.6
 
 # Every third pixel of every third row, which leaves about 2,000 samples of a full head of hair.
 _SAMPLE_STEP = 3
+_SAMPLE_GRID = np.s_[:_CROWN_ROW_COUNT:_SAMPLE_STEP, ::_SAMPLE_STEP]
 _MIN_HAIR_SAMPLE_COUNT = 100
+
+# The edge of the hair has texture too, which spreads about three samples into the forehead.
+_HAIRLINE_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
+# Sparse hair can lie entirely within that distance of skin, and then keeps all its samples.
+_MIN_INNER_SAMPLE_COUNT = 50
 
 # Added before taking ratios, which are otherwise noise in black hair.
 _REFLECTANCE_FLOOR = 0.012
@@ -62,41 +70,54 @@ _MIN_HAIR_TINT = -0.3
 # Saturated gold and copper spread further in tint, in proportion to their temperature.
 _TINT_RANGE_PER_TEMPERATURE = 0.12
 
-# The brighter pixels of dark hair are gloss and scalp, whereas the darker pixels of light hair are
-# shadows and roots. The sample moves from one band to the other between these reflectances, which
-# are those of brown and dark blond hair.
-_DARK_HAIR_LUMINANCE_BAND = (0.15, 0.65)
-_LIGHT_HAIR_LUMINANCE_BAND = (0.35, 0.85)
-_DARK_TO_LIGHT_HAIR_REFLECTANCES = (0.06, 0.16)
+# The midtones exclude the deepest shadows and the gloss. The lit strands exclude only glare.
+_MIDTONE_LUMINANCE_BAND = (0.15, 0.65)
+_LIT_LUMINANCE_BAND = (0.55, 0.95)
 # Skin shows between the hairs of an eyebrow. Even in its darkest pixels, a third of the chroma
 # is the skin's.
 _EYEBROW_LUMINANCE_BAND = (0.0, 0.1)
 _EYEBROW_CHROMA_FRACTION = 0.65
 
 
+@dataclass(frozen=True)
+class HairSample:
+    midtone_color: LinearRgb
+    lit_color: LinearRgb
+
+
 def sample_hair(
     face: AlignedFace, skin_color: LinearRgb, white_luminance: float
-) -> LinearRgb | None:
-    """Return the color on the crown, or None if it is bald, cropped, or has fabric's texture."""
-    crown = _create_crown_mask(face)
+) -> HairSample | None:
+    """Return the colors on the crown, or None if it is bald, cropped, or has fabric's texture."""
     pixels = face.pixels[:_CROWN_ROW_COUNT]
-    texture = _compute_texture(pixels, skin_color)[crown]
-    smoothed_pixels = np.asarray(cv2.blur(pixels, (5, 5)), dtype=np.uint8)
-    skin_distance = compute_skin_distance(decode_srgb(smoothed_pixels[crown]), skin_color)
-    hair_score = np.hypot(skin_distance, texture / _STRAND_TEXTURE)
+    is_face = create_polygon_mask(face, _FACE_OUTLINE)[_SAMPLE_GRID]
+    is_crown = _create_person_mask(face)[_SAMPLE_GRID] & ~is_face
+    texture = _compute_texture(pixels, skin_color)[_SAMPLE_GRID]
+    smoothed_colors = decode_srgb(np.asarray(cv2.blur(pixels, (5, 5)), np.uint8)[_SAMPLE_GRID])
+    skin_distance = compute_skin_distance(smoothed_colors, skin_color)
+    # A highlight on the forehead differs from skin in color, but is smoother than white hair.
+    is_lighter_than_skin = compute_luminance(smoothed_colors) > compute_luminance(skin_color)
+    is_skin_highlight = is_lighter_than_skin & (texture < _MIN_HAIR_TEXTURE)
+    hair_score = np.where(is_skin_highlight, 0, np.hypot(skin_distance, texture / _STRAND_TEXTURE))
     if face.photo_mask[_HAIRLINE_ROW, EYE_MIDPOINT[0]]:
-        is_hair = hair_score > 1
-        if _is_bald(crown, is_hair):
+        is_hair = is_crown & (hair_score > 1)
+        if _is_bald(is_crown, is_hair):
             return None
     else:
-        is_hair = hair_score > _MIN_CROPPED_HAIR_SCORE
+        is_hair = is_crown & (hair_score > _MIN_CROPPED_HAIR_SCORE)
     if is_hair.sum() < _MIN_HAIR_SAMPLE_COUNT:
         return None
-    hair_colors = decode_srgb(pixels[crown][is_hair])
+    is_skin = is_face | (is_crown & ~is_hair)
+    hair_colors = decode_srgb(
+        pixels[_SAMPLE_GRID][_exclude_hairline(is_hair, is_skin, skin_distance)]
+    )
     is_smooth = np.median(texture[is_hair]) < _MIN_HAIR_TEXTURE
     if is_smooth or _is_patterned(hair_colors / white_luminance):
         return None
-    return _average_strands(hair_colors, white_luminance)
+    return HairSample(
+        midtone_color=average_luminance_band(hair_colors, _MIDTONE_LUMINANCE_BAND),
+        lit_color=average_luminance_band(hair_colors, _LIT_LUMINANCE_BAND),
+    )
 
 
 def is_natural_hair_color(corrected_color: LinearRgb) -> bool:
@@ -120,12 +141,9 @@ def estimate_eyebrow_pigment(corrected_color: LinearRgb) -> LinearRgb:
     return gray + _EYEBROW_CHROMA_FRACTION * (corrected_color - gray)
 
 
-def _create_crown_mask(face: AlignedFace) -> Mask:
+def _create_person_mask(face: AlignedFace) -> Mask:
     person = (face.person_probability > _MIN_PERSON_PROBABILITY) & face.photo_mask
-    head = cv2.erode(person.view(np.uint8), _EDGE_KERNEL).astype(np.bool_)
-    sample_grid = np.zeros_like(head)
-    sample_grid[::_SAMPLE_STEP, ::_SAMPLE_STEP] = True
-    return (head & sample_grid & ~create_polygon_mask(face, _FACE_OUTLINE))[:_CROWN_ROW_COUNT]
+    return cv2.erode(person.view(np.uint8), _EDGE_KERNEL).astype(np.bool_)
 
 
 def _compute_texture(pixels: NDArray[np.uint8], skin_color: LinearRgb) -> NDArray[np.float32]:
@@ -135,19 +153,17 @@ def _compute_texture(pixels: NDArray[np.uint8], skin_color: LinearRgb) -> NDArra
     return np.asarray(cv2.blur(cv2.absdiff(fine, coarse), (9, 9)), dtype=np.float32)
 
 
-def _average_strands(colors: LinearRgb, white_luminance: float) -> LinearRgb:
-    shaded = average_luminance_band(colors, _DARK_HAIR_LUMINANCE_BAND)
-    lit = average_luminance_band(colors, _LIGHT_HAIR_LUMINANCE_BAND)
-    reflectance = compute_luminance(shaded) / white_luminance
-    lit_weight = float(np.interp(reflectance, _DARK_TO_LIGHT_HAIR_REFLECTANCES, (0, 1)))
-    return shaded + lit_weight * (lit - shaded)
+def _exclude_hairline(is_hair: Mask, is_skin: Mask, skin_distance: NDArray[np.float32]) -> Mask:
+    """Return `is_hair` without the samples that are near `is_skin` and have the skin's color."""
+    is_near_skin = cv2.dilate(is_skin.view(np.uint8), _HAIRLINE_KERNEL).astype(np.bool_)
+    is_inner = is_hair & ~(is_near_skin & (skin_distance < 1))
+    return is_inner if is_inner.sum() >= _MIN_INNER_SAMPLE_COUNT else is_hair
 
 
-def _is_bald(crown: Mask, is_hair: Mask) -> bool:
-    """`is_hair` has one element for each pixel of `crown`."""
-    _, columns = np.nonzero(crown)
+def _is_bald(is_crown: Mask, is_hair: Mask) -> bool:
+    columns = np.arange(is_crown.shape[1]) * _SAMPLE_STEP
     is_top = np.abs(columns - EYE_MIDPOINT[0]) < _TOP_HALF_WIDTH
-    return bool(is_hair[is_top].sum() < _MIN_TOP_HAIR_FRACTION * is_top.sum())
+    return bool(is_hair[:, is_top].sum() < _MIN_TOP_HAIR_FRACTION * is_crown[:, is_top].sum())
 
 
 def _is_patterned(reflectances: LinearRgb) -> bool:

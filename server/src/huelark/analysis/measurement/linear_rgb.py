@@ -3,6 +3,8 @@
 import numpy as np
 from numpy.typing import NDArray
 
+from huelark.color.conversion import FloatArray, convert_rgb_to_lab
+
 LinearRgb = NDArray[np.float32]
 
 # IEC 61966-2-1. A lookup table decodes 8-bit pixels far faster than the power function.
@@ -28,6 +30,11 @@ def encode_srgb(color: LinearRgb) -> NDArray[np.uint8]:
     return np.rint(np.interp(color, _LINEAR_BY_SRGB_LEVEL, np.arange(256))).astype(np.uint8)
 
 
+def convert_linear_to_lab(colors: LinearRgb) -> FloatArray:
+    """Convert without rounding to 8 bits, which would add noise to the hue of skin."""
+    return convert_rgb_to_lab(np.interp(colors, _LINEAR_BY_SRGB_LEVEL, np.arange(256)))
+
+
 def compute_luminance(colors: LinearRgb) -> NDArray[np.float32]:
     return colors @ _LUMINANCE_WEIGHTS
 
@@ -49,6 +56,9 @@ def convert_chromaticity_to_rgb(chromaticity: NDArray[np.float32]) -> LinearRgb:
 
 def average_luminance_band(colors: LinearRgb, band: tuple[float, float]) -> LinearRgb:
     """Return the mean of the non-empty `colors` whose luminance is between the quantiles `band`."""
-    order = np.argsort(compute_luminance(colors))
-    start, stop = (int(quantile * len(order)) for quantile in band)
-    return np.asarray(colors[order[start : max(stop, start + 1)]].mean(axis=0), dtype=np.float32)
+    start, stop = (int(quantile * len(colors)) for quantile in band)
+    stop = max(stop, start + 1)
+    order = np.argpartition(compute_luminance(colors), (start, stop - 1))
+    band_colors = colors.take(order[start:stop], axis=0)
+    # A matrix product is several times faster than mean(axis=0) on three columns.
+    return np.full(len(band_colors), 1 / len(band_colors), dtype=np.float32) @ band_colors

@@ -43,6 +43,8 @@ _MAX_TEMPERATURE_DROP = 0.35
 _MIN_BARE_PATCH_COUNT = 3
 
 _CLIPPED_LEVEL = 0.98
+# Keeps the band of a clipped patch from shrinking to its creases and stray hairs.
+_MIN_UNCLIPPED_FRACTION = 0.15
 
 
 @dataclass(frozen=True)
@@ -62,7 +64,7 @@ def sample_skin(face: AlignedFace) -> SkinSample | None:
     bare_patches = [patch for patch in patches if _is_bare(patch, reference)]
     samples = [reference_colors, *bare_patches]
     # Patches count equally: by area the cheeks would dominate, and they redden in a smile.
-    patch_colors = [average_luminance_band(sample, _LUMINANCE_BAND) for sample in samples]
+    patch_colors = [_average_patch(sample) for sample in samples]
     return SkinSample(
         color=np.mean(patch_colors, axis=0),
         clipped_fraction=float(np.mean(np.concatenate(samples)[:, 0] > _CLIPPED_LEVEL)),
@@ -76,14 +78,26 @@ def compute_skin_distance(colors: LinearRgb, skin_color: LinearRgb) -> NDArray[n
         compute_luminance(skin_color) + NOISE_FLOOR
     )
     chromaticity_shift = compute_chromaticity(colors) - compute_chromaticity(skin_color)
-    differences = np.column_stack([np.log(luminance_ratio), chromaticity_shift])
-    return np.asarray(np.linalg.norm(differences / _SKIN_VARIATION, axis=1), dtype=np.float32)
+    differences = np.stack([np.log(luminance_ratio), *np.moveaxis(chromaticity_shift, -1, 0)], -1)
+    return np.asarray(np.sqrt(np.square(differences) @ _SKIN_VARIATION**-2), dtype=np.float32)
+
+
+def _average_patch(patch: LinearRgb) -> LinearRgb:
+    """Return the color of `patch` with the hue of its unclipped pixels; clipped skin is yellow."""
+    color = average_luminance_band(patch, _LUMINANCE_BAND)
+    start, stop = _LUMINANCE_BAND
+    unclipped_fraction = np.count_nonzero(patch[:, 0] <= _CLIPPED_LEVEL) / len(patch)
+    if unclipped_fraction >= stop:
+        return color
+    band_stop = max(unclipped_fraction, _MIN_UNCLIPPED_FRACTION)
+    unclipped_color = average_luminance_band(patch, (start * band_stop / stop, band_stop))
+    return unclipped_color * compute_luminance(color) / compute_luminance(unclipped_color)
 
 
 def _is_bare(patch: LinearRgb, reference: LinearRgb) -> bool:
     if len(patch) == 0:
         return False
     color = average_luminance_band(patch, _COMPARISON_LUMINANCE_BAND)
-    distance = compute_skin_distance(color[np.newaxis], reference)[0]
+    distance = compute_skin_distance(color, reference)
     temperature_drop = compute_chromaticity(reference)[0] - compute_chromaticity(color)[0]
     return bool(distance < _MAX_PATCH_DISTANCE and temperature_drop < _MAX_TEMPERATURE_DROP)

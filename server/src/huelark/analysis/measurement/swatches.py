@@ -12,13 +12,14 @@ from huelark.analysis.measurement.hair import (
     sample_eyebrows,
     sample_hair,
 )
+from huelark.analysis.measurement.hair_appearance import estimate_perceived_hair_lab
 from huelark.analysis.measurement.illumination import estimate_illuminant
-from huelark.analysis.measurement.linear_rgb import decode_srgb, encode_srgb
+from huelark.analysis.measurement.linear_rgb import convert_linear_to_lab, decode_srgb
 from huelark.analysis.measurement.photo_quality import detect_lighting_warnings
 from huelark.analysis.measurement.saturation import correct_saturation
 from huelark.analysis.measurement.skin import sample_skin
 from huelark.analysis.schemas import AnalysisWarning, Swatches
-from huelark.color.conversion import convert_lab_to_hex, convert_rgb_to_lab
+from huelark.color.conversion import convert_lab_to_rgb, convert_rgb_to_hex
 
 # For hidden eyes: the most common eye color, muted so that it adds almost no warmth.
 _DEFAULT_EYE_COLOR = decode_srgb(np.array([0x4A, 0x3B, 0x31], dtype=np.uint8))
@@ -33,13 +34,16 @@ def measure_swatches(
     if skin is None or eyebrow_color is None:
         raise NoFaceError("The upper half of the face is outside the photo.")
     eyes = sample_eyes(face, skin.color)
-    illuminant = estimate_illuminant(pixels, skin.color, eyes.sclera_color if eyes else None)
+    illuminant = estimate_illuminant(pixels, face, skin.color, eyes.sclera_color if eyes else None)
     warnings = detect_lighting_warnings(face, skin, illuminant)
 
-    crown_color = sample_hair(face, skin.color, illuminant.luminance)
-    hair_color = None if crown_color is None else illuminant.correct_color(crown_color)
-    if hair_color is None or not is_natural_hair_color(hair_color):
-        hair_color = estimate_eyebrow_pigment(illuminant.correct_color(eyebrow_color))
+    hair = sample_hair(face, skin.color, illuminant.luminance)
+    if hair and is_natural_hair_color(illuminant.correct_color(hair.midtone_color)):
+        midtone_color = illuminant.correct_color(hair.midtone_color)
+        lit_color = illuminant.correct_color(hair.lit_color)
+    else:
+        midtone_color = estimate_eyebrow_pigment(illuminant.correct_color(eyebrow_color))
+        lit_color = midtone_color
         warnings.append(AnalysisWarning.HAIR_FROM_EYEBROWS)
     if eyes is None:
         eye_color = _DEFAULT_EYE_COLOR
@@ -49,7 +53,10 @@ def measure_swatches(
     if skin.is_partly_covered:
         warnings.append(AnalysisWarning.SKIN_PARTLY_COVERED)
 
-    colors = [illuminant.correct_color(skin.color), hair_color, eye_color]
-    labs = convert_rgb_to_lab(encode_srgb(np.array(colors)))
-    skin_hex, hair_hex, eye_hex = map(convert_lab_to_hex, correct_saturation(labs, labs[0]))
+    colors = [illuminant.correct_color(skin.color), midtone_color, lit_color, eye_color]
+    labs = convert_linear_to_lab(np.array(colors))
+    skin_lab, midtone_lab, lit_lab, eye_lab = correct_saturation(labs, labs[0])
+    hair_lab = estimate_perceived_hair_lab(midtone_lab, lit_lab)
+    rgbs = convert_lab_to_rgb([skin_lab, hair_lab, eye_lab])
+    skin_hex, hair_hex, eye_hex = map(convert_rgb_to_hex, rgbs)
     return Swatches(skin_hex=skin_hex, hair_hex=hair_hex, eye_hex=eye_hex), warnings
