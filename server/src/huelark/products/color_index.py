@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from huelark.color.conversion import convert_hexes_to_lab
 from huelark.color.din99o import convert_lab_to_din99o
-from huelark.products.grid import GridPoint, locate_point
+from huelark.products.grid import GridPoint, locate_points
 from huelark.products.limits import MAX_PAGE_DEPTH, MAX_PAGE_SIZE
 
 BATCH_SIZE = 5000
@@ -73,7 +73,7 @@ def rebuild_color_groups(session: Session, retailer_id: int) -> None:
 
 
 def insert_color_points(session: Session, color_hexes: Sequence[str]) -> None:
-    points = convert_lab_to_din99o(convert_hexes_to_lab(color_hexes))
+    points = locate_points(convert_lab_to_din99o(convert_hexes_to_lab(color_hexes)))
     connection = cast("psycopg.Connection[Any]", session.connection().connection.driver_connection)
     with (
         connection.cursor() as cursor,
@@ -81,7 +81,7 @@ def insert_color_points(session: Session, color_hexes: Sequence[str]) -> None:
     ):
         copy.set_types(["text", "integer", "float8", "float8", "float8"])
         for color_hex, point in zip(color_hexes, points, strict=True):
-            copy.write_row((color_hex, *locate_point(point)))
+            copy.write_row((color_hex, *point))
 
 
 def analyze_search_tables(session: Session) -> None:

@@ -7,6 +7,8 @@ is one range scan per cell that it overlaps. Changing a constant requires regrou
 import math
 from typing import NamedTuple
 
+import numpy as np
+
 from huelark.color.conversion import FloatArray
 from huelark.products.bounds import AXIS_NAMES
 
@@ -24,16 +26,19 @@ class GridPoint(NamedTuple):
     din99o_b: float
 
 
+def compute_cell(row: int, column: int) -> int:
+    return row * CELLS_PER_ROW + column
+
+
 def list_cells(min_l: float, max_l: float, min_a: float, max_a: float) -> list[int]:
     rows = range(math.floor(min_l / CELL_SIZE), math.floor(max_l / CELL_SIZE) + 1)
     columns = range(math.floor(min_a / CELL_SIZE), math.floor(max_a / CELL_SIZE) + 1)
-    return [row * CELLS_PER_ROW + column for row in rows for column in columns]
+    return [compute_cell(row, column) for row in rows for column in columns]
 
 
-def locate_point(point: FloatArray) -> GridPoint:
-    lightness, a, b = point.tolist()
-    (cell,) = list_cells(lightness, lightness, a, a)
-    return GridPoint(cell, lightness, a, b)
+def locate_points(points: FloatArray) -> list[GridPoint]:
+    rows, columns = np.floor(points[:, :2] / CELL_SIZE).astype(int).T.tolist()
+    return list(map(GridPoint, map(compute_cell, rows, columns), *points.T.tolist()))
 
 
 def locate_region(bounds: FloatArray) -> GridRegion:
