@@ -12,10 +12,17 @@ export default function ToastProvider({children}) {
   useFocusRecovery(toast?.onAction);
 
   useEffect(() => {
-    const durationMs = toast?.onAction
+    if (!toast) {
+      return undefined;
+    }
+    const durationMs = toast.onAction
       ? ACTION_DURATION_MS
       : MESSAGE_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    // The timer can fire after a newer toast is set and before this effect's cleanup.
+    const timeoutId = setTimeout(
+      () => setToast(current => (current === toast ? null : current)),
+      durationMs,
+    );
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
