@@ -72,6 +72,8 @@ async function openProfiles({page}) {
 }
 
 async function openHistory({page}) {
+  // Midnight between a search and the visit would turn "Today" into "Yesterday".
+  await page.clock.setSystemTime(new Date(2027, 0, 11, 12));
   for (const colors of ['FFFFFF', PALETTE_LINK, '3366CC']) {
     await openResults(page, colors);
   }
