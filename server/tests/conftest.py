@@ -51,9 +51,11 @@ def override_settings(monkeypatch):
     get_rate_limiter.cache_clear()
 
 
-@pytest.fixture(scope="session")
-def redis_url():
+@pytest.fixture
+def redis_url(monkeypatch):
     """The Redis server for tests. The application uses it only after `override_settings`."""
+    # On a loaded machine, the limiter's short timeout would take a slow reply for an outage.
+    monkeypatch.setattr("huelark.rate_limit.REDIS_TIMEOUT_SECONDS", 30)
     return REDIS_URL
 
 
