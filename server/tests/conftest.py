@@ -1,6 +1,5 @@
 import os
 from contextlib import nullcontext
-from functools import partial
 
 import pytest
 from fastapi.testclient import TestClient
@@ -8,14 +7,7 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from huelark.config import Settings, get_settings
-from huelark.database import (
-    Base,
-    create_session,
-    get_engine,
-    get_session,
-    get_snapshot_engine,
-    get_snapshot_factory,
-)
+from huelark.database import Base, create_session, get_engine, get_session, get_snapshot_factory
 from huelark.rate_limit import get_rate_limiter
 from tests.databases import create_temporary_database, migrate_database
 
@@ -67,10 +59,8 @@ def database_url(isolated_environment):
         isolated_environment.setenv("DATABASE_URL", url)
         get_settings.cache_clear()
         get_engine.cache_clear()
-        get_snapshot_engine.cache_clear()
         yield url
         get_engine().dispose()
-        get_snapshot_engine().dispose()
 
 
 @pytest.fixture
@@ -109,12 +99,27 @@ def committing_client(app):
         yield client
 
 
+class SharedSnapshot:
+    """The part of `AsyncConnection` that routes use, on a synchronous connection."""
+
+    def __init__(self, connection):
+        self.connection = connection
+
+    async def execute(self, statement):
+        return self.connection.execute(statement)
+
+    async def run_sync(self, function, *arguments):
+        return function(self.connection, *arguments)
+
+
 @pytest.fixture
 def client(app, committing_client, session):
     """A client whose requests share the test's rolled-back `session`."""
+
+    def open_snapshot():
+        return nullcontext(SharedSnapshot(session.connection()))
+
     app.dependency_overrides[get_session] = lambda: session
-    app.dependency_overrides[get_snapshot_factory] = lambda: partial(
-        nullcontext, session.connection()
-    )
+    app.dependency_overrides[get_snapshot_factory] = lambda: open_snapshot
     yield committing_client
     app.dependency_overrides.clear()

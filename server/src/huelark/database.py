@@ -1,23 +1,34 @@
 """The engines, sessions and the base class of every table."""
 
 from collections.abc import Callable, Iterator
-from contextlib import AbstractContextManager
+from contextlib import AbstractAsyncContextManager
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
 from typing import Annotated, Any, ClassVar
 
-from fastapi import Depends
-from sqlalchemy import Connection, DateTime, Engine, Enum, MetaData, Text, create_engine
+from fastapi import Depends, Request
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from huelark.config import get_settings
 
-CONNECT_TIMEOUT_SECONDS = 3
-POOL_SIZE = 10
-POOL_TIMEOUT_SECONDS = 10
-# Linux otherwise retransmits for 15 minutes to a host that vanished, as in a failover.
-TCP_TIMEOUT_MILLISECONDS = 30_000
+CONNECT_ARGUMENTS = {
+    # In seconds.
+    "connect_timeout": 3,
+    # In milliseconds. Linux otherwise retransmits for 15 minutes to a host that vanished.
+    "tcp_user_timeout": 30_000,
+}
+POOL_OPTIONS = {
+    "pool_size": 10,
+    # Overflow connections close after each use: under load, 3 requests in 10 opened one.
+    "max_overflow": 0,
+    "pool_use_lifo": True,
+    "pool_pre_ping": True,
+    # In seconds.
+    "pool_timeout": 10,
+}
 
 
 class Base(DeclarativeBase):
@@ -43,35 +54,14 @@ class Base(DeclarativeBase):
     }
 
 
-def create_pooled_engine(*, isolation_level: str, prepare_threshold: int | None) -> Engine:
-    """A connection prepares a statement after `prepare_threshold` runs, or never with None."""
-    return create_engine(
-        get_settings().database_url,
-        isolation_level=isolation_level,
-        pool_size=POOL_SIZE,
-        # Overflow connections close after each use: under load, 3 requests in 10 opened one.
-        max_overflow=0,
-        pool_use_lifo=True,
-        pool_pre_ping=True,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
-            "prepare_threshold": prepare_threshold,
-        },
-    )
-
-
 @cache
 def get_engine() -> Engine:
-    # A sync's best plan depends on the retailer's size, which a prepared plan would ignore.
-    return create_pooled_engine(isolation_level="READ COMMITTED", prepare_threshold=None)
-
-
-@cache
-def get_snapshot_engine() -> Engine:
-    """For the routes that only read. They repeat a few statements, so it prepares them."""
-    return create_pooled_engine(isolation_level="REPEATABLE READ", prepare_threshold=5)
+    return create_engine(
+        get_settings().database_url,
+        # A sync's best plan depends on the retailer's size, which a prepared plan would ignore.
+        connect_args=CONNECT_ARGUMENTS | {"prepare_threshold": None},
+        **POOL_OPTIONS,
+    )
 
 
 def create_session() -> Session:
@@ -86,17 +76,32 @@ def get_session() -> Iterator[Session]:
 
 SessionDependency = Annotated[Session, Depends(get_session, scope="function")]
 
-SnapshotFactory = Callable[[], AbstractContextManager[Connection]]
+
+def create_snapshot_engine() -> AsyncEngine:
+    """Create the engine of the routes that only read. psycopg prepares their statements.
+
+    It is asynchronous because searches in threads contend for the interpreter lock, which halves
+    their throughput.
+    """
+    return create_async_engine(
+        get_settings().database_url,
+        isolation_level="REPEATABLE READ",
+        connect_args=CONNECT_ARGUMENTS,
+        **POOL_OPTIONS,
+    )
 
 
-async def get_snapshot_factory() -> SnapshotFactory:
+SnapshotFactory = Callable[[], AbstractAsyncContextManager[AsyncConnection]]
+
+
+async def get_snapshot_factory(request: Request) -> SnapshotFactory:
     """Provide connections whose statements all see one state, even while a sync commits.
 
-    A route opens one in a `with` block, which returns the connection before the response is
-    serialized. Serializing needs a thread, and under load every thread awaits a connection.
+    A route opens one itself, so that an invalid request needs no database.
     """
+    engine: AsyncEngine = request.app.state.snapshot_engine
     # `begin` ends with a commit. After a rollback, psycopg discards its prepared statements.
-    return get_snapshot_engine().begin
+    return engine.begin
 
 
 SnapshotFactoryDependency = Annotated[SnapshotFactory, Depends(get_snapshot_factory)]

@@ -12,7 +12,7 @@ from threadpoolctl import threadpool_limits
 
 from huelark.analysis.router import router as analysis_router
 from huelark.catalog.router import router as catalog_router
-from huelark.database import get_engine, get_snapshot_engine
+from huelark.database import create_snapshot_engine, get_engine
 from huelark.error_handlers import BodyLimitErrorMiddleware, register_error_handlers
 from huelark.errors import (
     ApiError,
@@ -32,14 +32,15 @@ MAX_BODY_BYTES = 4 * 1024 * 1024
 
 
 @asynccontextmanager
-async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     # Fails at start-up on invalid settings. An engine connects on first use.
-    engines = [get_engine(), get_snapshot_engine()]
+    engine = get_engine()
+    app.state.snapshot_engine = create_snapshot_engine()
     # OpenBLAS's threads spin after each call, which adds half to the CPU time of a wide search.
     with threadpool_limits(limits=1):
         yield
-    for engine in engines:
-        engine.dispose()
+    await app.state.snapshot_engine.dispose()
+    engine.dispose()
 
 
 def create_app() -> FastAPI:

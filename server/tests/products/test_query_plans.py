@@ -3,7 +3,6 @@
 import pytest
 from sqlalchemy import text
 
-from huelark.database import get_snapshot_engine
 from huelark.products.color_index import analyze_search_tables
 from tests.products.factories import build_product, create_catalog
 
@@ -20,13 +19,17 @@ def count_plans(committing_client, committing_session):
     create_catalog(committing_session, "acme", [build_product("#3366CC")])
     analyze_search_tables(committing_session)
     committing_session.commit()
-    get_snapshot_engine().dispose()
+    engine = committing_client.app.state.snapshot_engine
+    committing_client.portal.call(engine.dispose)
+
+    async def select_plan_counts():
+        async with engine.connect() as connection:
+            return (await connection.execute(SELECT_PLAN_COUNTS)).one()
 
     def repeat_search(**filters):
         for _ in range(SEARCH_COUNT):
             committing_client.get("/products", params={"colors": "3366CC"} | filters)
-        with get_snapshot_engine().connect() as connection:
-            return connection.execute(SELECT_PLAN_COUNTS).one()
+        return committing_client.portal.call(select_plan_counts)
 
     return repeat_search
 

@@ -15,9 +15,9 @@ class Health(ApiModel):
 
 
 @router.get("/health", responses=document_errors(DatabaseUnavailableError))
-def get_health(snapshots: SnapshotFactoryDependency, response: Response) -> Health:
+async def get_health(snapshots: SnapshotFactoryDependency, response: Response) -> Health:
     """Report whether the database is reachable."""
-    with snapshots() as connection:
-        connection.execute(select(1))
+    async with snapshots() as connection:
+        await connection.execute(select(1))
     response.headers["Cache-Control"] = "no-store"
     return Health(status="ok")

@@ -1,7 +1,6 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
-from fastapi.concurrency import run_in_threadpool
 
 from huelark.database import SnapshotFactoryDependency
 from huelark.errors import DatabaseUnavailableError, RateLimitedError, document_errors
@@ -37,20 +36,15 @@ async def search_products(
     query: Annotated[ProductQuery, Query()], snapshots: SnapshotFactoryDependency
 ) -> SearchResult:
     """Find the products within ΔE2000 12 of each color, closest first."""
-
-    def run_search() -> SearchResult:
-        with snapshots() as connection:
-            return SearchResult(sections=service.search_products(connection, query))
-
-    # FastAPI would hand a synchronous route's result to a second thread, only to validate it.
-    return await run_in_threadpool(run_search)
+    async with snapshots() as connection:
+        return SearchResult(sections=await connection.run_sync(service.search_products, query))
 
 
 @router.get("/retailers", responses=document_errors(DatabaseUnavailableError))
-def list_retailers(snapshots: SnapshotFactoryDependency) -> RetailerList:
+async def list_retailers(snapshots: SnapshotFactoryDependency) -> RetailerList:
     """List the retailers that have products, by name."""
-    with snapshots() as connection:
-        rows = repository.list_retailers_with_products(connection)
+    async with snapshots() as connection:
+        rows = await connection.run_sync(repository.list_retailers_with_products)
     return RetailerList(retailers=[RetailerOption.model_validate(row) for row in rows])
 
 

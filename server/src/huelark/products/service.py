@@ -27,7 +27,7 @@ from huelark.products.schemas import Product, ProductQuery, Section
 PROBE_RADII = np.array([0.3, 0.6, 1, 1.5, 2.2, 3.3, 5, 8])
 # A cube with this many products beyond the page usually holds every match, which saves a
 # statement. The colors of a request share that statement, so they divide the surplus.
-PROBE_SURPLUS_COUNT = 200
+PROBE_SURPLUS_COUNT = 100
 
 # Validates a list in half the time that constructing each product takes.
 PRODUCT_LIST_ADAPTER = TypeAdapter(list[Product])
