@@ -25,14 +25,18 @@ def decode_srgb(pixels: NDArray[np.uint8]) -> LinearRgb:
     return _LINEAR_BY_SRGB_LEVEL.take(pixels)
 
 
+def _compute_srgb_levels(colors: LinearRgb) -> FloatArray:
+    return np.asarray(np.interp(colors, _LINEAR_BY_SRGB_LEVEL, np.arange(256)))
+
+
 def encode_srgb(color: LinearRgb) -> NDArray[np.uint8]:
     """Return the nearest 8-bit levels, clipping values outside 0 to 1."""
-    return np.rint(np.interp(color, _LINEAR_BY_SRGB_LEVEL, np.arange(256))).astype(np.uint8)
+    return np.rint(_compute_srgb_levels(color)).astype(np.uint8)
 
 
 def convert_linear_to_lab(colors: LinearRgb) -> FloatArray:
     """Convert without rounding to 8 bits, which would add noise to the hue of skin."""
-    return convert_rgb_to_lab(np.interp(colors, _LINEAR_BY_SRGB_LEVEL, np.arange(256)))
+    return convert_rgb_to_lab(_compute_srgb_levels(colors))
 
 
 def compute_luminance(colors: LinearRgb) -> NDArray[np.float32]:

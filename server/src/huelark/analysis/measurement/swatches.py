@@ -19,7 +19,7 @@ from huelark.analysis.measurement.photo_quality import detect_lighting_warnings
 from huelark.analysis.measurement.saturation import correct_saturation
 from huelark.analysis.measurement.skin import sample_skin
 from huelark.analysis.schemas import AnalysisWarning, Swatches
-from huelark.color.conversion import convert_lab_to_rgb, convert_rgb_to_hex
+from huelark.color.conversion import convert_lab_to_hex
 
 # For hidden eyes: the most common eye color, muted so that it adds almost no warmth.
 _DEFAULT_EYE_COLOR = decode_srgb(np.array([0x4A, 0x3B, 0x31], dtype=np.uint8))
@@ -57,6 +57,5 @@ def measure_swatches(
     labs = convert_linear_to_lab(np.array(colors))
     skin_lab, midtone_lab, lit_lab, eye_lab = correct_saturation(labs, labs[0])
     hair_lab = estimate_perceived_hair_lab(midtone_lab, lit_lab)
-    rgbs = convert_lab_to_rgb([skin_lab, hair_lab, eye_lab])
-    skin_hex, hair_hex, eye_hex = map(convert_rgb_to_hex, rgbs)
+    skin_hex, hair_hex, eye_hex = map(convert_lab_to_hex, (skin_lab, hair_lab, eye_lab))
     return Swatches(skin_hex=skin_hex, hair_hex=hair_hex, eye_hex=eye_hex), warnings
